@@ -1,0 +1,97 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './Icon';
+import { NameText } from './NameText';
+import { Text } from './Text';
+import { createThemedStyles } from './theme/theme';
+import { SPACING } from './theme/tokens';
+
+interface ListRowProps {
+  title: string;
+  onPress: () => void;
+  /** True when `title` is a record's name, which is truncated instead of wrapped. */
+  isName?: boolean;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Non-interactive content, such as a Badge, before the indicator. */
+  trailing?: ReactNode;
+  /** Sets the role and the indicator at the end of the row. */
+  kind?: 'link' | 'action' | 'destructive' | 'radio' | 'checkbox';
+  isChecked?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  onPress,
+  isName = false,
+  subtitle,
+  icon,
+  trailing,
+  kind = 'link',
+  isChecked = false,
+  isDisabled = false,
+}: ListRowProps) {
+  const styles = useStyles();
+  const isCheckable = kind === 'radio' || kind === 'checkbox';
+  const isDestructive = kind === 'destructive';
+  return (
+    <Pressable
+      role={isCheckable ? kind : 'button'}
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-checked={isCheckable ? isChecked : undefined}
+      disabled={isDisabled}
+      onPress={() => void onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <View style={styles.labels}>
+        {isName ? (
+          <NameText name={title} />
+        ) : (
+          <Text variant="label" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {kind === 'link' && <Icon icon={ChevronRight} size={18} />}
+      {kind === 'radio' && isChecked && <Icon icon={Check} color="accent" />}
+      {kind === 'checkbox' && (
+        <Icon
+          icon={isChecked ? SquareCheck : Square}
+          color={isChecked ? 'accent' : 'muted'}
+          size={22}
+        />
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  labels: { flex: 1 },
+  pressed: { backgroundColor: colors.pressed },
+  disabled: { opacity: 0.4 },
+}));

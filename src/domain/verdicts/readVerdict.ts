@@ -1,0 +1,8 @@
+export const VERDICT_KINDS = ['good', 'short', 'mixed', 'weak', 'noSignal'] as const;
+export type VerdictKind = (typeof VERDICT_KINDS)[number];
+
+export interface ReadVerdict {
+  kind: VerdictKind;
+  /** One sentence for the user. */
+  reason: string;
+}

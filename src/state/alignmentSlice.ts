@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alignmentSlice = createSlice({ name: 'alignment', initialState: {}, reducers: {} });

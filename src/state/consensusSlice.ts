@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const consensusSlice = createSlice({ name: 'consensus', initialState: {}, reducers: {} });
