@@ -1,8 +1,13 @@
-/** Widths are relative, because iOS and Android print at different CSS pixel sizes. */
+export const PAGE_MARGIN_MM = 15;
+
+/**
+ * Widths are relative, because iOS and Android print at different CSS pixel sizes. The fonts are
+ * the system's, because the printing web view cannot load the app's.
+ */
 export const REPORT_STYLES = `
-@page { size: A4; margin: 14mm; }
+@page { size: A4; margin: ${PAGE_MARGIN_MM}mm; }
 * { box-sizing: border-box; margin: 0; }
-html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
   color: #1B1F27;
   font: 12px/1.45 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
@@ -12,7 +17,10 @@ code, pre, .sequence {
   font: 10.5px/1.55 Menlo, "Droid Sans Mono", "DejaVu Sans Mono", monospace;
 }
 dt, th, figcaption, footer, .caption, .masthead, .subtitle, .sequence span { color: #5E6678; }
-figure, tr, pre, footer, dl > div, .stats, .callout, .sequence > div { break-inside: avoid; }
+figure, tr, pre, footer, dl > div, .stats, .callout, .sequence > div {
+  break-inside: avoid;
+  page-break-inside: avoid;
+}
 
 header { margin-bottom: 14px; }
 .masthead {

@@ -1,0 +1,119 @@
+import { GAP } from '../sequence/iupac';
+import type { Orientation } from '../sequence/read';
+import { formatCount } from '../text/formatNumbers';
+import { compareReadPositions, formatReadPosition, type ReadPosition } from '../trace/readPosition';
+import { orientCode } from '../trace/traceRead';
+import { UserError } from '../userError';
+import { describeBaseChange } from './describeEdit';
+import type { Edit } from './edit';
+import { findEdit, getInsertionPosition, hasPosition, type EditedCalls } from './editPositions';
+
+/** A letter that the user chose, as it reads in a view of the given orientation. */
+export interface BaseInput {
+  position: ReadPosition;
+  base: string;
+  orientation: Orientation;
+}
+
+export type EditCommand =
+  | ({ kind: 'change' } & BaseInput)
+  /** Inserts to the right of `position` on the screen. */
+  | ({ kind: 'insert' } & BaseInput)
+  | { kind: 'delete'; position: ReadPosition }
+  | { kind: 'revert'; position: ReadPosition }
+  | { kind: 'revertAll' };
+
+interface EditResult {
+  edits: readonly Edit[];
+  action: 'edit' | 'revert';
+  description: string;
+}
+
+/** Returns the trace's new edits with the log text, or null when `command` changes nothing. */
+export function applyEditCommand(
+  trace: EditedCalls,
+  command: EditCommand,
+  editedAt: number,
+): EditResult | null {
+  switch (command.kind) {
+    case 'change':
+      return setBase(
+        trace,
+        command.position,
+        orientCode(command.base, command.orientation),
+        editedAt,
+      );
+    case 'insert':
+      return addInsertion(trace, command, editedAt);
+    case 'delete':
+      return setBase(trace, command.position, GAP, editedAt);
+    case 'revert':
+      return setBase(trace, command.position, getOriginalBase(trace, command.position), editedAt);
+    case 'revertAll':
+      return removeAllEdits(trace);
+  }
+}
+
+function getOriginalBase(trace: EditedCalls, position: ReadPosition): string {
+  return position.insertionOffset > 0 ? GAP : trace.calls[position.baseIndex];
+}
+
+/** Setting the original base removes the edit, so an edit always differs from the file. */
+function setBase(
+  trace: EditedCalls,
+  position: ReadPosition,
+  newBase: string,
+  editedAt: number,
+): EditResult | null {
+  const originalBase = getOriginalBase(trace, position);
+  const previousEdit = findEdit(trace, position);
+  const oldBase = previousEdit?.newBase ?? originalBase;
+  if (newBase === oldBase) return null;
+  requirePosition(trace, position);
+
+  const description = describeBaseChange(position, oldBase, newBase);
+  const otherEdits = trace.edits.filter(edit => edit !== previousEdit);
+  if (newBase === originalBase) {
+    const isInsertion = position.insertionOffset > 0;
+    const edits = isInsertion ? shiftInsertions(otherEdits, position, -1) : otherEdits;
+    return { edits, action: 'revert', description };
+  }
+  const { baseIndex, insertionOffset } = position;
+  const edit = { baseIndex, insertionOffset, originalBase, newBase, editedAt };
+  return { edits: [...otherEdits, edit].sort(compareReadPositions), action: 'edit', description };
+}
+
+function addInsertion(trace: EditedCalls, input: BaseInput, editedAt: number): EditResult {
+  requirePosition(trace, input.position);
+  const position = getInsertionPosition(trace, input.position, input.orientation);
+  if (!position) throw new UserError('A base cannot be inserted before base 1');
+
+  const newBase = orientCode(input.base, input.orientation);
+  const edit = { ...position, originalBase: GAP, newBase, editedAt };
+  return {
+    edits: [...shiftInsertions(trace.edits, position, 1), edit].sort(compareReadPositions),
+    action: 'edit',
+    description: describeBaseChange(position, GAP, newBase),
+  };
+}
+
+function removeAllEdits({ edits }: EditedCalls): EditResult | null {
+  if (edits.length === 0) return null;
+  const description = `all bases reverted (${formatCount(edits.length, 'edit')})`;
+  return { edits: [], action: 'revert', description };
+}
+
+/** Renumbers the insertions of one call from `start` on, which keeps their offsets consecutive. */
+function shiftInsertions(edits: readonly Edit[], start: ReadPosition, shift: 1 | -1): Edit[] {
+  return edits.map(edit =>
+    edit.baseIndex === start.baseIndex && edit.insertionOffset >= start.insertionOffset
+      ? { ...edit, insertionOffset: edit.insertionOffset + shift }
+      : edit,
+  );
+}
+
+function requirePosition(trace: EditedCalls, position: ReadPosition): void {
+  if (!hasPosition(trace, position)) {
+    throw new UserError(`This read has no base ${formatReadPosition(position)}`);
+  }
+}
