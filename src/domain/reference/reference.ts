@@ -1,6 +1,11 @@
 import type { IndexRange } from '../sequence/indexRange';
 
 export const MAXIMUM_REFERENCE_LENGTH = 100_000;
+export const MAXIMUM_REFERENCE_MEGABYTES = 20;
+/** For one file or one pasted text. */
+export const MAXIMUM_RECORD_COUNT = 500;
+/** For all the features of one reference together. */
+export const MAXIMUM_FEATURE_PART_COUNT = 5_000;
 
 export interface FeaturePart extends IndexRange {
   strand: 1 | -1;
@@ -37,4 +42,11 @@ export interface ReferenceRecord extends Reference {
 export interface ReferenceSummary extends Omit<ReferenceRecord, 'sequence' | 'features'> {
   baseCount: number;
   featureCount: number;
+}
+
+/** The reference that the user chose for an alignment or a clone check. */
+export interface ReferenceChoice {
+  reference: Reference | ReferenceRecord;
+  /** True adds it to the saved references. False never removes it from them. */
+  shouldSave: boolean;
 }

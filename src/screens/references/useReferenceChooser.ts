@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react';
+import { cleanName } from '../../domain/reference/cleanName';
+import { parseReferenceText } from '../../domain/reference/parseReferenceText';
+import type { Reference, ReferenceChoice, ReferenceRecord } from '../../domain/reference/reference';
+import { describeError } from '../../domain/userError';
+
+/** Where the reference comes from. Typed text is retained while another source is chosen. */
+type ReferenceSource =
+  | { kind: 'text' }
+  | { kind: 'loaded'; records: readonly Reference[] }
+  | { kind: 'saved'; record: ReferenceRecord };
+
+export type ReferenceChooserState = ReturnType<typeof useReferenceChooser>;
+
+function listRecords(
+  source: ReferenceSource,
+  text: string,
+): { records: readonly Reference[]; textError?: string } {
+  if (source.kind === 'saved') return { records: [source.record] };
+  if (source.kind === 'loaded') return { records: source.records };
+  try {
+    return { records: parseReferenceText(text) };
+  } catch (error) {
+    const { message, detail } = describeError(error);
+    return { records: [], textError: `${message}. ${detail}` };
+  }
+}
+
+/** The state of a ReferenceChooser or ReferenceInput. Its owner calls `submit` from its button. */
+export function useReferenceChooser() {
+  const [text, setText] = useState('');
+  const [source, setSource] = useState<ReferenceSource>({ kind: 'text' });
+  const [recordIndex, setRecordIndex] = useState(-1);
+  const [name, setName] = useState('');
+  const [shouldSave, setShouldSave] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const { records, textError } = useMemo(() => listRecords(source, text), [source, text]);
+  const reference = records.find((_, index) => records.length === 1 || index === recordIndex);
+  const hasText = text.trim() !== '';
+
+  function changeSource(newSource: ReferenceSource) {
+    setSource(newSource);
+    setRecordIndex(-1);
+    setIsSubmitted(false);
+  }
+
+  return {
+    text,
+    source,
+    records,
+    recordIndex,
+    /** Undefined while no valid reference is chosen. */
+    reference,
+    name,
+    shouldSave,
+    textError: hasText || isSubmitted ? textError : undefined,
+    isRecordMissing: isSubmitted && records.length > 1 && !reference,
+    hasUnusedText: hasText && !(isSubmitted && reference),
+    changeSource,
+    setRecordIndex,
+    setName,
+    setShouldSave,
+    changeText(newText: string) {
+      setText(newText);
+      changeSource({ kind: 'text' });
+    },
+    /** Returns the choice, or null after making the chooser show what is missing. */
+    submit(): ReferenceChoice | null {
+      setIsSubmitted(true);
+      if (!reference) return null;
+      if (source.kind === 'saved') return { reference, shouldSave: false };
+      return { reference: { ...reference, name: cleanName(name, reference.name) }, shouldSave };
+    },
+  };
+}
