@@ -1,0 +1,85 @@
+import { removeDirectory, removeExtension } from '../batches/fileNames';
+import type { Orientation } from '../sequence/read';
+import { buildTokenPattern, findDirectionToken } from './directionTokens';
+
+export interface NameToken {
+  /** The separator that preceded the token in the name. */
+  separator: string;
+  text: string;
+}
+
+/** A read's name split into its parts. A part that is absent is ''. */
+export interface ParsedReadName {
+  direction: Orientation | null;
+  /** What remains without the directory, extension, date, well and direction. */
+  sampleTokens: NameToken[];
+  date: string;
+  well: string;
+  /** See DirectionToken. */
+  leadingNumber: string;
+  primerSet: string;
+}
+
+const YEAR = '(?:19|20)\\d\\d';
+const MONTH = '(?:0[1-9]|1[0-2])';
+const DAY = '(?:0[1-9]|[12]\\d|3[01])';
+const TIME = '[_-](?:\\d\\d[-.]\\d\\d[-.]\\d\\d|(?:[01]\\d|2[0-3])[0-5]\\d[0-5]\\d$)';
+const DATE_PATTERN = buildTokenPattern(
+  `(?:${YEAR}[_.-]${MONTH}[_.-]${DAY}|${YEAR}${MONTH}${DAY}|${DAY}[.-]${DAY}[.-]${YEAR})(?:${TIME})?`,
+);
+/** Instruments write two digits, so F01 is a well while F1 may be a primer. */
+const WELL_PATTERN = buildTokenPattern('[A-P](?:0[1-9]|1\\d|2[0-4])');
+
+interface TextMatch {
+  index: number;
+  text: string;
+}
+
+export function parseReadName(name: string): ParsedReadName {
+  const stem = removeExtension(removeDirectory(name)).replace(/[()[\]{},;]/g, '_');
+  const date = listMatches(stem, DATE_PATTERN).pop();
+  const stemWithoutDate = removeMatch(stem, date);
+  const well = findWell(stemWithoutDate);
+  const stemWithoutWell = removeMatch(stemWithoutDate, well);
+  const directionToken = findDirectionToken(stemWithoutWell);
+  return {
+    direction: directionToken?.direction ?? null,
+    sampleTokens: splitTokens(removeMatch(stemWithoutWell, directionToken)),
+    date: date?.text ?? '',
+    well: well?.text.toUpperCase() ?? '',
+    leadingNumber: directionToken?.leadingNumber ?? '',
+    primerSet: directionToken?.primerSet ?? '',
+  };
+}
+
+export function joinTokens(tokens: readonly NameToken[]): string {
+  return tokens
+    .map(({ separator, text }, index) => (index === 0 ? text : separator + text))
+    .join('');
+}
+
+/** A sample can resemble a well (P01), so of several candidates one at either end is preferred. */
+function findWell(stem: string): TextMatch | undefined {
+  const candidates = listMatches(stem, WELL_PATTERN);
+  if (candidates.length <= 1) return candidates[0];
+  const tokens = splitTokens(stem);
+  const lastCandidate = candidates[candidates.length - 1];
+  const endsWithWell = lastCandidate.text === tokens[tokens.length - 1].text;
+  const startsWithWell = candidates[0].text === tokens[0].text;
+  return startsWithWell && !endsWithWell ? candidates[0] : lastCandidate;
+}
+
+function listMatches(text: string, pattern: RegExp): TextMatch[] {
+  return [...text.matchAll(pattern)].map(match => ({ index: match.index, text: match[0] }));
+}
+
+function removeMatch(text: string, match: TextMatch | null | undefined): string {
+  return match ? text.slice(0, match.index) + text.slice(match.index + match.text.length) : text;
+}
+
+function splitTokens(text: string): NameToken[] {
+  return [...text.matchAll(/([\s_.-]?)([^\s_.-]+)/g)].map(([, separator, tokenText]) => ({
+    separator,
+    text: tokenText,
+  }));
+}
