@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import {
+  CURVE_WIDTH_PX,
+  GLYPH_ADVANCE,
+  PATH_UNITS_PER_PX,
+  toPathDashes,
+  toPathUnits,
+  type Shape,
+  type ShapeColor,
+} from '../../domain/chromatogram/shapes';
+import { isBase } from '../../domain/sequence/iupac';
+import { useTheme, type Theme } from '../theme/theme';
+import { FONTS } from '../theme/tokens';
+
+const PATH_TRANSFORM = [{ scale: 1 / PATH_UNITS_PER_PX }];
+
+interface ShapeCanvasProps {
+  shapes: readonly Shape[];
+  /** At most the screen's width: Android backs each Svg with a bitmap of its full size. */
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Mounts one SVG node for each shape. */
+export const ShapeCanvas = memo(function ShapeCanvas({
+  shapes,
+  widthPx,
+  heightPx,
+}: ShapeCanvasProps) {
+  const theme = useTheme();
+  return (
+    <Svg width={widthPx} height={heightPx}>
+      {shapes.map(shape => renderShape(shape, theme))}
+    </Svg>
+  );
+});
+
+function resolveColor(color: ShapeColor, theme: Theme): string {
+  return isBase(color) ? theme.channelColors[color] : theme.colors[color];
+}
+
+function renderShape(shape: Shape, theme: Theme) {
+  const color = resolveColor(shape.color, theme);
+  switch (shape.kind) {
+    case 'fill':
+      return (
+        <Path
+          key={shape.id}
+          testID={shape.id}
+          d={shape.path}
+          transform={PATH_TRANSFORM}
+          fill={color}
+          fillOpacity={shape.opacity}
+        />
+      );
+    case 'curve':
+      return (
+        <Path
+          key={shape.id}
+          testID={shape.id}
+          d={shape.path}
+          transform={PATH_TRANSFORM}
+          fill="none"
+          stroke={color}
+          strokeWidth={toPathUnits(CURVE_WIDTH_PX)}
+          strokeLinejoin="round"
+          strokeDasharray={toPathDashes(theme.channelDashes[shape.color])}
+        />
+      );
+    case 'text':
+      return (
+        <SvgText
+          key={shape.id}
+          testID={shape.id}
+          x={listGlyphLefts(shape)}
+          y={shape.baselinePx}
+          fill={color}
+          fontFamily={shape.isBold ? FONTS.monoBold : FONTS.mono}
+          fontSize={shape.fontSize}
+        >
+          {shape.labels.map(label => label.text).join('')}
+        </SvgText>
+      );
+  }
+}
+
+/** On iOS and Android `textAnchor` shifts by the width of the whole string, so labels are centred here. */
+function listGlyphLefts({ labels, fontSize }: Extract<Shape, { kind: 'text' }>): number[] {
+  const advancePx = fontSize * GLYPH_ADVANCE;
+  const glyphLefts: number[] = [];
+  labels.forEach(({ text, centerPx }) => {
+    for (let index = 0; index < text.length; index++) {
+      glyphLefts.push(centerPx + (index - text.length / 2) * advancePx);
+    }
+  });
+  return glyphLefts;
+}

@@ -1,0 +1,33 @@
+import { formatReadPosition } from '../../trace/readPosition';
+import { MINIMUM_LETTER_GAP } from '../chromatogramLayout';
+import { RULER_ROW_HEIGHT } from '../chromatogramRows';
+import type { Shape } from '../shapes';
+import type { LayerFrame } from './layerFrame';
+
+const FONT_SIZE = 11;
+/** Fits a label of six characters, such as "10,000". */
+const MINIMUM_LABEL_DISTANCE_PX = 44;
+const LABEL_INTERVALS = [1, 5, 10, 20];
+const LARGEST_LABEL_INTERVAL = 50;
+
+export function drawRuler({ letters, pxPerUnit, rows }: LayerFrame): Shape[] {
+  if (rows.rulerTop === null) return [];
+  const minimumInterval = MINIMUM_LABEL_DISTANCE_PX / (MINIMUM_LETTER_GAP * pxPerUnit);
+  const interval =
+    LABEL_INTERVALS.find(candidate => candidate >= minimumInterval) ?? LARGEST_LABEL_INTERVAL;
+  const labels = letters
+    .filter(({ letter }) => letter.insertionOffset === 0 && (letter.baseIndex + 1) % interval === 0)
+    .map(({ letter, centerPx }) => ({ text: formatReadPosition(letter), centerPx }));
+  const baselinePx = rows.rulerTop + RULER_ROW_HEIGHT - 3;
+  return [
+    {
+      id: 'ruler',
+      kind: 'text',
+      color: 'muted',
+      labels,
+      baselinePx,
+      fontSize: FONT_SIZE,
+      isBold: false,
+    },
+  ];
+}
