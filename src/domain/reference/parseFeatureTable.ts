@@ -4,7 +4,6 @@ import { parseLocation } from './parseLocation';
 import { ReferenceFormatError } from './referenceErrors';
 
 const KEY_LINE = /^([\w'*.-]+)\s+((?:[<>]?\d|(?:complement|join|order|bond)\s*\(|[\w.]+:).*)$/i;
-const COMPLETE_KEY_LINE = /^[\w'*.-]+\s+(?:(?:complement|join|order)\()*<?\d+\.\.\S+$/;
 const QUALIFIER_LINE = /^\/([\w-]+)\s*(?:=\s*(.*))?$/;
 /** In order of preference. */
 const NAME_QUALIFIERS = ['label', 'gene', 'product', 'standard_name', 'locus_tag', 'note'];
@@ -14,7 +13,7 @@ interface TableEntry {
   location: string;
   lineIndex: number;
   indentWidth: number;
-  qualifiers: { key: string; value: string }[];
+  qualifiers: { key: string; value: string; indentWidth: number; quoteCount: number }[];
 }
 
 /** Parses the lines of a GenBank feature table, without relying on its nominal columns. */
@@ -25,31 +24,39 @@ export function parseFeatureTable(lines: readonly string[], firstLineIndex: numb
     const indentWidth = line.search(/\S/);
     const entry: TableEntry | undefined = entries[entries.length - 1];
     const keyMatch = KEY_LINE.exec(content);
-    if (keyMatch && (!entry || startsEntry(content, indentWidth, entry))) {
+    if (keyMatch && !(entry && continuesQualifier(entry, indentWidth))) {
       const [, type, location] = keyMatch;
       const lineIndex = firstLineIndex + lineOffset;
       entries.push({ type, location, lineIndex, indentWidth, qualifiers: [] });
       checkPartCount(entries.length);
     } else if (entry && content !== '') {
-      appendLine(entry, content);
+      appendLine(entry, content, indentWidth);
     }
   });
   return entries.map(parseEntry);
 }
 
-/** A wrapped note such as "bases 1..20" looks like a key line, but is indented far deeper. */
-function startsEntry(content: string, indentWidth: number, previousEntry: TableEntry): boolean {
-  const maximumIndentDrift = 4;
-  if (indentWidth === 0) return COMPLETE_KEY_LINE.test(content);
-  return indentWidth <= previousEntry.indentWidth + maximumIndentDrift;
+/**
+ * A wrapped note such as "bases 1..20" looks like a key line. The indent tells them apart or, in a
+ * table that has lost its indentation, the note's open quote does.
+ */
+function continuesQualifier(entry: TableEntry, indentWidth: number): boolean {
+  if (entry.qualifiers.length === 0) return false;
+  const qualifier = entry.qualifiers[entry.qualifiers.length - 1];
+  const hasLostIndentation = qualifier.indentWidth === entry.indentWidth || indentWidth === 0;
+  if (hasLostIndentation) return qualifier.quoteCount % 2 === 1;
+  return indentWidth > (qualifier.indentWidth + entry.indentWidth) / 2;
 }
 
-function appendLine(entry: TableEntry, content: string): void {
-  const qualifierMatch = QUALIFIER_LINE.exec(content);
+function appendLine(entry: TableEntry, content: string, indentWidth: number): void {
+  const quoteCount = content.split('"').length - 1;
   if (content.startsWith('/')) {
-    entry.qualifiers.push({ key: qualifierMatch?.[1] ?? '', value: qualifierMatch?.[2] ?? '' });
+    const [, key = '', value = ''] = QUALIFIER_LINE.exec(content) ?? [];
+    entry.qualifiers.push({ key: key.toLowerCase(), value, indentWidth, quoteCount });
   } else if (entry.qualifiers.length > 0) {
-    entry.qualifiers[entry.qualifiers.length - 1].value += ` ${content}`;
+    const qualifier = entry.qualifiers[entry.qualifiers.length - 1];
+    qualifier.value += ` ${content}`;
+    qualifier.quoteCount += quoteCount;
   } else {
     entry.location += content;
   }
@@ -66,7 +73,7 @@ function parseEntry(entry: TableEntry): RawFeature {
   const qualifiers = new Map<string, string>();
   for (const { key, value } of entry.qualifiers) {
     const text = value.replace(/^"|"$/g, '').replace(/""/g, '"').trim();
-    if (text !== '' && !qualifiers.has(key.toLowerCase())) qualifiers.set(key.toLowerCase(), text);
+    if (text !== '' && !qualifiers.has(key)) qualifiers.set(key, text);
   }
   const name = NAME_QUALIFIERS.map(key => qualifiers.get(key)).find(Boolean) ?? '';
   // Vector NTI writes the spaces in a label as backslashes.
