@@ -14,6 +14,8 @@ export const LOG_ACTION_LABELS = {
 
 export type LogAction = keyof typeof LOG_ACTION_LABELS;
 
+export const LOG_ACTIONS = Object.keys(LOG_ACTION_LABELS) as LogAction[];
+
 export interface LogEvent {
   action: LogAction;
   /** The id of the record that the action concerns, or null when it concerns no single one. */
