@@ -1,0 +1,107 @@
+import { annotateChanges } from '../../../src/domain/annotation/annotateChanges';
+import { describeAnnotation } from '../../../src/domain/annotation/describeAnnotation';
+import { reverseComplement } from '../../../src/domain/sequence/iupac';
+import { buildFeature } from '../../../test/referenceSamples';
+
+/** M S W K Y stop, at indexes 2 to 19. */
+const SEQUENCE = 'CC' + 'ATGTCTTGGAAATACTAA' + 'GG';
+const FORWARD_GENE = buildFeature('gene', [[2, 20, 1]]);
+
+const substitute = (start, bases) => ({ start, end: start + 1, bases });
+const insert = (start, bases) => ({ start, end: start, bases });
+const remove = (start, end) => ({ start, end, bases: '' });
+
+function describeChanges(changes, features = [FORWARD_GENE], sequence = SEQUENCE) {
+  return annotateChanges({ sequence, features }, changes).map(describeAnnotation);
+}
+
+test.each([
+  ['gene: silent S2S (TCT→TCC)', substitute(7, 'C')],
+  ['gene: missense S2T (TCT→ACT)', substitute(5, 'A')],
+  ['gene: stop W3* (TGG→TGA)', substitute(10, 'A')],
+  ['gene: stop lost *6Q (TAA→CAA)', substitute(17, 'C')],
+  ['gene: start codon changed M1L (ATG→CTG)', substitute(2, 'C')],
+  ['gene: uncertain S2X (TCT→NCT)', substitute(5, 'N')],
+  ['gene: frameshift at K4', remove(11, 12)],
+  ['gene: frameshift at W3', insert(9, 'CC')],
+  ['gene: in frame at K4', remove(11, 14)],
+  ['gene: in frame at W3', insert(8, 'GCC')],
+  ['gene: stop at W3', insert(9, 'AAC')],
+  ['gene: stop at W3', remove(9, 12)],
+  ['gene: stop lost at *6', remove(17, 21)],
+  ['gene: start codon changed at M1', remove(0, 5)],
+])('reports "%s"', (expected, change) => {
+  expect(describeChanges([change])).toEqual([expected]);
+});
+
+test.each([
+  ['a substitution before it', substitute(1, 'A')],
+  ['an insertion before its first base', insert(2, 'A')],
+  ['an insertion after its last base', insert(20, 'C')],
+])('leaves a feature out of %s', (_description, change) => {
+  expect(describeChanges([change])).toEqual(['']);
+});
+
+test('reads two substitutions in one codon together', () => {
+  expect(describeChanges([substitute(5, 'A'), substitute(6, 'G')])).toEqual(
+    Array(2).fill('gene: silent S2S (TCT→AGT)'),
+  );
+});
+
+test.each([
+  ['gene: missense S2T (TCT→ACT)', substitute(16, 'T')],
+  ['gene: stop at W3', insert(13, 'GTT')],
+])('reports "%s" on the reverse strand', (expected, change) => {
+  const gene = buildFeature('gene', [[2, 20, -1]]);
+  expect(describeChanges([change], [gene], reverseComplement(SEQUENCE))).toEqual([expected]);
+});
+
+test('reads a codon across a join', () => {
+  const gene = buildFeature('gene', [
+    [0, 4, 1],
+    [9, 14, 1],
+  ]);
+  expect(describeChanges([substitute(9, 'A')], [gene], 'ATGT' + 'GGGGG' + 'CTTAA')).toEqual([
+    'gene: missense S2Y (TCT→TAT)',
+  ]);
+});
+
+describe('across the origin', () => {
+  const sequence = 'CTTGGTAA' + 'GG' + 'ATGT';
+  const gene = buildFeature('gene', [
+    [10, 14, 1],
+    [0, 8, 1],
+  ]);
+
+  test.each([
+    ['gene: missense S2Y (TCT→TAT)', substitute(0, 'A')],
+    ['gene: frameshift at S2', insert(14, 'A')],
+    ['gene: in frame at S2', remove(13, 16)],
+  ])('reports "%s"', (expected, change) => {
+    expect(describeChanges([change], [gene], sequence)).toEqual([expected]);
+  });
+});
+
+test('translates with the genetic code of the feature', () => {
+  expect(describeChanges([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 2 }])).toEqual([
+    'gene: silent W3W (TGG→TGA)',
+  ]);
+});
+
+test('does not translate with an unknown genetic code', () => {
+  expect(describeChanges([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 99 }])).toEqual([
+    'gene',
+  ]);
+});
+
+test('takes the frame from codonStart', () => {
+  const gene = buildFeature('gene', [[3, 20, 1]], { codonStart: 3 });
+  expect(describeChanges([substitute(5, 'A')], [gene])).toEqual(['gene: missense S1T (TCT→ACT)']);
+});
+
+test('lists every feature of a change, coding ones first', () => {
+  const insertFeature = buildFeature('insert', [[0, 22, 1]], { type: 'misc_feature' });
+  expect(describeChanges([remove(11, 12)], [insertFeature, FORWARD_GENE])).toEqual([
+    'gene: frameshift at K4; insert',
+  ]);
+});

@@ -1,0 +1,44 @@
+import type { Annotation, FeatureEffect } from './annotateChanges';
+import type { CodingEffect } from './findCodingEffect';
+
+export const CODING_EFFECT_LABELS: Record<CodingEffect['kind'], string> = {
+  silent: 'silent',
+  missense: 'missense',
+  stop: 'stop',
+  stopLost: 'stop lost',
+  startChanged: 'start codon changed',
+  frameshift: 'frameshift',
+  inFrame: 'in frame',
+  uncertain: 'uncertain',
+};
+
+/** Returns text such as "GFP: missense S65T (TCT→ACT); insert", or '' outside every feature. */
+export function describeAnnotation(annotation: Annotation): string {
+  // A gene and its CDS usually have the same name.
+  const codingNames = annotation.filter(effect => effect.coding).map(effect => effect.featureName);
+  const descriptions = annotation
+    .filter(effect => effect.coding || !codingNames.includes(effect.featureName))
+    .map(describeFeatureEffect);
+  return [...new Set(descriptions)].join('; ');
+}
+
+function describeFeatureEffect({ featureName, coding }: FeatureEffect): string {
+  if (!coding) return featureName;
+  const label = `${featureName}: ${CODING_EFFECT_LABELS[coding.kind]}`;
+  if (!coding.observedCodon) return `${label} at ${formatAminoAcidChange(coding)}`;
+  return `${label} ${formatAminoAcidChange(coding)} (${formatCodonChange(coding)})`;
+}
+
+/** Returns "S65T", or "S65" for an insertion or a deletion. */
+export function formatAminoAcidChange({
+  codonIndex,
+  referenceCodon,
+  observedCodon,
+}: CodingEffect): string {
+  return `${referenceCodon.aminoAcid}${codonIndex + 1}${observedCodon?.aminoAcid ?? ''}`;
+}
+
+/** Returns "TCT→ACT", or "TCT" for an insertion or a deletion. */
+export function formatCodonChange({ referenceCodon, observedCodon }: CodingEffect): string {
+  return observedCodon ? `${referenceCodon.bases}→${observedCodon.bases}` : referenceCodon.bases;
+}
