@@ -1,0 +1,32 @@
+import type { IndexRange } from '../../sequence/indexRange';
+import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE } from '../scoring';
+
+/** 'overlap' starts on the first row or column and ends on the last row or column. */
+export type AlignmentMode = 'local' | 'overlap';
+
+/**
+ * A part of the score matrix to search. The cell at (row, column) follows `row` read bases and
+ * `column` reference bases, and lies on the diagonal `column - row`.
+ */
+export interface BandProblem {
+  mode: AlignmentMode;
+  readMasks: Uint8Array;
+  referenceMasks: Uint8Array;
+  diagonals: IndexRange;
+  /** Positive. Paths that score less are not found. */
+  minimumScore: number;
+  /** By row, an upper bound on what a path can still gain. It never rises from row to row. */
+  remainingBounds: Int32Array;
+}
+
+export interface MatrixCell {
+  row: number;
+  column: number;
+  score: number;
+}
+
+/** Widens `diagonals` by the longest gap that costs at most `spareScore`. */
+export function widenDiagonals(diagonals: IndexRange, spareScore: number): IndexRange {
+  const gapLength = Math.max(0, Math.floor((spareScore + GAP_OPEN_SCORE) / -GAP_EXTEND_SCORE));
+  return { start: diagonals.start - gapLength, end: diagonals.end + gapLength };
+}

@@ -1,0 +1,41 @@
+import { GAP } from '../../sequence/iupac';
+import { computeMeanQuality } from '../../trace/qualityStatistics';
+import type { Difference } from '../alignment';
+import { wrapIndex } from '../circularRanges';
+import { toReadIndex, toReadRange, type PlacedRead } from './placedRead';
+
+/** A change's first column, and the number of bases of each sequence before it. */
+export interface ChangeStart {
+  column: number;
+  strandIndex: number;
+  referenceIndex: number;
+}
+
+/** Returns the positions and qualities of the change from `ref` to `read`. Either may be GAP. */
+export function describeChange(
+  placedRead: PlacedRead,
+  { column, strandIndex, referenceIndex }: ChangeStart,
+  ref: string,
+  read: string,
+): Omit<Difference, 'type'> {
+  const { quals, effectiveQuals = quals } = placedRead.read;
+  const isDeletion = read === GAP;
+  const { start, end } = isDeletion
+    ? toReadRange(placedRead, strandIndex - 1, strandIndex + 1)
+    : toReadRange(placedRead, strandIndex, strandIndex + read.length);
+  const computeQuality = (values: readonly number[]) =>
+    isDeletion
+      ? Math.min(values[start], values[end - 1])
+      : Math.round(computeMeanQuality(values.slice(start, end)));
+
+  const reportedIndex = ref === GAP ? referenceIndex - 1 : referenceIndex;
+  return {
+    refPos: wrapIndex(reportedIndex, placedRead.referenceSequence.length) + 1,
+    ref,
+    read,
+    q: computeQuality(quals),
+    effectiveQ: computeQuality(effectiveQuals),
+    readIndex: toReadIndex(placedRead, isDeletion ? strandIndex - 1 : strandIndex),
+    column,
+  };
+}
