@@ -6,3 +6,11 @@ export interface ReadVerdict {
   /** One sentence for the user. */
   reason: string;
 }
+
+export const VERDICT_LABELS: Record<VerdictKind, string> = {
+  good: 'Good',
+  short: 'Short',
+  mixed: 'Mixed',
+  weak: 'Weak',
+  noSignal: 'No signal',
+};
