@@ -13,7 +13,7 @@ export function computePurities({ calls, peakHeights }: MeasuredTrace): Float64A
     let total = 0;
     for (let channelIndex = 0; channelIndex < BASES.length; channelIndex++) {
       const height = heightsByChannel[channelIndex][index];
-      if (height > 0) total += height;
+      total += height;
       if (height > tallest) {
         second = tallest;
         tallest = height;
@@ -58,10 +58,10 @@ export function measurePeakShape(
     heights.push(tallestHeight + peakHeights[second][index]);
     sharpnesses.push(tallestHeight > 0 ? 1 - (leftHeight + rightHeight) / 2 / tallestHeight : 0);
   }
-  return { height: computeMedian(heights), sharpness: computeMedian(sharpnesses) };
+  return { height: computeQuantile(heights, 0.5), sharpness: computeQuantile(sharpnesses, 0.5) };
 }
 
-/** Returns the upper median, or 0 for no values. */
-export function computeMedian(values: readonly number[]): number {
-  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
+/** Returns the value at `fraction` (0 to below 1) of the sorted `values`, or 0 for no values. */
+export function computeQuantile(values: readonly number[], fraction: number): number {
+  return Float64Array.from(values).sort()[Math.floor(values.length * fraction)] ?? 0;
 }
