@@ -33,8 +33,8 @@ function runEditCommand(traceId: string, command: EditCommand): AppThunk {
   return changeTrace(traceId, trace => {
     const result = applyEditCommand(trace, command, Date.now());
     if (!result) return null;
-    const { edits, action, description } = result;
+    const { edits, ...summary } = result;
     const before = pickRevision(trace);
-    return { before, after: { ...before, edits }, action, description };
+    return { before, after: { ...before, edits }, ...summary };
   });
 }

@@ -7,6 +7,7 @@ import { UserError } from '../userError';
 import { describeBaseChange } from './describeEdit';
 import type { Edit } from './edit';
 import { findEdit, getInsertionPosition, hasPosition, type EditedCalls } from './editPositions';
+import type { TraceChange } from './traceChange';
 
 /** A letter that the user chose, as it reads in a view of the given orientation. */
 export interface BaseInput {
@@ -23,10 +24,8 @@ export type EditCommand =
   | { kind: 'revert'; position: ReadPosition }
   | { kind: 'revertAll' };
 
-interface EditResult {
+interface EditResult extends Pick<TraceChange, 'action' | 'position' | 'description'> {
   edits: readonly Edit[];
-  action: 'edit' | 'revert';
-  description: string;
 }
 
 /** Returns the trace's new edits with the log text, or null when `command` changes nothing. */
@@ -76,11 +75,16 @@ function setBase(
   if (newBase === originalBase) {
     const isInsertion = position.insertionOffset > 0;
     const edits = isInsertion ? shiftInsertions(otherEdits, position, -1) : otherEdits;
-    return { edits, action: 'revert', description };
+    return { edits, action: 'revert', position, description };
   }
   const { baseIndex, insertionOffset } = position;
   const edit = { baseIndex, insertionOffset, originalBase, newBase, editedAt };
-  return { edits: [...otherEdits, edit].sort(compareReadPositions), action: 'edit', description };
+  return {
+    edits: [...otherEdits, edit].sort(compareReadPositions),
+    action: 'edit',
+    position,
+    description,
+  };
 }
 
 function addInsertion(trace: EditedCalls, input: BaseInput, editedAt: number): EditResult {
@@ -93,6 +97,7 @@ function addInsertion(trace: EditedCalls, input: BaseInput, editedAt: number): E
   return {
     edits: [...shiftInsertions(trace.edits, position, 1), edit].sort(compareReadPositions),
     action: 'edit',
+    position,
     description: describeBaseChange(position, GAP, newBase),
   };
 }
@@ -100,7 +105,7 @@ function addInsertion(trace: EditedCalls, input: BaseInput, editedAt: number): E
 function removeAllEdits({ edits }: EditedCalls): EditResult | null {
   if (edits.length === 0) return null;
   const description = `all bases reverted (${formatCount(edits.length, 'edit')})`;
-  return { edits: [], action: 'revert', description };
+  return { edits: [], action: 'revert', position: null, description };
 }
 
 /** Renumbers the insertions of one call from `start` on, which keeps their offsets consecutive. */

@@ -1,4 +1,5 @@
 import type { Orientation } from '../sequence/read';
+import type { NumberRule } from '../text/parseNumber';
 import { compareReadPositions, type ReadPosition } from '../trace/readPosition';
 import type { Edit } from './edit';
 
@@ -75,4 +76,9 @@ function getPrecedingPosition(trace: EditedCalls, { baseIndex, insertionOffset }
 function countInsertions(trace: EditedCalls, baseIndex: number): number {
   return trace.edits.filter(edit => edit.baseIndex === baseIndex && edit.insertionOffset > 0)
     .length;
+}
+
+/** The rule for a typed, 1-based position. */
+export function getPositionRule(baseCount: number): NumberRule {
+  return { minimum: 1, maximum: baseCount, isInteger: true };
 }

@@ -1,3 +1,4 @@
+import type { ReadPosition } from '../trace/readPosition';
 import { getReadFingerprint } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { describeTrim } from './describeTrim';
@@ -12,6 +13,8 @@ export interface TraceChange {
   before: TraceRevision;
   after: TraceRevision;
   action: 'edit' | 'revert' | 'trim';
+  /** The edited base. Null for a trim and for reverting all bases. */
+  position: ReadPosition | null;
   /** The log text, without the trace's name. */
   description: string;
 }
@@ -28,12 +31,13 @@ export function areRevisionsEqual(first: TraceRevision, second: TraceRevision): 
 }
 
 /** Returns the change that undoes `change`. */
-export function invertChange({ before, after, action, description }: TraceChange): TraceChange {
+export function invertChange(change: TraceChange): TraceChange {
   return {
-    before: after,
-    after: before,
-    action: INVERSE_ACTIONS[action],
-    description: `undo of “${description}”`,
+    before: change.after,
+    after: change.before,
+    action: INVERSE_ACTIONS[change.action],
+    position: change.position,
+    description: `undo of “${change.description}”`,
   };
 }
 

@@ -62,6 +62,11 @@ export function buildTraceRead(
   };
 }
 
+/** Returns the edited read with its trimmed ends. */
+export function buildWholeRead(trace: EditedTrace, flags: readonly MixedPeak[] = []): TraceRead {
+  return buildTraceRead(trace, { start: 0, end: trace.calls.length }, flags);
+}
+
 function indexEdits(edits: readonly Edit[]) {
   const replacementByIndex = new Map<number, string>();
   const insertionsByIndex = new Map<number, Edit[]>();
@@ -100,12 +105,13 @@ export function orientTraceRead(read: TraceRead, orientation: Orientation): Trac
     hasQualities: read.hasQualities,
     effectiveQuals: read.effectiveQuals.slice().reverse(),
     origins: read.origins
-      .map(origin => (origin.flag ? { ...origin, flag: complementFlag(origin.flag) } : origin))
+      .map(origin => (origin.flag ? { ...origin, flag: orientFlag(origin.flag, 'rev') } : origin))
       .reverse(),
   };
 }
 
-function complementFlag(flag: MixedPeak): MixedPeak {
+export function orientFlag(flag: MixedPeak, orientation: Orientation): MixedPeak {
+  if (orientation === 'fwd') return flag;
   return {
     ...flag,
     primary: complementCode(flag.primary),

@@ -1,0 +1,101 @@
+import { useEffect, useState } from 'react';
+import {
+  deleteBase,
+  editBase,
+  insertBase,
+  revertAllBases,
+  revertBase,
+} from '../../../actions/trace/editBases';
+import { redo, undo } from '../../../actions/trace/undoRedo';
+import { useOperation } from '../../../components/useOperation';
+import {
+  clampPosition,
+  getInsertionPosition,
+  stepPosition,
+} from '../../../domain/edits/editPositions';
+import { inspectBase } from '../../../domain/proofreading/inspectBase';
+import type { Orientation } from '../../../domain/sequence/read';
+import type { ReadPosition } from '../../../domain/trace/readPosition';
+import type { TraceRecord } from '../../../domain/trace/traceRecord';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectCanRedo, selectCanUndo, selectFlags } from '../../../state/openTraceSelectors';
+
+/** 'revertedAll' lasts until the next action, and offers to undo that revert. */
+type EditorMode = 'changing' | 'inserting' | 'revertedAll';
+
+interface BaseEditorOptions {
+  isOpen: boolean;
+  trace: TraceRecord;
+  orientation: Orientation;
+  position: ReadPosition;
+  onPositionChange: (position: ReadPosition) => void;
+}
+
+export type BaseEditor = ReturnType<typeof useBaseEditor>;
+
+/** The state and commands of the edit sheet. */
+export function useBaseEditor(options: BaseEditorOptions) {
+  const { isOpen, trace, orientation, onPositionChange } = options;
+  const dispatch = useAppDispatch();
+  const { run, error, clearError } = useOperation();
+  const [mode, setMode] = useState<EditorMode>('changing');
+  const flags = useAppSelector(state => selectFlags(state, trace.id));
+  const canUndo = useAppSelector(state => selectCanUndo(state, trace.id));
+  const canRedo = useAppSelector(state => selectCanRedo(state, trace.id));
+  const position = clampPosition(trace, options.position);
+  const insertionPosition = getInsertionPosition(trace, position, orientation);
+
+  useEffect(() => {
+    if (isOpen) return;
+    setMode('changing');
+    clearError();
+  }, [isOpen, clearError]);
+
+  function runCommand(command: () => Promise<unknown>, nextMode: EditorMode = 'changing') {
+    return run(async () => {
+      await command();
+      setMode(nextMode);
+    });
+  }
+
+  async function applyCode(base: string) {
+    const input = { position, base, orientation };
+    if (mode === 'inserting' && insertionPosition) {
+      await dispatch(insertBase(trace.id, input));
+      onPositionChange(insertionPosition);
+    } else {
+      await dispatch(editBase(trace.id, input));
+    }
+  }
+
+  /** Moves to the affected base, so that no edit changes out of sight. */
+  async function stepHistory(historyAction: typeof undo) {
+    const change = await dispatch(historyAction(trace.id));
+    if (change?.position) onPositionChange(change.position);
+  }
+
+  return {
+    mode,
+    error,
+    position,
+    insertionPosition,
+    previousPosition: stepPosition(trace, position, 'previous', orientation),
+    nextPosition: stepPosition(trace, position, 'next', orientation),
+    inspection: inspectBase(trace, flags, position, orientation),
+    hasEdits: trace.edits.length > 0,
+    canUndo,
+    canRedo,
+    moveToPosition(newPosition: ReadPosition) {
+      setMode('changing');
+      clearError();
+      onPositionChange(newPosition);
+    },
+    toggleInserting: () => setMode(mode === 'inserting' ? 'changing' : 'inserting'),
+    selectCode: (base: string) => runCommand(() => applyCode(base)),
+    deleteBase: () => runCommand(() => dispatch(deleteBase(trace.id, position))),
+    revertBase: () => runCommand(() => dispatch(revertBase(trace.id, position))),
+    revertAllBases: () => runCommand(() => dispatch(revertAllBases(trace.id)), 'revertedAll'),
+    undoChange: () => runCommand(() => stepHistory(undo)),
+    redoChange: () => runCommand(() => stepHistory(redo)),
+  };
+}

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { findMixedPeaks } from '../domain/mixedPeaks/findMixedPeaks';
+import { listReviewItems } from '../domain/proofreading/listReviewItems';
+import { buildTraceRead } from '../domain/trace/traceRead';
+import {
+  selectMeasuredTrace,
+  selectOpenTrace,
+  selectRedoChange,
+  selectUndoChange,
+} from './openTraceSlice';
+import { selectSettings } from './settingsSlice';
+import type { RootState } from './store';
+
+/** The mixed peaks of the whole trace, in the file's orientation. */
+export const selectFlags = createSelector(
+  [selectMeasuredTrace, (state: RootState) => selectSettings(state).mixedPeakShare],
+  (measured, share) => (measured ? findMixedPeaks(measured, share) : []),
+);
+
+/** The trimmed and edited read, in the file's orientation. */
+export const selectKeptRead = createSelector(
+  [selectOpenTrace, selectFlags],
+  (trace, flags) => trace && buildTraceRead(trace, trace.keptRange, flags),
+);
+
+export const selectReviewItems = createSelector([selectOpenTrace, selectFlags], (trace, flags) =>
+  trace ? listReviewItems(trace, flags) : [],
+);
+
+export function selectCanUndo(state: RootState, traceId: string): boolean {
+  return selectUndoChange(state, traceId) !== undefined;
+}
+
+export function selectCanRedo(state: RootState, traceId: string): boolean {
+  return selectRedoChange(state, traceId) !== undefined;
+}
