@@ -1,4 +1,4 @@
-import type { Annotation, FeatureEffect } from './annotateChanges';
+import type { Annotation, FeatureEffect } from './annotateVariants';
 import type { CodingEffect } from './findCodingEffect';
 
 export const CODING_EFFECT_LABELS: Record<CodingEffect['kind'], string> = {

@@ -1,9 +1,10 @@
+import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
 import type { Feature, FeaturePart } from '../reference/reference';
-import { intersectRanges, splitAtOrigin, wrapIndex } from '../reference/referenceRanges';
+import { intersectRanges } from '../reference/referenceRanges';
 import { containsIndex, getRangeLength } from '../sequence/indexRange';
-import type { SequenceChange } from './sequenceChange';
+import type { Variant } from './variant';
 
-/** A change in a feature's own coordinates: its joined parts, read 5' to 3'. */
+/** A variant in a feature's own coordinates: its joined parts, read 5' to 3'. */
 export interface FeatureLocation {
   /** The first replaced base, or the base that follows an insertion. */
   offset: number;
@@ -11,14 +12,14 @@ export interface FeatureLocation {
   strand: FeaturePart['strand'];
 }
 
-/** Returns null when `change` leaves `feature` intact, as an insertion beside it does. */
-export function locateChange(
+/** Returns null when `variant` leaves `feature` intact, as an insertion beside it does. */
+export function locateVariant(
   feature: Feature,
-  change: SequenceChange,
+  variant: Variant,
   baseCount: number,
 ): FeatureLocation | null {
-  if (change.start === change.end) return locateInsertion(feature, change.start, baseCount);
-  const changedRanges = splitAtOrigin(change, baseCount);
+  if (variant.start === variant.end) return locateInsertion(feature, variant.start, baseCount);
+  const changedRanges = splitAtOrigin(variant, baseCount);
   let location: FeatureLocation | null = null;
   let partOffset = 0;
   for (const part of feature.parts) {

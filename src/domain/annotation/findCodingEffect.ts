@@ -82,11 +82,12 @@ export function findIndelEffect(
   if ((insertedBases.length - replacedCount) % CODON_LENGTH !== 0)
     return { ...effect, kind: 'frameshift' };
 
-  // The whole codons that the change touches, before and after it.
+  // The whole codons that the variant touches, before and after it.
   const readBases = (start: number, count: number) =>
     readFeatureBases(feature, start, count, index => sequence[index]);
   const prefix = readBases(codonOffset, offset - codonOffset);
-  const suffix = readBases(offset + replacedCount, (CODON_LENGTH - prefix.length) % CODON_LENGTH);
+  const touchedCount = Math.ceil((prefix.length + replacedCount) / CODON_LENGTH) * CODON_LENGTH;
+  const suffix = readBases(offset + replacedCount, touchedCount - prefix.length - replacedCount);
   const referenceBases = prefix + readBases(offset, replacedCount) + suffix;
   const observedBases =
     prefix + (strand === 1 ? insertedBases : reverseComplement(insertedBases)) + suffix;

@@ -1,5 +1,7 @@
-import { formatCount } from '../text/formatNumbers';
-import type { Reference, ReferenceSummary } from './reference';
+import type { IndexRange } from '../sequence/indexRange';
+import { formatCount, formatRange } from '../text/formatNumbers';
+import type { Feature, Reference, ReferenceSummary } from './reference';
+import { mergeRanges } from './referenceRanges';
 
 /** Returns text such as "4,655 bases · circular · 12 features". */
 export function describeReference(reference: Reference | ReferenceSummary): string {
@@ -9,5 +11,20 @@ export function describeReference(reference: Reference | ReferenceSummary): stri
       : reference;
   const facts = [formatCount(baseCount, 'base'), reference.circular ? 'circular' : 'linear'];
   if (featureCount > 0) facts.push(formatCount(featureCount, 'feature'));
+  return facts.join(' · ');
+}
+
+/** Returns text such as "1–120, 480–512 and 3 more". */
+export function formatRanges(ranges: readonly IndexRange[], maximumCount = Infinity): string {
+  const listed = ranges.slice(0, maximumCount).map(formatRange).join(', ');
+  return ranges.length > maximumCount
+    ? `${listed} and ${ranges.length - maximumCount} more`
+    : listed;
+}
+
+/** Returns text such as "CDS · 7–885 · reverse". */
+export function describeFeature({ type, parts }: Feature): string {
+  const facts = [type.replace(/_/g, ' '), formatRanges(mergeRanges(parts), 2)];
+  if (parts[0].strand === -1) facts.push('reverse');
   return facts.join(' · ');
 }

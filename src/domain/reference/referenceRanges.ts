@@ -1,21 +1,5 @@
 import type { IndexRange } from '../sequence/indexRange';
 
-/** Maps any integer, negative ones included, onto a circle of `baseCount` bases. */
-export function wrapIndex(index: number, baseCount: number): number {
-  return ((index % baseCount) + baseCount) % baseCount;
-}
-
-/** Returns a range that may run past either end of a circle as one or two ranges inside it. */
-export function splitAtOrigin(range: IndexRange, baseCount: number): IndexRange[] {
-  const start = wrapIndex(range.start, baseCount);
-  const end = start + Math.min(range.end - range.start, baseCount);
-  if (end <= baseCount) return [{ start, end }];
-  return [
-    { start, end: baseCount },
-    { start: 0, end: end - baseCount },
-  ];
-}
-
 /** Returns the non-empty intersection of each range in `first` with each range in `second`. */
 export function intersectRanges(
   first: readonly IndexRange[],

@@ -1,8 +1,8 @@
 import type { Feature, Reference } from '../reference/reference';
 import { isKnownGeneticCode } from '../sequence/geneticCodes';
-import { locateChange } from './featureCoordinates';
+import { locateVariant } from './featureCoordinates';
 import { findIndelEffect, findSubstitutionEffect, type CodingEffect } from './findCodingEffect';
-import { getChangeType, type SequenceChange } from './sequenceChange';
+import { getVariantType, type Variant } from './variant';
 
 export interface FeatureEffect {
   featureName: string;
@@ -10,24 +10,24 @@ export interface FeatureEffect {
   coding: CodingEffect | null;
 }
 
-/** The features that one change lies in, coding ones first. */
+/** The features that one variant lies in, coding ones first. */
 export type Annotation = readonly FeatureEffect[];
 
-type AnnotatedSequence = Pick<Reference, 'sequence' | 'features'>;
+export type AnnotatedSequence = Pick<Reference, 'sequence' | 'features'>;
 
-/** Annotates the changes of one molecule, so that substitutions in one codon are read together. */
-export function annotateChanges(
+/** Annotates the variants of one molecule, so that substitutions in one codon are read together. */
+export function annotateVariants(
   reference: AnnotatedSequence,
-  changes: readonly SequenceChange[],
+  variants: readonly Variant[],
 ): Annotation[] {
   const substitutions = new Map(
-    changes
-      .filter(change => getChangeType(change) === 'sub')
+    variants
+      .filter(variant => getVariantType(variant) === 'sub')
       .map(({ start, bases }) => [start, bases]),
   );
-  return changes.map(change => {
+  return variants.map(variant => {
     const effects = reference.features.flatMap(
-      feature => findFeatureEffect(reference.sequence, feature, change, substitutions) ?? [],
+      feature => findFeatureEffect(reference.sequence, feature, variant, substitutions) ?? [],
     );
     return [
       ...effects.filter(effect => effect.coding),
@@ -39,17 +39,17 @@ export function annotateChanges(
 function findFeatureEffect(
   sequence: string,
   feature: Feature,
-  change: SequenceChange,
+  variant: Variant,
   substitutions: ReadonlyMap<number, string>,
 ): FeatureEffect | null {
-  const location = locateChange(feature, change, sequence.length);
+  const location = locateVariant(feature, variant, sequence.length);
   if (!location) return null;
   const featureName = feature.name;
   if (feature.type !== 'CDS' || !isKnownGeneticCode(feature.geneticCodeId)) {
     return { featureName, coding: null };
   }
-  if (getChangeType(change) !== 'sub') {
-    return { featureName, coding: findIndelEffect(sequence, feature, location, change.bases) };
+  if (getVariantType(variant) !== 'sub') {
+    return { featureName, coding: findIndelEffect(sequence, feature, location, variant.bases) };
   }
   const getObservedBase = (index: number) => substitutions.get(index) ?? sequence[index];
   return {

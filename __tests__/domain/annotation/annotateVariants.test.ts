@@ -1,4 +1,4 @@
-import { annotateChanges } from '../../../src/domain/annotation/annotateChanges';
+import { annotateVariants } from '../../../src/domain/annotation/annotateVariants';
 import { describeAnnotation } from '../../../src/domain/annotation/describeAnnotation';
 import { reverseComplement } from '../../../src/domain/sequence/iupac';
 import { buildFeature } from '../../../test/referenceSamples';
@@ -11,8 +11,8 @@ const substitute = (start, bases) => ({ start, end: start + 1, bases });
 const insert = (start, bases) => ({ start, end: start, bases });
 const remove = (start, end) => ({ start, end, bases: '' });
 
-function describeChanges(changes, features = [FORWARD_GENE], sequence = SEQUENCE) {
-  return annotateChanges({ sequence, features }, changes).map(describeAnnotation);
+function describeVariants(variants, features = [FORWARD_GENE], sequence = SEQUENCE) {
+  return annotateVariants({ sequence, features }, variants).map(describeAnnotation);
 }
 
 test.each([
@@ -30,20 +30,20 @@ test.each([
   ['gene: stop at W3', remove(9, 12)],
   ['gene: stop lost at *6', remove(17, 21)],
   ['gene: start codon changed at M1', remove(0, 5)],
-])('reports "%s"', (expected, change) => {
-  expect(describeChanges([change])).toEqual([expected]);
+])('reports "%s"', (expected, variant) => {
+  expect(describeVariants([variant])).toEqual([expected]);
 });
 
 test.each([
   ['a substitution before it', substitute(1, 'A')],
   ['an insertion before its first base', insert(2, 'A')],
   ['an insertion after its last base', insert(20, 'C')],
-])('leaves a feature out of %s', (_description, change) => {
-  expect(describeChanges([change])).toEqual(['']);
+])('leaves a feature out of %s', (_description, variant) => {
+  expect(describeVariants([variant])).toEqual(['']);
 });
 
 test('reads two substitutions in one codon together', () => {
-  expect(describeChanges([substitute(5, 'A'), substitute(6, 'G')])).toEqual(
+  expect(describeVariants([substitute(5, 'A'), substitute(6, 'G')])).toEqual(
     Array(2).fill('gene: silent S2S (TCT→AGT)'),
   );
 });
@@ -51,9 +51,9 @@ test('reads two substitutions in one codon together', () => {
 test.each([
   ['gene: missense S2T (TCT→ACT)', substitute(16, 'T')],
   ['gene: stop at W3', insert(13, 'GTT')],
-])('reports "%s" on the reverse strand', (expected, change) => {
+])('reports "%s" on the reverse strand', (expected, variant) => {
   const gene = buildFeature('gene', [[2, 20, -1]]);
-  expect(describeChanges([change], [gene], reverseComplement(SEQUENCE))).toEqual([expected]);
+  expect(describeVariants([variant], [gene], reverseComplement(SEQUENCE))).toEqual([expected]);
 });
 
 test('reads a codon across a join', () => {
@@ -61,7 +61,7 @@ test('reads a codon across a join', () => {
     [0, 4, 1],
     [9, 14, 1],
   ]);
-  expect(describeChanges([substitute(9, 'A')], [gene], 'ATGT' + 'GGGGG' + 'CTTAA')).toEqual([
+  expect(describeVariants([substitute(9, 'A')], [gene], 'ATGT' + 'GGGGG' + 'CTTAA')).toEqual([
     'gene: missense S2Y (TCT→TAT)',
   ]);
 });
@@ -77,31 +77,31 @@ describe('across the origin', () => {
     ['gene: missense S2Y (TCT→TAT)', substitute(0, 'A')],
     ['gene: frameshift at S2', insert(14, 'A')],
     ['gene: in frame at S2', remove(13, 16)],
-  ])('reports "%s"', (expected, change) => {
-    expect(describeChanges([change], [gene], sequence)).toEqual([expected]);
+  ])('reports "%s"', (expected, variant) => {
+    expect(describeVariants([variant], [gene], sequence)).toEqual([expected]);
   });
 });
 
 test('translates with the genetic code of the feature', () => {
-  expect(describeChanges([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 2 }])).toEqual([
+  expect(describeVariants([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 2 }])).toEqual([
     'gene: silent W3W (TGG→TGA)',
   ]);
 });
 
 test('does not translate with an unknown genetic code', () => {
-  expect(describeChanges([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 99 }])).toEqual([
-    'gene',
-  ]);
+  expect(describeVariants([substitute(10, 'A')], [{ ...FORWARD_GENE, geneticCodeId: 99 }])).toEqual(
+    ['gene'],
+  );
 });
 
 test('takes the frame from codonStart', () => {
   const gene = buildFeature('gene', [[3, 20, 1]], { codonStart: 3 });
-  expect(describeChanges([substitute(5, 'A')], [gene])).toEqual(['gene: missense S1T (TCT→ACT)']);
+  expect(describeVariants([substitute(5, 'A')], [gene])).toEqual(['gene: missense S1T (TCT→ACT)']);
 });
 
-test('lists every feature of a change, coding ones first', () => {
+test('lists every feature of a variant, coding ones first', () => {
   const insertFeature = buildFeature('insert', [[0, 22, 1]], { type: 'misc_feature' });
-  expect(describeChanges([remove(11, 12)], [insertFeature, FORWARD_GENE])).toEqual([
+  expect(describeVariants([remove(11, 12)], [insertFeature, FORWARD_GENE])).toEqual([
     'gene: frameshift at K4; insert',
   ]);
 });

@@ -1,0 +1,47 @@
+import { buildPolygonPath } from '../../chromatogram/shapes';
+import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
+import { intersectRanges } from '../referenceRanges';
+
+const MINIMUM_MARK_WIDTH_PX = 2;
+
+/** The part of the reference that fills the map's width. */
+export interface LinearScale {
+  viewRange: IndexRange;
+  widthPx: number;
+}
+
+/** Returns the visible parts of `ranges` in pixels, each wide enough to be seen. */
+export function toPixelRanges(
+  ranges: readonly IndexRange[],
+  { viewRange, widthPx }: LinearScale,
+): IndexRange[] {
+  const toPx = (index: number) => ((index - viewRange.start) * widthPx) / getRangeLength(viewRange);
+  return intersectRanges(ranges, [viewRange]).map(range => {
+    const start = Math.min(toPx(range.start), widthPx - MINIMUM_MARK_WIDTH_PX);
+    return { start, end: Math.max(toPx(range.end), start + MINIMUM_MARK_WIDTH_PX) };
+  });
+}
+
+export function toReferenceIndex(xPx: number, { viewRange, widthPx }: LinearScale): number {
+  const index = viewRange.start + Math.floor((xPx / widthPx) * getRangeLength(viewRange));
+  return Math.min(viewRange.end - 1, Math.max(viewRange.start, index));
+}
+
+/** Points right for `direction` 1 and left for -1. For 0 it is a plain bar. */
+export function buildArrowPath(
+  pixelRange: IndexRange,
+  topPx: number,
+  heightPx: number,
+  direction: number,
+): string {
+  const [tailPx, tipPx] =
+    direction < 0 ? [pixelRange.end, pixelRange.start] : [pixelRange.start, pixelRange.end];
+  const shoulderPx = tipPx - direction * Math.min(5, getRangeLength(pixelRange) / 2);
+  return buildPolygonPath([
+    [tailPx, topPx],
+    [shoulderPx, topPx],
+    [tipPx, topPx + heightPx / 2],
+    [shoulderPx, topPx + heightPx],
+    [tailPx, topPx + heightPx],
+  ]);
+}
