@@ -18,6 +18,7 @@ export interface TraceFilter {
 export interface TraceSummaryStore {
   list(filter: TraceFilter, sort: TraceSort, page: Page): Promise<TraceSummary[]>;
   listIds(filter: TraceFilter, sort: TraceSort): Promise<string[]>;
+  count(filter: TraceFilter): Promise<number>;
   findDuplicate(fileName: string, sha256: string): Promise<TraceSummary | null>;
 }
 
@@ -27,13 +28,17 @@ const ORDER_BY_SORT: Record<TraceSort, string> = {
   quality: 'q20_count DESC, sort_key',
 };
 
-function buildListClauses({ searchText, batchId, verdict, ids }: TraceFilter, sort: TraceSort) {
-  const where = buildWhereClause({
+function buildFilterClause({ searchText, batchId, verdict, ids }: TraceFilter) {
+  return buildWhereClause({
     'instr(search_key, ?) > 0': searchText && getSearchKey(searchText.trim()),
     'batch_id = ?': batchId,
     'verdict = ?': verdict,
     'id IN (SELECT value FROM json_each(?))': ids && JSON.stringify(ids),
   });
+}
+
+function buildListClauses(filter: TraceFilter, sort: TraceSort) {
+  const where = buildFilterClause(filter);
   return {
     sql: `${where.sql} ORDER BY ${ORDER_BY_SORT[sort]}, rowid`,
     parameters: where.parameters,
@@ -61,6 +66,13 @@ export function createTraceSummaryStore(driver: SqlDriver): TraceSummaryStore {
         parameters,
       );
       return rows.map(row => row.id);
+    },
+
+    async count(filter) {
+      const where = buildFilterClause(filter);
+      const sql = `SELECT count(*) AS row_count FROM traces ${where.sql}`;
+      const [row] = await selectRows<{ row_count: number }>(driver, sql, where.parameters);
+      return row.row_count;
     },
 
     async findDuplicate(fileName, sha256) {

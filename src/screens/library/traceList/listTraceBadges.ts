@@ -1,0 +1,30 @@
+import type { Tone } from '../../../components/theme/tones';
+import { formatCount } from '../../../domain/text/formatNumbers';
+import { formatReadPosition } from '../../../domain/trace/readPosition';
+import type { TraceSummary } from '../../../domain/trace/traceRecord';
+import { VERDICT_LABELS } from '../../../domain/verdicts/readVerdict';
+import { TONE_BY_VERDICT } from './verdictTones';
+
+interface TraceBadge {
+  label: string;
+  tone: Tone;
+}
+
+/** Returns what sets a trace apart, most serious first. A good, unedited trace has no badge. */
+export function listTraceBadges(trace: TraceSummary): TraceBadge[] {
+  const { mixedStretch, verdict } = trace;
+  const badges: TraceBadge[] = [];
+  const isVerdictRedundant = verdict.kind === 'mixed' && mixedStretch !== null;
+  if (verdict.kind !== 'good' && !isVerdictRedundant) {
+    badges.push({ label: VERDICT_LABELS[verdict.kind], tone: TONE_BY_VERDICT[verdict.kind] });
+  }
+  if (trace.keptLength === 0) badges.push({ label: 'No usable sequence', tone: 'neutral' });
+  if (mixedStretch) {
+    const position = formatReadPosition({ baseIndex: mixedStretch.start, insertionOffset: 0 });
+    badges.push({ label: `Mixed from ${position}`, tone: 'warning' });
+  }
+  if (trace.editCount > 0)
+    badges.push({ label: formatCount(trace.editCount, 'edit'), tone: 'accent' });
+  if (trace.isSample) badges.push({ label: 'Sample', tone: 'neutral' });
+  return badges;
+}
