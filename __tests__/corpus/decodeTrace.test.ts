@@ -12,6 +12,9 @@ const REFUSAL_REASONS = {
   'traces/seqtrace/error-wrong_version.ab1': 'truncated',
 };
 
+/** LANE 1 is declared as two 1-byte elements in these files, so Biopython gives no lane. */
+const MISDECLARED_LANES = { 'traces/staden/Sample_671.ab1': 6, 'traces/staden/Sample 545': 45 };
+
 const readablePaths = listReadableCorpusPaths();
 const readExpected = path => readCorpusJson(`${path.replace(/^traces/, 'expected')}.json`);
 const decodeCorpusFile = path => decodeTrace(readCorpusBytes(path));
@@ -41,7 +44,7 @@ test.each(readablePaths.filter(path => readExpected(path).format === 'abif'))(
       instrument: run.instrument ?? run.model ?? undefined,
       dyeSet: run.dyeSet ?? undefined,
       runDate: run.runDate ?? undefined,
-      lane: run.lane ?? undefined,
+      lane: run.lane ?? MISDECLARED_LANES[path],
       well: run.well ?? undefined,
     });
   },

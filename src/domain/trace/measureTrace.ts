@@ -15,6 +15,10 @@ const WINDOW_RADIUS = 0.3;
 /** Some base callers fill the quality field with 0 and 1 instead of omitting it. */
 const MAXIMUM_PLACEHOLDER_QUALITY = 1;
 
+export function hasQualityValues(quals: readonly number[]): boolean {
+  return quals.some(quality => quality > MAXIMUM_PLACEHOLDER_QUALITY);
+}
+
 export function measureTrace({ calls, quals, peaks, channels }: CalledSignal): MeasuredTrace {
   const spacings = computePeakSpacings(peaks, channels.A.length);
   const windowRadii = spacings.map(spacing => Math.floor(spacing * WINDOW_RADIUS));
@@ -27,7 +31,7 @@ export function measureTrace({ calls, quals, peaks, channels }: CalledSignal): M
   });
   const peakHeights = { A, C, G, T };
 
-  const hasQualities = quals.some(quality => quality > MAXIMUM_PLACEHOLDER_QUALITY);
+  const hasQualities = hasQualityValues(quals);
   return {
     calls,
     peaks,

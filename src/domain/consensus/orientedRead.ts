@@ -1,0 +1,60 @@
+import { isTwoBaseCode } from '../mixedPeaks/findMixedPeaks';
+import { complementCode, GAP, reverseComplement } from '../sequence/iupac';
+import type { Read } from '../sequence/read';
+import { hasQualityValues } from '../trace/measureTrace';
+import type { ReadPosition } from '../trace/readPosition';
+import type { TraceRead } from '../trace/traceRead';
+import type { ReadRole } from './consensus';
+import type { ColumnCall } from './resolveColumn';
+
+/** A plain read, or a TraceRead, whose flags and edits then count. In the file's orientation. */
+export type ConsensusRead = Read & Partial<TraceRead>;
+
+/** A read in the direction of the consensus. Every `index` is an index in `bases`. */
+export interface OrientedRead extends Read {
+  hasQualities: boolean;
+  isFlagged(index: number): boolean;
+  getEffectiveQuality(index: number): number;
+  getPosition(index: number): ReadPosition;
+  getCall(index: number): ColumnCall;
+  /** Returns the gap between `index - 1` and `index`, which has their lower quality. */
+  getGapCall(index: number): ColumnCall;
+}
+
+/** Origins are mapped on request, since only the few conflict columns need them. */
+export function createOrientedRead(read: ConsensusRead, role: ReadRole): OrientedRead {
+  const isReverse = role === 'reverse';
+  const bases = isReverse ? reverseComplement(read.bases) : read.bases;
+  const quals = isReverse ? read.quals.slice().reverse() : read.quals;
+  const getSourceIndex = (index: number) => (isReverse ? bases.length - 1 - index : index);
+
+  function getMixedCode(index: number): string | null {
+    if (isTwoBaseCode(bases[index])) return bases[index];
+    const origin = read.origins?.[getSourceIndex(index)];
+    if (!origin?.flag || origin.isEdited || !isTwoBaseCode(origin.flag.iupac)) return null;
+    return isReverse ? complementCode(origin.flag.iupac) : origin.flag.iupac;
+  }
+
+  return {
+    bases,
+    quals,
+    hasQualities: read.hasQualities ?? hasQualityValues(quals),
+    isFlagged: index => Boolean(read.origins?.[getSourceIndex(index)].flag),
+    getEffectiveQuality: index => (read.effectiveQuals ?? read.quals)[getSourceIndex(index)],
+    getPosition(index) {
+      const sourceIndex = getSourceIndex(index);
+      const { baseIndex = sourceIndex, insertionOffset = 0 } = read.origins?.[sourceIndex] ?? {};
+      return { baseIndex, insertionOffset };
+    },
+    getCall: index => ({
+      code: bases[index],
+      quality: quals[index],
+      mixedCode: getMixedCode(index),
+    }),
+    getGapCall: index => ({
+      code: GAP,
+      quality: Math.min(quals[index - 1], quals[index]),
+      mixedCode: null,
+    }),
+  };
+}
