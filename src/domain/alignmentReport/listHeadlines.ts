@@ -1,0 +1,132 @@
+import type { LargeEvent, UnalignedEnd } from '../alignment/alignment';
+import { describeGenotype } from '../genotype/describeGenotype';
+import type { MixedSite } from '../genotype/mixedSites';
+import type { AlignmentBody } from '../results/alignmentRecord';
+import { formatCount, formatInteger, formatPercent } from '../text/formatNumbers';
+import {
+  formatReadSpan,
+  formatReferenceSpan,
+  getTraceName,
+  listAlignmentViews,
+  type AlignmentView,
+} from './alignmentViews';
+import { formatSiteBases } from './findingTables';
+
+const MAXIMUM_NAMED_SITE_COUNT = 4;
+
+export interface Headline {
+  /** 'warning' when the identity alone would mislead. */
+  tone: 'warning' | 'accent' | 'neutral';
+  title: string;
+  detail: string;
+}
+
+const NO_ALIGNMENT_HEADLINE: Headline = {
+  tone: 'warning',
+  title: 'No significant alignment',
+  detail:
+    'Neither strand matches this reference better than chance. Check the reference and the trim.',
+};
+
+/** Lists what a reader must know before the figures, most important first. */
+export function listHeadlines(body: AlignmentBody): Headline[] {
+  const genotypeHeadlines = body.genotypes.map((genotype): Headline => {
+    const { title, detail } = describeGenotype(genotype);
+    const prefix = body.positions ? '' : `Seen in ${getTraceName(body, genotype.traceId)}. `;
+    return { tone: 'warning', title, detail: prefix + detail };
+  });
+  // After a split this is an allele, whose alignment is free of the mixture's artefacts.
+  const [view] = listAlignmentViews(body);
+  if (!view) return [NO_ALIGNMENT_HEADLINE, ...genotypeHeadlines];
+  return [
+    ...genotypeHeadlines,
+    ...describePartialMatch(view),
+    ...describeLargeEvents(view),
+    ...describeMixedSites(body.mixedSites),
+    ...describeOverhang(view),
+    ...describeOriginCrossing(view),
+  ];
+}
+
+/** Returns the result in one line, for a list row and the log. */
+export function describeOutcome(body: AlignmentBody): string {
+  const headlines = listHeadlines(body);
+  const listTitles = (tone: Headline['tone']) =>
+    headlines.filter(headline => headline.tone === tone).map(headline => headline.title);
+  const warnings = new Set(listTitles('warning'));
+  if (warnings.size > 0 || !body.alignment) return [...warnings].join('; ');
+  return [
+    `${formatPercent(body.alignment.identity, 1)} identity`,
+    formatCount(body.differences.length, 'difference'),
+    ...listTitles('accent'),
+  ].join(', ');
+}
+
+function formatUnalignedEnds(view: AlignmentView, kind: UnalignedEnd['kind']): string {
+  return view.alignment.coverage.unalignedEnds
+    .filter(end => end.kind === kind)
+    .map(end => formatReadSpan(view, end.readRange))
+    .join(' and ');
+}
+
+function describePartialMatch(view: AlignmentView): Headline[] {
+  const unmatchedSpans = formatUnalignedEnds(view, 'unmatched');
+  if (!unmatchedSpans) return [];
+  const { alignment } = view;
+  const detail =
+    `Only bases ${formatReadSpan(view, alignment.readRange)} match, at reference ` +
+    `${formatReferenceSpan(alignment)}. Bases ${unmatchedSpans} are good sequence that does not.`;
+  return [{ tone: 'warning', title: 'Partial match', detail }];
+}
+
+function describeOverhang(view: AlignmentView): Headline[] {
+  const overhangSpans = formatUnalignedEnds(view, 'pastReferenceEnd');
+  if (!overhangSpans) return [];
+  const detail = `Bases ${overhangSpans} were not compared.`;
+  return [{ tone: 'neutral', title: 'The read runs past the end of the reference', detail }];
+}
+
+function describeOriginCrossing({ alignment }: AlignmentView): Headline[] {
+  if (alignment.referenceRanges.length === 1) return [];
+  const detail = `The read passes base ${formatInteger(alignment.referenceLength)} and carries on at base 1.`;
+  return [{ tone: 'neutral', title: 'Across the origin', detail }];
+}
+
+function describeLargeEvents({ alignment, allele }: AlignmentView): Headline[] {
+  return alignment.largeEvents
+    .filter(event => !allele?.indels.some(indel => indel.column === event.column))
+    .map(event => ({
+      tone: 'warning',
+      title: describeLargeEvent(event),
+      detail: 'The read matches on both sides of it. The identity does not count it.',
+    }));
+}
+
+function describeLargeEvent({ type, ref, read, refPos, isTandemDuplication }: LargeEvent): string {
+  const position = formatInteger(refPos);
+  switch (type) {
+    case 'del':
+      return `${formatInteger(ref.length)}-base deletion at ${position}`;
+    case 'ins':
+      return `${formatInteger(read.length)}-base ${isTandemDuplication ? 'duplication' : 'insertion'} at ${position}`;
+    case 'replacement':
+      return `${formatCount(ref.length, 'base')} at ${position} replaced by ${formatInteger(read.length)}`;
+  }
+}
+
+function describeMixedSites(allSites: readonly MixedSite[]): Headline[] {
+  const sites = allSites.filter(site => site.otherStrand !== 'clean');
+  if (sites.length === 0) return [];
+  const confirmedSites = sites.filter(site => site.otherStrand === 'mixed');
+  const title = formatCount(sites.length, 'mixed site');
+  return [{ tone: 'accent', title, detail: describeConfirmedSites(confirmedSites) }];
+}
+
+function describeConfirmedSites(sites: readonly MixedSite[]): string {
+  if (sites.length === 0) return 'Seen on one strand only.';
+  if (sites.length > MAXIMUM_NAMED_SITE_COUNT) return `Both strands show ${sites.length} of them.`;
+  const descriptions = sites.map(
+    site => `${formatSiteBases(site)} at ${formatInteger(site.referenceIndex + 1)}`,
+  );
+  return `Both strands show ${descriptions.join(', ')}.`;
+}
