@@ -1,6 +1,5 @@
 import type { IndexRange } from '../sequence/indexRange';
 import type { Orientation } from '../sequence/read';
-import type { ReadPosition } from '../trace/readPosition';
 
 export const READ_ROLES = ['forward', 'reverse'] as const;
 export type ReadRole = (typeof READ_ROLES)[number];
@@ -34,8 +33,6 @@ export interface Conflict {
   rule: ConflictRule;
   /** Index in `Consensus.rows`. */
   columnIndex: number;
-  /** Each read's base in this column or, for a gap, its base in the column before the gap. */
-  readPositions: ByRole<ReadPosition>;
 }
 
 export interface OverlapAgreement {

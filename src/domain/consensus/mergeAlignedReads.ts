@@ -46,7 +46,6 @@ export function mergeAlignedReads(
       result: code,
       rule,
       columnIndex: overlapStart + index,
-      readPositions: mapRoles(role => reads[role].getPosition(nextIndexes[role] - 1)),
     });
   }
 

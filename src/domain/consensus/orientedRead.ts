@@ -2,7 +2,6 @@ import { isTwoBaseCode } from '../mixedPeaks/findMixedPeaks';
 import { complementCode, GAP, reverseComplement } from '../sequence/iupac';
 import type { Read } from '../sequence/read';
 import { hasQualityValues } from '../trace/measureTrace';
-import type { ReadPosition } from '../trace/readPosition';
 import type { TraceRead } from '../trace/traceRead';
 import type { ReadRole } from './consensus';
 import type { ColumnCall } from './resolveColumn';
@@ -15,7 +14,6 @@ export interface OrientedRead extends Read {
   hasQualities: boolean;
   isFlagged(index: number): boolean;
   getEffectiveQuality(index: number): number;
-  getPosition(index: number): ReadPosition;
   getCall(index: number): ColumnCall;
   /** Returns the gap between `index - 1` and `index`, which has their lower quality. */
   getGapCall(index: number): ColumnCall;
@@ -41,11 +39,6 @@ export function createOrientedRead(read: ConsensusRead, role: ReadRole): Oriente
     hasQualities: read.hasQualities ?? hasQualityValues(quals),
     isFlagged: index => Boolean(read.origins?.[getSourceIndex(index)].flag),
     getEffectiveQuality: index => (read.effectiveQuals ?? read.quals)[getSourceIndex(index)],
-    getPosition(index) {
-      const sourceIndex = getSourceIndex(index);
-      const { baseIndex = sourceIndex, insertionOffset = 0 } = read.origins?.[sourceIndex] ?? {};
-      return { baseIndex, insertionOffset };
-    },
     getCall: index => ({
       code: bases[index],
       quality: quals[index],
