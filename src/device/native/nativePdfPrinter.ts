@@ -1,10 +1,10 @@
 import { moveFile, unlink } from '@dr.pogodin/react-native-fs';
 import { printToFileAsync, type FilePrintOptions } from 'expo-print';
+import { PAGE_MARGIN_MM } from '../../domain/reports/reportStyles';
 import type { PdfPrinter } from '../services';
 import { parseFileUrl } from './paths';
 import { runFileWrite } from './runFileWrite';
 
-const PAGE_MARGIN_MM = 15;
 const POINTS_PER_MM = 72 / 25.4;
 const MARGIN_POINTS = PAGE_MARGIN_MM * POINTS_PER_MM;
 
