@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Text as SvgText, type ColumnMajorTransformMatrix } from 'react-native-svg';
 import {
   CURVE_WIDTH_PX,
   GLYPH_ADVANCE,
@@ -11,9 +11,16 @@ import {
 } from '../../domain/chromatogram/shapes';
 import { isBase } from '../../domain/sequence/iupac';
 import { useTheme, type Theme } from '../theme/theme';
-import { FONTS } from '../theme/tokens';
 
-const PATH_TRANSFORM = [{ scale: 1 / PATH_UNITS_PER_PX }];
+const PATH_SCALE = 1 / PATH_UNITS_PER_PX;
+/** A matrix is the one form of transform that react-native-svg does not parse at each render. */
+const PATH_TRANSFORM: ColumnMajorTransformMatrix = [PATH_SCALE, 0, 0, PATH_SCALE, 0, 0];
+
+/**
+ * A family name, unlike the theme's fonts. Given a font's own name, react-native-svg discards its
+ * weight on iOS and reads its file again at every draw on Android. MainApplication registers it.
+ */
+const FONT_FAMILY = 'JetBrains Mono';
 
 interface ShapeCanvasProps {
   shapes: readonly Shape[];
@@ -76,7 +83,8 @@ function renderShape(shape: Shape, theme: Theme) {
           x={listGlyphLefts(shape)}
           y={shape.baselinePx}
           fill={color}
-          fontFamily={shape.isBold ? FONTS.monoBold : FONTS.mono}
+          fontFamily={FONT_FAMILY}
+          fontWeight={shape.isBold ? 'bold' : 'normal'}
           fontSize={shape.fontSize}
         >
           {shape.labels.map(label => label.text).join('')}

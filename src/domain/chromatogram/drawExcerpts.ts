@@ -10,7 +10,7 @@ import { drawCalls } from './layers/drawCalls';
 import { drawCurves } from './layers/drawCurves';
 import { drawEditMarks } from './layers/drawEditMarks';
 import type { PositionedLetter } from './layers/layerFrame';
-import { findLetterIndex } from './layoutQueries';
+import { findLetter } from './layoutQueries';
 import { planColumnRuns } from './planColumnRuns';
 import { buildRectanglePath, type Shape } from './shapes';
 import { computeLocalPeakHeight } from './typicalPeakHeight';
@@ -46,7 +46,7 @@ function drawHighlight(leftPx: number, widthPx: number, heightPx: number): Shape
 export function drawFocusExcerpt(frame: ExcerptFrame, focus: ReadPosition): Shape[] {
   const { trace, channels, orientation, widthPx, heightPx } = frame;
   const layout = getChromatogramLayout(trace, orientation);
-  const { x, baseIndex } = layout.letters[findLetterIndex(layout, focus)];
+  const { x, baseIndex } = findLetter(layout, focus);
   const pxPerUnit = Math.min(MAXIMUM_PX_PER_UNIT, widthPx / EXCERPT_BASE_COUNT);
   const halfWidth = widthPx / pxPerUnit / 2;
   const signal = { channels, referenceHeight: computeLocalPeakHeight(trace, baseIndex) };
@@ -68,7 +68,7 @@ export function drawColumnExcerpt(frame: ExcerptFrame, options: ColumnOptions): 
 
   const letters = columns.flatMap((position, columnIndex) => {
     if (!position) return [];
-    const letter = layout.letters[findLetterIndex(layout, position)];
+    const letter = findLetter(layout, position);
     // A saved result can name an inserted base that has since been removed.
     if (compareReadPositions(letter, position) !== 0) return [];
     return [{ letter, centerPx: (columnIndex + 0.5) * columnWidth }];

@@ -25,10 +25,12 @@ export function findLettersInSpan(layout: ChromatogramLayout, span: Span): Index
   };
 }
 
-export function findNearestLetterIndex(layout: ChromatogramLayout, x: number): number {
+export function findNearestLetter(layout: ChromatogramLayout, x: number): Letter {
+  const { letters } = layout;
   const nextIndex = countLeadingLetters(layout, letter => letter.x < x);
-  if (nextIndex === layout.letters.length) return nextIndex - 1;
-  return nextIndex > 0 && x < getBoundaryX(layout, nextIndex) ? nextIndex - 1 : nextIndex;
+  const previous = letters[Math.max(nextIndex - 1, 0)];
+  const next = letters[Math.min(nextIndex, letters.length - 1)];
+  return x - previous.x < next.x - x ? previous : next;
 }
 
 /** Returns the index of the letter at `position`, or of a neighbour for a removed insertion. */
@@ -38,6 +40,10 @@ export function findLetterIndex(layout: ChromatogramLayout, position: ReadPositi
       ? countLeadingLetters(layout, letter => compareReadPositions(letter, position) <= 0) - 1
       : countLeadingLetters(layout, letter => compareReadPositions(letter, position) > 0);
   return Math.min(Math.max(index, 0), layout.letters.length - 1);
+}
+
+export function findLetter(layout: ChromatogramLayout, position: ReadPosition): Letter {
+  return layout.letters[findLetterIndex(layout, position)];
 }
 
 /** Returns the indexes of the letters of `callRange`, with the insertions that follow its calls. */
@@ -54,10 +60,10 @@ export function findLettersOfCalls(layout: ChromatogramLayout, callRange: IndexR
       };
 }
 
-/** Returns the calls that a non-empty `letterRange` touches. */
-export function getCallsOfLetters(layout: ChromatogramLayout, letterRange: IndexRange): IndexRange {
-  const leftIndex = layout.letters[letterRange.start].baseIndex;
-  const rightIndex = layout.letters[letterRange.end - 1].baseIndex;
+/** Returns the calls that lie in `span`, wholly or in part. The result is never empty. */
+export function findCallsInSpan(layout: ChromatogramLayout, span: Span): IndexRange {
+  const leftIndex = findNearestLetter(layout, span.startX).baseIndex;
+  const rightIndex = findNearestLetter(layout, span.endX).baseIndex;
   return { start: Math.min(leftIndex, rightIndex), end: Math.max(leftIndex, rightIndex) + 1 };
 }
 
@@ -77,4 +83,8 @@ export function getSpanOfLetters(layout: ChromatogramLayout, letterRange: IndexR
 
 export function getSpanOfCalls(layout: ChromatogramLayout, callRange: IndexRange): Span {
   return getSpanOfLetters(layout, findLettersOfCalls(layout, callRange));
+}
+
+export function getLetterPosition({ baseIndex, insertionOffset }: Letter): ReadPosition {
+  return { baseIndex, insertionOffset };
 }

@@ -19,7 +19,7 @@ import { computeTypicalPeakHeight } from './typicalPeakHeight';
 const BAND_LABEL = 'Mixed';
 const BAND_FONT_SIZE = 10;
 
-interface ChromatogramSvgOptions {
+export interface ChromatogramSvgOptions {
   trace: TraceRecord;
   channels: Channels;
   /** A non-empty range of the file's calls. It fills the width. */
@@ -65,12 +65,18 @@ export function renderChromatogramSvg(options: ChromatogramSvgOptions): string {
     drawTrimShade(toEdges(getSpanOfCalls(layout, trace.keptRange)), widthPx, heightPx),
   ];
 
-  const strandNote = orientation === 'rev' ? ', reverse complement' : '';
-  const title = `${trace.name}, bases ${formatRange(range)}${strandNote}`;
+  const title = `${trace.name}, ${describeFigure(options)}`;
   return serializeShapes(
     shapes.map(shape => omitClippedLabels(shape, widthPx)),
     { title, widthPx, heightPx, channelPalette },
   );
+}
+
+export function describeFigure({
+  range,
+  orientation,
+}: Pick<ChromatogramSvgOptions, 'range' | 'orientation'>): string {
+  return `bases ${formatRange(range)}${orientation === 'rev' ? ', reverse complement' : ''}`;
 }
 
 interface Edges {

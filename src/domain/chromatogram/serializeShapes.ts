@@ -17,6 +17,7 @@ const PAPER_COLORS = {
   ambiguousBase: '#7C3AED',
   mixedPeak: '#F59E0B',
   onMixedPeak: '#1B1F27',
+  qualityArea: '#928FDF',
   qualityBar: '#A3A9C7',
   lowQualityBar: '#DF8585',
 };

@@ -15,6 +15,7 @@ export type ShapeColor =
   | 'ambiguousBase'
   | 'mixedPeak'
   | 'onMixedPeak'
+  | 'qualityArea'
   | 'qualityBar'
   | 'lowQualityBar';
 

@@ -1,10 +1,27 @@
 import { Screen } from '../../components/Screen';
 import type { StackScreenProps } from '../routes';
+import { QueryStatus } from '../shared/QueryStatus';
+import { useOpenTrace } from '../shared/useOpenTrace';
+import { useTraceChannels } from '../shared/useTraceChannels';
+import { TraceViewer } from './TraceViewer';
 
-export function TraceScreen({ navigation }: StackScreenProps<'Trace'>) {
+export function TraceScreen({ navigation, route: { params } }: StackScreenProps<'Trace'>) {
+  const traceQuery = useOpenTrace(params.traceId);
+  const channelQuery = useTraceChannels(params.traceId);
+  if (!traceQuery.data || !channelQuery.data) {
+    return (
+      <Screen title="Trace" onBack={navigation.goBack}>
+        <QueryStatus query={traceQuery.error ? traceQuery : channelQuery} />
+      </Screen>
+    );
+  }
+  // New parameters for a mounted screen start a new view.
   return (
-    <Screen title="Trace" onBack={navigation.goBack}>
-      {null}
-    </Screen>
+    <TraceViewer
+      key={JSON.stringify(params)}
+      trace={traceQuery.data}
+      channels={channelQuery.data}
+      params={params}
+    />
   );
 }

@@ -1,6 +1,7 @@
-import { BASES, complementCode, type Base } from '../../sequence/iupac';
+import { BASES, type Base } from '../../sequence/iupac';
 import type { Orientation } from '../../sequence/read';
 import type { Channels } from '../../trace/decodedTrace';
+import { orientCode } from '../../trace/traceRead';
 import type { ChromatogramRows } from '../chromatogramRows';
 import { PATH_UNITS_PER_PX, toPathUnits, type Shape } from '../shapes';
 
@@ -33,7 +34,7 @@ export function drawCurves(
 ): Shape[] {
   const drawableRuns = runs.filter(run => run.pointXs.length > 1);
   return BASES.map(base => {
-    const samples = channels[orientation === 'fwd' ? base : complementCode(base)];
+    const samples = channels[orientCode(base, orientation)];
     const path = (hiddenChannels.includes(base) ? [] : drawableRuns)
       .map(run => buildCurvePath(run.pointXs, computePointYs(samples, run, rows, referenceHeight)))
       .join('');

@@ -1,7 +1,7 @@
 import type { MixedPeak } from '../../mixedPeaks/mixedPeak';
 import { containsIndex, type IndexRange } from '../../sequence/indexRange';
-import { complementCode } from '../../sequence/iupac';
 import type { Orientation } from '../../sequence/read';
+import { orientCode } from '../../trace/traceRead';
 import { FLAG_ROW_HEIGHT } from '../chromatogramRows';
 import { buildPolygonPath, getTextBaseline, type Label, type Shape } from '../shapes';
 import { areLettersLegible, getLetterSize, type LayerFrame } from './layerFrame';
@@ -18,10 +18,7 @@ export function indexFlagCodes(
   return new Map(
     flags
       .filter(({ position }) => !mixedStretch || !containsIndex(mixedStretch, position))
-      .map(({ position, iupac }) => [
-        position,
-        orientation === 'fwd' ? iupac : complementCode(iupac),
-      ]),
+      .map(({ position, iupac }) => [position, orientCode(iupac, orientation)]),
   );
 }
 

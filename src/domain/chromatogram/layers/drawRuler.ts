@@ -6,8 +6,8 @@ import type { LayerFrame } from './layerFrame';
 
 const FONT_SIZE = 11;
 /** Fits a label of six characters, such as "10,000". */
-const MINIMUM_LABEL_DISTANCE_PX = 44;
-const LABEL_INTERVALS = [1, 5, 10, 20];
+const MINIMUM_LABEL_DISTANCE_PX = 48;
+const LABEL_INTERVALS = [1, 10, 20];
 const LARGEST_LABEL_INTERVAL = 50;
 
 export function drawRuler({ letters, pxPerUnit, rows }: LayerFrame): Shape[] {

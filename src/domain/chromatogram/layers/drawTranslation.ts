@@ -1,15 +1,30 @@
-import type { Span } from '../chromatogramLayout';
+import type { TranslatedCodon } from '../../proofreading/translateRead';
+import type { ChromatogramLayout, Span } from '../chromatogramLayout';
 import { TRANSLATION_ROW_HEIGHT } from '../chromatogramRows';
-import { buildRectanglePath, getTextBaseline, type Shape } from '../shapes';
+import { getSelectionSpan } from '../selection';
+import { buildRectanglePath, getTextBaseline, type Shape, type ShapeColor } from '../shapes';
 import { areLettersLegible, getLetterSize, type LayerFrame } from './layerFrame';
 
 const STOP_SYMBOL = '*';
 const BOX_HEIGHT = TRANSLATION_ROW_HEIGHT - 3;
 const BOX_GAP = 2;
+const FONT_SIZE = 12;
+/** The size of "Stop" relative to a base letter. Its four glyphs must fit below three bases. */
+const STOP_FONT_SCALE = 0.72;
 
 export interface CodonSpan extends Span {
   /** A one-letter code, or "*" for a stop. */
   aminoAcid: string;
+}
+
+export function locateCodons(
+  layout: ChromatogramLayout,
+  codons: readonly TranslatedCodon[],
+): CodonSpan[] {
+  return codons.map(({ aminoAcid, positions }) => {
+    const { startX, endX } = getSelectionSpan(layout, { anchor: positions[0], head: positions[2] });
+    return { startX, endX, aminoAcid };
+  });
 }
 
 export function drawTranslation(
@@ -20,35 +35,44 @@ export function drawTranslation(
   if (frame.rows.translationTop === null) return [];
   const topPx = frame.rows.translationTop + 1;
   const isLegible = areLettersLegible(frame);
-  const isStop = (codon: CodonSpan) => codon.aminoAcid === STOP_SYMBOL;
-  const buildBoxPath = ({ startX, endX }: CodonSpan) =>
-    buildRectanglePath(
-      {
-        leftPx: toPx(startX) + BOX_GAP / 2,
-        topPx,
-        widthPx: toPx(endX) - toPx(startX) - BOX_GAP,
-        heightPx: BOX_HEIGHT,
-      },
-      isLegible ? 4 : 0,
-    );
 
-  function drawCodons(id: string, group: CodonSpan[], fontSize: number, text?: string): Shape[] {
-    const labels = group.map(codon => ({
-      text: text ?? codon.aminoAcid,
-      centerPx: toPx((codon.startX + codon.endX) / 2),
-    }));
-    const baselinePx = getTextBaseline(topPx + BOX_HEIGHT / 2, fontSize);
-    return [{ id, kind: 'text', color: 'text', labels, baselinePx, fontSize, isBold: true }];
+  function drawBoxes(id: string, group: readonly CodonSpan[], color: ShapeColor): Shape {
+    const paths = group.map(({ startX, endX }) => {
+      const leftPx = toPx(startX) + BOX_GAP / 2;
+      const widthPx = toPx(endX) - toPx(startX) - BOX_GAP;
+      return buildRectanglePath(
+        { leftPx, topPx, widthPx, heightPx: BOX_HEIGHT },
+        isLegible ? 4 : 0,
+      );
+    });
+    return { id, kind: 'fill', color, path: paths.join('') };
   }
 
-  const stops = codons.filter(isStop);
-  const residues = codons.filter(codon => !isStop(codon));
-  // The four letters of "Stop" must fit the width of three base letters.
-  const stopFontSize = getLetterSize(frame) * 0.72;
+  function drawLabels(
+    id: string,
+    group: readonly CodonSpan[],
+    color: ShapeColor,
+    fontSize: number,
+  ): Shape {
+    const labels = group.map(({ aminoAcid, startX, endX }) => ({
+      text: aminoAcid === STOP_SYMBOL ? 'Stop' : aminoAcid,
+      centerPx: toPx((startX + endX) / 2),
+    }));
+    const baselinePx = getTextBaseline(topPx + BOX_HEIGHT / 2, fontSize);
+    return { id, kind: 'text', color, labels, baselinePx, fontSize, isBold: true };
+  }
+
+  const stops = codons.filter(codon => codon.aminoAcid === STOP_SYMBOL);
+  const residues = codons.filter(codon => codon.aminoAcid !== STOP_SYMBOL);
   return [
-    { id: 'codon-boxes', kind: 'fill', color: 'line', path: residues.map(buildBoxPath).join('') },
-    { id: 'stop-boxes', kind: 'fill', color: 'dangerSoft', path: stops.map(buildBoxPath).join('') },
-    ...drawCodons('amino-acids', residues, 12),
-    ...drawCodons('stops', stops, stopFontSize, 'Stop'),
+    drawBoxes('codon-boxes', residues, 'line'),
+    drawBoxes('stop-boxes', stops, 'danger'),
+    drawLabels('amino-acids', residues, 'text', FONT_SIZE),
+    drawLabels(
+      'stops',
+      isLegible ? stops : [],
+      'dangerSoft',
+      getLetterSize(frame) * STOP_FONT_SCALE,
+    ),
   ];
 }

@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { getPxPerUnit, toViewportPx } from '../../domain/chromatogram/camera';
+import { useTheme } from '../theme/theme';
+import { MINIMUM_TOUCH_SIZE } from '../theme/tokens';
+import { buildAdjustableProps, type Adjustable } from './buildAdjustableProps';
+import type { Viewport } from './useViewport';
+
+const LINE_WIDTH = 2;
+const TARGET_HEIGHT = 64;
+const PRESSED_SCALE = 1.35;
+
+interface TrimHandleProps extends Adjustable {
+  viewport: Viewport;
+  /** The handle's layout x, which a drag changes. */
+  x: SharedValue<number>;
+  minimumX: number;
+  maximumX: number;
+  centerYPx: number;
+  onDrop(x: number): void;
+}
+
+export function TrimHandle({
+  viewport,
+  x,
+  minimumX,
+  maximumX,
+  centerYPx,
+  onDrop,
+  ...adjustable
+}: TrimHandleProps) {
+  const fillStyle = { backgroundColor: useTheme().colors.accent };
+  const { camera } = viewport;
+  const { widthPx } = viewport.bounds;
+  const isPressed = useSharedValue(false);
+  const dragStart = useSharedValue({ x: 0, absolutePx: 0 });
+
+  // The handle moves with the finger, so only window coordinates give the distance dragged.
+  const drag = usePanGesture({
+    minDistance: 2,
+    onBegin: event => {
+      isPressed.set(true);
+      dragStart.set({ x: x.get(), absolutePx: event.absoluteX });
+    },
+    onUpdate: event => {
+      const start = dragStart.get();
+      const distance = (event.absoluteX - start.absolutePx) / getPxPerUnit(camera.get().zoom);
+      x.set(clamp(start.x + distance, minimumX, maximumX));
+    },
+    onDeactivate: event => {
+      if (event.canceled) x.set(dragStart.get().x);
+      else scheduleOnRN(onDrop, x.get());
+    },
+    onFinalize: () => isPressed.set(false),
+  });
+
+  const positionStyle = useAnimatedStyle(() => {
+    const centerPx = toViewportPx(x.get(), camera.get(), widthPx);
+    // A handle that is out of view rests just beyond the edge, where it needs no further updates.
+    return {
+      transform: [
+        { translateX: clamp(centerPx, -MINIMUM_TOUCH_SIZE, widthPx + MINIMUM_TOUCH_SIZE) },
+      ],
+    };
+  });
+  const pressStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: isPressed.get() ? PRESSED_SCALE : 1 }],
+  }));
+
+  // The native detector takes its child's untransformed frame, so it must be inside the moving view.
+  return (
+    <Animated.View style={[styles.column, positionStyle]}>
+      <View style={[styles.line, fillStyle]} />
+      <GestureDetector gesture={drag}>
+        <View
+          {...buildAdjustableProps(adjustable)}
+          style={[styles.target, { marginTop: centerYPx - TARGET_HEIGHT / 2 }]}
+        >
+          <Animated.View style={[styles.knob, fillStyle, pressStyle]} />
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -MINIMUM_TOUCH_SIZE / 2,
+    width: MINIMUM_TOUCH_SIZE,
+    pointerEvents: 'box-none',
+  },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: (MINIMUM_TOUCH_SIZE - LINE_WIDTH) / 2,
+    width: LINE_WIDTH,
+    pointerEvents: 'none',
+  },
+  target: { height: TARGET_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  knob: { width: 12, height: 40, borderRadius: 6 },
+});

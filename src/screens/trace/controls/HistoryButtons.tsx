@@ -1,0 +1,50 @@
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
+import { redo, undo } from '../../../actions/trace/undoRedo';
+import { IconButton } from '../../../components/IconButton';
+import { useToast } from '../../../components/Toast';
+import type { Operation } from '../../../components/useOperation';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectCanRedo, selectCanUndo } from '../../../state/openTraceSelectors';
+
+interface HistoryButtonsProps {
+  traceId: string;
+  runOperation: Operation['run'];
+}
+
+/** A toast names each change, because the base that it concerns may be out of view. */
+export const HistoryButtons = memo(function HistoryButtons({
+  traceId,
+  runOperation,
+}: HistoryButtonsProps) {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const canUndo = useAppSelector(state => selectCanUndo(state, traceId));
+  const canRedo = useAppSelector(state => selectCanRedo(state, traceId));
+
+  const runStep = (step: typeof undo, outcome: string) =>
+    runOperation(async () => {
+      const change = await dispatch(step(traceId));
+      if (change) showToast(`${outcome}: ${change.description}`);
+    });
+
+  return (
+    <>
+      <IconButton
+        label="Undo"
+        icon={Undo2}
+        color="muted"
+        isDisabled={!canUndo}
+        onPress={() => runStep(undo, 'Undone')}
+      />
+      <IconButton
+        label="Redo"
+        icon={Redo2}
+        color="muted"
+        isDisabled={!canRedo}
+        onPress={() => runStep(redo, 'Redone')}
+      />
+    </>
+  );
+});

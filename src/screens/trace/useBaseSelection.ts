@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { getVisibleSpan } from '../../domain/chromatogram/camera';
+import {
+  findLetter,
+  findNearestLetter,
+  getLetterPosition,
+} from '../../domain/chromatogram/layoutQueries';
+import { getSelectionSpan, type Selection } from '../../domain/chromatogram/selection';
+import type { IndexRange } from '../../domain/sequence/indexRange';
+import { compareReadPositions, type ReadPosition } from '../../domain/trace/readPosition';
+import type { TraceView } from './useTraceView';
+
+export type BaseSelection = ReturnType<typeof useBaseSelection>;
+
+function areSelectionsEqual(first: Selection, second: Selection): boolean {
+  return (
+    compareReadPositions(first.anchor, second.anchor) === 0 &&
+    compareReadPositions(first.head, second.head) === 0
+  );
+}
+
+/** The highlighted base or stretch, and the touches on the chromatogram that change it. */
+export function useBaseSelection(
+  { layout, viewport }: TraceView,
+  initialFocus: ReadPosition | undefined,
+  openEditSheet: () => void,
+) {
+  const [current, setCurrent] = useState<Selection | null>(
+    initialFocus ? { anchor: initialFocus, head: initialFocus } : null,
+  );
+  /** While it is set, a tap chooses this end of a stretch instead of editing. */
+  const [pendingEnd, setPendingEnd] = useState<keyof Selection | null>(null);
+
+  const findPositionAt = (x: number) => getLetterPosition(findNearestLetter(layout, x));
+
+  function selectStretch(anchor: ReadPosition, head: ReadPosition) {
+    const next = { anchor, head };
+    setCurrent(previous => (previous && areSelectionsEqual(previous, next) ? previous : next));
+  }
+
+  function showCalls(callRange: IndexRange) {
+    const anchor = { baseIndex: callRange.start, insertionOffset: 0 };
+    const head = { baseIndex: callRange.end - 1, insertionOffset: 0 };
+    selectStretch(anchor, head);
+    setPendingEnd(null);
+    const { startX, endX } = getSelectionSpan(layout, { anchor, head });
+    const visible = getVisibleSpan(viewport.getCamera(), viewport.bounds.widthPx);
+    // A stretch wider than the screen is shown from its start.
+    viewport.scrollTo(startX + Math.min(endX - startX, visible.endX - visible.startX - 1) / 2);
+  }
+
+  /** While the last base of a stretch is awaited, its first base stays selected. */
+  function selectBase(position: ReadPosition) {
+    selectStretch(pendingEnd === 'head' && current ? current.anchor : position, position);
+  }
+
+  function showBase(position: ReadPosition) {
+    selectBase(position);
+    viewport.scrollTo(findLetter(layout, position).x);
+  }
+
+  function activateBase(position: ReadPosition) {
+    selectBase(position);
+    setPendingEnd(pendingEnd === 'anchor' ? 'head' : null);
+    if (pendingEnd === null) openEditSheet();
+  }
+
+  return {
+    current,
+    pendingEnd,
+    showBase,
+    showCalls,
+    activateBase,
+    activateBaseAt: (x: number) => activateBase(findPositionAt(x)),
+    selectBetween(anchorX: number, headX: number) {
+      selectStretch(findPositionAt(anchorX), findPositionAt(headX));
+      setPendingEnd(null);
+    },
+    startStretch() {
+      setCurrent(null);
+      setPendingEnd('anchor');
+    },
+    clear() {
+      setCurrent(null);
+      setPendingEnd(null);
+    },
+  };
+}
