@@ -1,9 +1,5 @@
-import {
-  applyEditCommand,
-  type BaseInput,
-  type EditCommand,
-} from '../../domain/edits/applyEditCommand';
-import { pickRevision } from '../../domain/edits/traceChange';
+import type { BaseInput, EditCommand } from '../../domain/edits/applyEditCommand';
+import { buildEditChange } from '../../domain/edits/buildEditChange';
 import type { ReadPosition } from '../../domain/trace/readPosition';
 import type { AppThunk } from '../../state/store';
 import { changeTrace } from './changeTrace';
@@ -30,11 +26,5 @@ export function revertAllBases(traceId: string): AppThunk {
 }
 
 function runEditCommand(traceId: string, command: EditCommand): AppThunk {
-  return changeTrace(traceId, trace => {
-    const result = applyEditCommand(trace, command, Date.now());
-    if (!result) return null;
-    const { edits, ...summary } = result;
-    const before = pickRevision(trace);
-    return { before, after: { ...before, edits }, ...summary };
-  });
+  return changeTrace(traceId, trace => buildEditChange(trace, command, Date.now()));
 }

@@ -4,7 +4,7 @@ import { formatCount } from '../text/formatNumbers';
 import { compareReadPositions, formatReadPosition, type ReadPosition } from '../trace/readPosition';
 import { orientCode } from '../trace/traceRead';
 import { UserError } from '../userError';
-import { describeBaseChange } from './describeEdit';
+import { describeBaseChange, describeRevert } from './describeEdit';
 import type { Edit } from './edit';
 import { findEdit, getInsertionPosition, hasPosition, type EditedCalls } from './editPositions';
 import type { TraceChange } from './traceChange';
@@ -18,6 +18,8 @@ export interface BaseInput {
 
 export type EditCommand =
   | ({ kind: 'change' } & BaseInput)
+  /** Like 'change', but stores an edit even for the file's own call. It then outranks a flag. */
+  | ({ kind: 'confirm' } & BaseInput)
   /** Inserts to the right of `position` on the screen. */
   | ({ kind: 'insert' } & BaseInput)
   | { kind: 'delete'; position: ReadPosition }
@@ -36,54 +38,66 @@ export function applyEditCommand(
 ): EditResult | null {
   switch (command.kind) {
     case 'change':
-      return setBase(
-        trace,
-        command.position,
-        orientCode(command.base, command.orientation),
-        editedAt,
-      );
+      return setBase(trace, command.position, getFileCode(command), editedAt);
+    case 'confirm':
+      return putEdit(trace, command.position, getFileCode(command), editedAt);
     case 'insert':
       return addInsertion(trace, command, editedAt);
     case 'delete':
       return setBase(trace, command.position, GAP, editedAt);
     case 'revert':
-      return setBase(trace, command.position, getOriginalBase(trace, command.position), editedAt);
+      return removeEdit(trace, command.position);
     case 'revertAll':
       return removeAllEdits(trace);
   }
+}
+
+function getFileCode({ base, orientation }: BaseInput): string {
+  return orientCode(base, orientation);
 }
 
 function getOriginalBase(trace: EditedCalls, position: ReadPosition): string {
   return position.insertionOffset > 0 ? GAP : trace.calls[position.baseIndex];
 }
 
-/** Setting the original base removes the edit, so an edit always differs from the file. */
-function setBase(
+/** Setting the original base reverts the position. */
+function setBase(trace: EditedCalls, position: ReadPosition, newBase: string, editedAt: number) {
+  return newBase === getOriginalBase(trace, position)
+    ? removeEdit(trace, position)
+    : putEdit(trace, position, newBase, editedAt);
+}
+
+function putEdit(
   trace: EditedCalls,
   position: ReadPosition,
   newBase: string,
   editedAt: number,
 ): EditResult | null {
-  const originalBase = getOriginalBase(trace, position);
-  const previousEdit = findEdit(trace, position);
-  const oldBase = previousEdit?.newBase ?? originalBase;
-  if (newBase === oldBase) return null;
   requirePosition(trace, position);
+  const previousEdit = findEdit(trace, position);
+  if (previousEdit?.newBase === newBase) return null;
 
-  const description = describeBaseChange(position, oldBase, newBase);
-  const otherEdits = trace.edits.filter(edit => edit !== previousEdit);
-  if (newBase === originalBase) {
-    const isInsertion = position.insertionOffset > 0;
-    const edits = isInsertion ? shiftInsertions(otherEdits, position, -1) : otherEdits;
-    return { edits, action: 'revert', position, description };
-  }
   const { baseIndex, insertionOffset } = position;
-  const edit = { baseIndex, insertionOffset, originalBase, newBase, editedAt };
+  const originalBase = getOriginalBase(trace, position);
+  const newEdit = { baseIndex, insertionOffset, originalBase, newBase, editedAt };
+  const otherEdits = trace.edits.filter(edit => edit !== previousEdit);
   return {
-    edits: [...otherEdits, edit].sort(compareReadPositions),
+    edits: [...otherEdits, newEdit].sort(compareReadPositions),
     action: 'edit',
     position,
-    description,
+    description: describeBaseChange(position, previousEdit?.newBase ?? originalBase, newBase),
+  };
+}
+
+function removeEdit(trace: EditedCalls, position: ReadPosition): EditResult | null {
+  const removedEdit = findEdit(trace, position);
+  if (!removedEdit) return null;
+  const otherEdits = trace.edits.filter(edit => edit !== removedEdit);
+  return {
+    edits: position.insertionOffset > 0 ? shiftInsertions(otherEdits, position, -1) : otherEdits,
+    action: 'revert',
+    position,
+    description: describeRevert(removedEdit),
   };
 }
 
@@ -92,7 +106,7 @@ function addInsertion(trace: EditedCalls, input: BaseInput, editedAt: number): E
   const position = getInsertionPosition(trace, input.position, input.orientation);
   if (!position) throw new UserError('A base cannot be inserted before base 1');
 
-  const newBase = orientCode(input.base, input.orientation);
+  const newBase = getFileCode(input);
   const edit = { ...position, originalBase: GAP, newBase, editedAt };
   return {
     edits: [...shiftInsertions(trace.edits, position, 1), edit].sort(compareReadPositions),

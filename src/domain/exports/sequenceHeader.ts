@@ -1,3 +1,4 @@
+import type { Orientation } from '../sequence/read';
 import { normalizeName } from '../text/recordName';
 
 export interface SequenceHeader {
@@ -13,4 +14,16 @@ export interface SequenceHeader {
 export function formatSequenceHeader({ name, description = '' }: SequenceHeader): string {
   const identifier = normalizeName(name).replace(/ /g, '_');
   return `${identifier} ${normalizeName(description)}`.trimEnd();
+}
+
+/** Joins `remarks` and adds what a recipient could not tell from the bases and qualities. */
+export function buildHeaderDescription(
+  remarks: readonly string[],
+  { orientation, hasQualities }: { orientation: Orientation; hasQualities: boolean },
+): string {
+  return [
+    ...remarks,
+    ...(orientation === 'rev' ? ['reverse complement'] : []),
+    ...(hasQualities ? [] : ['no quality values']),
+  ].join(', ');
 }

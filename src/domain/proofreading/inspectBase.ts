@@ -13,6 +13,7 @@ export interface BaseInspection {
   base: string;
   /** GAP for an inserted base. */
   originalBase: string;
+  isEdited: boolean;
   /** Null for a deleted call, and for a read without quality values. */
   quality: number | null;
   /** Each height is null for an inserted base, which has no peak position. */
@@ -35,6 +36,7 @@ export function inspectBase(
   return {
     base: isDeleted ? GAP : read.bases[readIndex],
     originalBase: isInserted ? GAP : orientCode(trace.calls[baseIndex], orientation),
+    isEdited: isDeleted || read.origins[readIndex].isEdited,
     quality: isDeleted || !trace.hasQualities ? null : read.quals[readIndex],
     peakHeights: BASES.map(channel => ({
       channel,
@@ -46,9 +48,10 @@ export function inspectBase(
 }
 
 /** Returns text such as "Called C · Q45" or "C changed to N · Q0". */
-export function describeBase({ base, originalBase, quality }: BaseInspection): string {
+export function describeBase({ base, originalBase, isEdited, quality }: BaseInspection): string {
   const qualityText = quality === null ? '' : ` · Q${quality}`;
-  if (base === originalBase) return `Called ${base}${qualityText}`;
+  if (!isEdited) return `Called ${base}${qualityText}`;
+  if (base === originalBase) return `Confirmed ${base}${qualityText}`;
   if (base === GAP) return `Deleted ${originalBase}`;
   if (originalBase === GAP) return `Inserted ${base}${qualityText}`;
   return `${originalBase} changed to ${base}${qualityText}`;

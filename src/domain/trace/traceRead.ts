@@ -1,6 +1,6 @@
 import type { Edit } from '../edits/edit';
 import type { MixedPeak } from '../mixedPeaks/mixedPeak';
-import type { IndexRange } from '../sequence/indexRange';
+import { containsIndex, type IndexRange } from '../sequence/indexRange';
 import { complementCode, GAP, reverseComplement, type Base } from '../sequence/iupac';
 import type { Orientation, Read } from '../sequence/read';
 import type { ReadPosition } from './readPosition';
@@ -65,6 +65,18 @@ export function buildTraceRead(
 /** Returns the edited read with its trimmed ends. */
 export function buildWholeRead(trace: EditedTrace, flags: readonly MixedPeak[] = []): TraceRead {
   return buildTraceRead(trace, { start: 0, end: trace.calls.length }, flags);
+}
+
+/** Returns the indexes of the edited bases in the read that `buildTraceRead` gives for `range`. */
+export function listEditedIndexes(edits: readonly Edit[], range: IndexRange): number[] {
+  const readIndexes: number[] = [];
+  let lengthChange = 0;
+  for (const edit of edits.filter(({ baseIndex }) => containsIndex(range, baseIndex))) {
+    if (edit.insertionOffset > 0) lengthChange++;
+    if (edit.newBase === GAP) lengthChange--;
+    else readIndexes.push(edit.baseIndex - range.start + lengthChange);
+  }
+  return readIndexes;
 }
 
 function indexEdits(edits: readonly Edit[]) {

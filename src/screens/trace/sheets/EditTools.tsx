@@ -8,7 +8,7 @@ import { KeypadKey, KeypadRow } from './KeypadKey';
 import type { BaseEditor } from './useBaseEditor';
 
 export function EditTools({ editor }: { editor: BaseEditor }) {
-  const { base, originalBase } = editor.inspection;
+  const { base, isEdited } = editor.inspection;
   const isInserting = editor.mode === 'inserting';
   return (
     <KeypadRow>
@@ -32,7 +32,7 @@ export function EditTools({ editor }: { editor: BaseEditor }) {
       <KeypadKey
         accessibleName="Revert this base"
         caption="Revert"
-        isDisabled={base === originalBase}
+        isDisabled={!isEdited}
         onPress={editor.revertBase}
       >
         <Icon icon={RotateCcw} color="accent" />
