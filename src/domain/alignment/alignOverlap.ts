@@ -1,8 +1,8 @@
 import type { IndexRange } from '../sequence/indexRange';
-import type { Task } from '../tasks/task';
+import { scaleProgress, type Task } from '../tasks/task';
 import { buildGappedRows } from './alignmentPath';
-import { encodeMasks } from './baseMasks';
 import { findBestPath } from './search/findBestPath';
+import { buildWordIndex } from './search/wordIndex';
 
 /** At least one range starts at 0, and at least one ends at the end of its sequence. */
 export interface Overlap {
@@ -23,12 +23,9 @@ export function* alignOverlap(
   second: string,
   minimumScore: number,
 ): Task<Overlap | null> {
-  const path = yield* findBestPath(
-    'overlap',
-    [encodeMasks(second)],
-    encodeMasks(first),
-    minimumScore,
-  );
+  const index = yield* scaleProgress(buildWordIndex(first), 0, 0);
+  const range = { start: 0, end: first.length };
+  const path = yield* findBestPath([second], { mode: 'overlap', index, range }, minimumScore);
   if (!path) return null;
   const { referenceRow, readRow } = buildGappedRows(
     path.runs,

@@ -41,7 +41,7 @@ export interface SequenceChange extends Omit<Difference, 'type'> {
 /** What lies between two parts of a read that align separately. */
 export interface LargeEvent extends SequenceChange {
   type: 'ins' | 'del' | 'replacement';
-  /** True for an insertion that repeats the reference bases after it. */
+  /** True for an insertion that repeats the reference bases beside it. */
   isTandemDuplication: boolean;
 }
 

@@ -51,3 +51,18 @@ function insertGaps(bases: string, runs: readonly PathRun[], gapOperation: PathO
   }
   return row;
 }
+
+export function shiftPath(
+  path: ScoredPath,
+  readOffset: number,
+  referenceOffset: number,
+): ScoredPath {
+  return {
+    score: path.score,
+    readStart: path.readStart + readOffset,
+    readEnd: path.readEnd + readOffset,
+    referenceStart: path.referenceStart + referenceOffset,
+    referenceEnd: path.referenceEnd + referenceOffset,
+    runs: path.runs,
+  };
+}

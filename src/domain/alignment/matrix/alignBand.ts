@@ -18,13 +18,14 @@ import { isTracebackComplete, traceStoredRows, type Traceback } from './tracebac
  * Rows that exceed `cellLimit` are discarded, and computed again when the traceback needs them.
  */
 export function* alignBand(problem: BandProblem, cellLimit?: number): Task<ScoredPath | null> {
-  const { readMasks, referenceMasks, diagonals } = problem;
-  const windowStart = Math.max(0, diagonals.start);
-  const windowEnd = Math.min(referenceMasks.length, readMasks.length + diagonals.end - 1);
+  const { readMasks, referenceMasks, referenceRange, diagonals } = problem;
+  const windowStart = Math.max(referenceRange.start, diagonals.start);
+  const windowEnd = Math.min(referenceRange.end, readMasks.length + diagonals.end - 1);
   if (windowStart >= windowEnd) return null;
   const windowProblem = {
     ...problem,
     referenceMasks: referenceMasks.subarray(windowStart, windowEnd),
+    referenceRange: { start: 0, end: windowEnd - windowStart },
     diagonals: { start: diagonals.start - windowStart, end: diagonals.end - windowStart },
   };
 
@@ -88,8 +89,11 @@ function* fillFromSnapshot(
   return bestEnd;
 }
 
-function cropSnapshot(snapshot: RowSnapshot, { diagonals }: BandProblem): RowSnapshot {
+/** Returns the part of `snapshot` in the band, or the boundary row of a band that starts later. */
+function cropSnapshot(snapshot: RowSnapshot, problem: BandProblem): RowSnapshot {
   const { row, liveStart } = snapshot;
+  const { diagonals } = problem;
+  if (row + diagonals.end <= 0) return createBoundaryRow(problem);
   const start = Math.max(0, row + diagonals.start - liveStart);
   const end = row + diagonals.end - liveStart;
   return {

@@ -12,6 +12,8 @@ export interface BandProblem {
   mode: AlignmentMode;
   readMasks: Uint8Array;
   referenceMasks: Uint8Array;
+  /** The part of `referenceMasks` that a path may use. */
+  referenceRange: IndexRange;
   diagonals: IndexRange;
   /** Positive. Paths that score less are not found. */
   minimumScore: number;

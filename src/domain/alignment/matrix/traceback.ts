@@ -1,6 +1,6 @@
 import type { PathOperation, PathRun } from '../alignmentPath';
 import { PAIR_SCORES } from '../baseMasks';
-import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE } from '../scoring';
+import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE, scoreGap } from '../scoring';
 import type { BandProblem, MatrixCell } from './bandProblem';
 import { getCellScore, type ScoreRows } from './scoreRows';
 
@@ -49,7 +49,7 @@ function tracePairs(problem: BandProblem, rows: ScoreRows, traceback: Traceback)
 function traceDeletion(rows: ScoreRows, traceback: Traceback): boolean {
   const { row, column, score } = traceback;
   for (let length = 1; column - length >= rows.liveStarts[row]; length++) {
-    const previousScore = score - GAP_OPEN_SCORE - length * GAP_EXTEND_SCORE;
+    const previousScore = score - scoreGap(length);
     if (getCellScore(rows, row, column - length) === previousScore) {
       appendRun(traceback.runs, 'del', length);
       traceback.column -= length;

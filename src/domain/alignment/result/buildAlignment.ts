@@ -1,69 +1,65 @@
-import { areCodesCompatible, GAP, isBase } from '../../sequence/iupac';
-import type { Alignment, Difference, DifferenceType } from '../alignment';
-import { buildGappedRows, type AlignmentPath, type GappedRows } from '../alignmentPath';
+import type { Task } from '../../tasks/task';
+import type { Alignment, Difference, LargeEvent } from '../alignment';
+import { buildGappedRows } from '../alignmentPath';
 import { sliceCircular, splitAtOrigin } from '../circularRanges';
-import { describeChange } from './describeChange';
+import { describeLargeEvent } from './describeLargeEvent';
+import { listDifferences } from './listDifferences';
 import { measureCoverage } from './measureCoverage';
 import { toReadRange, type PlacedRead } from './placedRead';
 
-export function buildAlignment(placedRead: PlacedRead): Alignment {
+export function* buildAlignment(placedRead: PlacedRead): Task<Alignment> {
   const { segments, strandBases, referenceSequence } = placedRead;
-  const [path] = segments;
-  const rows = buildGappedRows(
-    path.runs,
-    strandBases.slice(path.readStart, path.readEnd),
-    sliceCircular(referenceSequence, path.referenceStart, path.referenceEnd),
-  );
-  const diffs = listDifferences(placedRead, path, rows, 0);
-  const alignedColumnCount = rows.readRow.length;
-  const matchCount = alignedColumnCount - diffs.length;
+  const columns = yield* buildColumns(placedRead);
+  const matchCount = columns.alignedColumnCount - columns.diffs.length;
+  const first = segments[0];
+  const last = segments[segments.length - 1];
   return {
     score: placedRead.score,
     orientation: placedRead.orientation,
-    identity: matchCount / alignedColumnCount,
+    identity: matchCount / columns.alignedColumnCount,
     matchCount,
-    alignedColumnCount,
     referenceLength: referenceSequence.length,
     referenceRanges: splitAtOrigin(
-      { start: path.referenceStart, end: path.referenceEnd },
+      { start: first.referenceStart, end: last.referenceEnd },
       referenceSequence.length,
     ),
     readLength: strandBases.length,
-    readRange: toReadRange(placedRead, path.readStart, path.readEnd),
-    ...rows,
-    diffs,
-    largeEvents: [],
+    readRange: toReadRange(placedRead, first.readStart, last.readEnd),
+    ...columns,
     coverage: measureCoverage(placedRead),
   };
 }
 
-function listDifferences(
-  placedRead: PlacedRead,
-  segment: AlignmentPath,
-  { referenceRow, readRow }: GappedRows,
-  firstColumn: number,
-): Difference[] {
-  const diffs: Difference[] = [];
-  let strandIndex = segment.readStart;
-  let referenceIndex = segment.referenceStart;
-  for (let index = 0; index < readRow.length; index++) {
-    const ref = referenceRow[index];
-    const read = readRow[index];
-    if (ref !== read || !isBase(read)) {
-      const start = { column: firstColumn + index, strandIndex, referenceIndex };
-      diffs.push({
-        type: classifyColumn(ref, read),
-        ...describeChange(placedRead, start, ref, read),
-      });
-    }
-    if (ref !== GAP) referenceIndex++;
-    if (read !== GAP) strandIndex++;
-  }
-  return diffs;
-}
+function* buildColumns(placedRead: PlacedRead) {
+  const { segments, strandBases, referenceSequence } = placedRead;
+  const largeEvents: LargeEvent[] = [];
+  let diffs: Difference[] = [];
+  let referenceRow = '';
+  let readRow = '';
+  let alignedColumnCount = 0;
 
-function classifyColumn(ref: string, read: string): DifferenceType {
-  if (ref === GAP) return 'ins';
-  if (read === GAP) return 'del';
-  return areCodesCompatible(ref, read) ? 'amb' : 'sub';
+  for (const [index, segment] of segments.entries()) {
+    yield index / segments.length;
+    if (index > 0) {
+      const { event, rows } = describeLargeEvent(
+        placedRead,
+        segments[index - 1],
+        segment,
+        readRow.length,
+      );
+      largeEvents.push(event);
+      referenceRow += rows.referenceRow;
+      readRow += rows.readRow;
+    }
+    const rows = buildGappedRows(
+      segment.runs,
+      strandBases.slice(segment.readStart, segment.readEnd),
+      sliceCircular(referenceSequence, segment.referenceStart, segment.referenceEnd),
+    );
+    diffs = diffs.concat(yield* listDifferences(placedRead, segment, rows, readRow.length));
+    referenceRow += rows.referenceRow;
+    readRow += rows.readRow;
+    alignedColumnCount += rows.readRow.length;
+  }
+  return { referenceRow, readRow, alignedColumnCount, diffs, largeEvents };
 }

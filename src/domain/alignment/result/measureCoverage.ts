@@ -1,6 +1,5 @@
-import { getRangeLength } from '../../sequence/indexRange';
+import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { RELIABLE_QUALITY } from '../../sequence/read';
-import { computeMeanQuality } from '../../trace/qualityStatistics';
 import type { ReadCoverage, UnalignedEnd } from '../alignment';
 import { toReadRange, type PlacedRead } from './placedRead';
 
@@ -24,39 +23,53 @@ function getCoverageStatus(unalignedEnds: readonly UnalignedEnd[]): ReadCoverage
   return unalignedEnds.some(end => end.kind === 'pastReferenceEnd') ? 'pastReferenceEnd' : 'full';
 }
 
-function listUnalignedEnds(placedRead: PlacedRead): UnalignedEnd[] {
-  const { read, segments, strandBases, referenceSequence, isCircular } = placedRead;
-  const first = segments[0];
-  const last = segments[segments.length - 1];
-
-  // The read bases that would face a reference base if the alignment went on without gaps.
-  const facingRange = isCircular
-    ? { start: 0, end: strandBases.length }
-    : toReadRange(
-        placedRead,
-        first.readStart - first.referenceStart,
-        last.readEnd + referenceSequence.length - last.referenceEnd,
-      );
-
-  return [
-    toReadRange(placedRead, 0, first.readStart),
-    toReadRange(placedRead, last.readEnd, strandBases.length),
-  ]
-    .filter(readRange => getRangeLength(readRange) > 0)
-    .sort((firstRange, secondRange) => firstRange.start - secondRange.start)
-    .map(readRange => {
-      const facingQuals = (read.effectiveQuals ?? read.quals).slice(
-        Math.max(readRange.start, facingRange.start),
-        Math.min(readRange.end, facingRange.end),
-      );
-      return { readRange, kind: classifyEnd(getRangeLength(readRange), facingQuals) };
-    });
+/** True when the read would overhang an end of the reference if its alignment went on. */
+export function overhangsReference(placedRead: PlacedRead): boolean {
+  return getRangeLength(getFacingRange(placedRead)) < placedRead.strandBases.length;
 }
 
+/** Returns the part of `strandBases` that would face the reference if its alignment went on. */
+function getFacingRange(placedRead: PlacedRead): IndexRange {
+  const { segments, strandBases, referenceSequence } = placedRead;
+  if (placedRead.isCircular) return { start: 0, end: strandBases.length };
+  const first = segments[0];
+  const last = segments[segments.length - 1];
+  return {
+    start: Math.max(0, first.readStart - first.referenceStart),
+    end: Math.min(strandBases.length, last.readEnd + referenceSequence.length - last.referenceEnd),
+  };
+}
+
+function listUnalignedEnds(placedRead: PlacedRead): UnalignedEnd[] {
+  const { read, segments, strandBases, orientation } = placedRead;
+  const { readStart } = segments[0];
+  const { readEnd } = segments[segments.length - 1];
+  const facingRange = getFacingRange(placedRead);
+  const quals = read.effectiveQuals ?? read.quals;
+  const strandQuals = orientation === 'fwd' ? quals : quals.slice().reverse();
+
+  const ends = [
+    {
+      readRange: toReadRange(placedRead, 0, readStart),
+      kind: classifyEnd(readStart, strandQuals.slice(facingRange.start, readStart).reverse()),
+    },
+    {
+      readRange: toReadRange(placedRead, readEnd, strandBases.length),
+      kind: classifyEnd(strandBases.length - readEnd, strandQuals.slice(readEnd, facingRange.end)),
+    },
+  ].filter(end => getRangeLength(end.readRange) > 0);
+  return orientation === 'fwd' ? ends : ends.reverse();
+}
+
+/** `facingQuals` belong to the end's bases that face the reference, from the alignment outwards. */
 function classifyEnd(baseCount: number, facingQuals: readonly number[]): UnalignedEnd['kind'] {
-  const isUnmatched =
-    facingQuals.length >= MINIMUM_UNMATCHED_LENGTH &&
-    computeMeanQuality(facingQuals) >= RELIABLE_QUALITY;
-  if (isUnmatched) return 'unmatched';
+  // Every prefix counts, so that a long noisy tail cannot hide reliable bases that do not match.
+  let qualitySum = 0;
+  for (let length = 1; length <= facingQuals.length; length++) {
+    qualitySum += facingQuals[length - 1];
+    if (length >= MINIMUM_UNMATCHED_LENGTH && qualitySum >= length * RELIABLE_QUALITY) {
+      return 'unmatched';
+    }
+  }
   return facingQuals.length < baseCount ? 'pastReferenceEnd' : 'clipped';
 }

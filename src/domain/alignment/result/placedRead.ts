@@ -11,7 +11,9 @@ export interface PlacedRead {
   strandBases: string;
   referenceSequence: string;
   isCircular: boolean;
+  /** The score of the best segment, and the sum over all segments. */
   score: number;
+  totalScore: number;
   /**
    * In ascending order on both sequences, with a large event between each two. On a circle the
    * reference indexes keep counting past the origin, so they may lie outside the sequence.
