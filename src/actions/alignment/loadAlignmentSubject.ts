@@ -1,0 +1,66 @@
+import type { AlignmentSubject } from '../../domain/alignmentReport/buildAlignmentBody';
+import type { ConsensusRecord } from '../../domain/results/consensusRecord';
+import { isOutOfDate, type ResultSource } from '../../domain/results/savedResult';
+import { getRangeLength } from '../../domain/sequence/indexRange';
+import type { TaskOptions } from '../../domain/tasks/task';
+import { getReadFingerprint } from '../../domain/trace/traceRead';
+import { UserError } from '../../domain/userError';
+import type { AppThunk } from '../../state/store';
+import type { Stores } from '../../storage/repository';
+import { refreshConsensus } from '../consensus/refreshConsensus';
+import { requireConsensus } from '../consensus/requireConsensus';
+import { requireTrace } from '../storage/requireTrace';
+import { findMate } from './findMate';
+
+export type SourceKey = Pick<ResultSource, 'kind' | 'id'>;
+
+interface LoadedSubject {
+  source: ResultSource;
+  subject: AlignmentSubject;
+}
+
+/** An out-of-date consensus is merged again first, so that it agrees with its reads' peaks. */
+export function loadAlignmentSubject(
+  { kind, id }: SourceKey,
+  options: TaskOptions,
+): AppThunk<LoadedSubject> {
+  return async (dispatch, _getState, { repository }) => {
+    if (kind === 'trace') return repository.read(stores => loadTrace(stores, id));
+    const consensus = await repository.read(stores => requireConsensus(stores, id));
+    if (needsMergingAgain(consensus)) await dispatch(refreshConsensus(id, options));
+    return repository.read(stores => loadConsensus(stores, id));
+  };
+}
+
+export function needsMergingAgain(consensus: ConsensusRecord): boolean {
+  return isOutOfDate(consensus) && consensus.sources.every(source => source.status !== 'deleted');
+}
+
+export async function requireSource(stores: Stores, { kind, id }: SourceKey): Promise<void> {
+  await (kind === 'trace' ? requireTrace(stores, id) : requireConsensus(stores, id));
+}
+
+async function loadTrace(stores: Stores, id: string): Promise<LoadedSubject> {
+  const trace = await requireTrace(stores, id);
+  if (getRangeLength(trace.keptRange) === 0) {
+    throw new UserError('This read has no usable sequence', 'Change its trim to keep some bases.');
+  }
+  return {
+    source: { kind: 'trace', id, name: trace.name, fingerprint: getReadFingerprint(trace) },
+    subject: { kind: 'trace', trace, mate: await findMate(stores, trace) },
+  };
+}
+
+async function loadConsensus(stores: Stores, id: string): Promise<LoadedSubject> {
+  const consensus = await requireConsensus(stores, id);
+  const traces = await Promise.all(
+    consensus.sources
+      .filter(source => source.status === 'current')
+      .map(source => requireTrace(stores, source.id)),
+  );
+  const { name, fingerprint } = consensus;
+  return {
+    source: { kind: 'consensus', id, name, fingerprint: fingerprint ?? '' },
+    subject: { kind: 'consensus', consensus, traces },
+  };
+}

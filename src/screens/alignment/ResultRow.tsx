@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/tokens';
+import { CHANGE_TYPE_LABELS, formatSiteBases } from '../../domain/alignmentReport/findingTables';
+import { OTHER_STRAND_LABELS } from '../../domain/genotype/mixedSites';
+import { formatPercent } from '../../domain/text/formatNumbers';
+import { AlignmentBlockRow } from './AlignmentBlockRow';
+import { FindingRow, type FindingRowControls } from './FindingRow';
+import { TableCells } from './TableCells';
+import type { ResultItem } from './resultItems';
+
+export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingRowControls) {
+  switch (item.kind) {
+    case 'columnHeadings':
+      return (
+        // Each row's accessible name already says what its values are.
+        <View aria-hidden style={styles.padded}>
+          <TableCells>
+            {item.labels.map(label => (
+              <Text key={label} variant="caption" color="muted">
+                {label}
+              </Text>
+            ))}
+          </TableCells>
+        </View>
+      );
+    case 'noDifferences':
+      return (
+        <Text color="muted" style={styles.padded}>
+          No differences in the aligned span.
+        </Text>
+      );
+    case 'difference': {
+      const { refPos, type, ref, read, q, annotation, locations } = item.difference;
+      return (
+        <FindingRow
+          {...controls}
+          refPos={refPos}
+          label={CHANGE_TYPE_LABELS[type]}
+          referenceBases={ref}
+          readBases={read}
+          figure={item.hasQuality ? { name: 'quality', value: String(q) } : null}
+          annotation={annotation}
+          locations={locations}
+        />
+      );
+    }
+    case 'mixedSite': {
+      const { site } = item;
+      return (
+        <FindingRow
+          {...controls}
+          refPos={site.referenceIndex + 1}
+          label={OTHER_STRAND_LABELS[site.otherStrand]}
+          isMuted={site.otherStrand === 'clean'}
+          referenceBases={site.referenceBase}
+          readBases={formatSiteBases(site)}
+          figure={{ name: 'second peak', value: formatPercent(site.ratio) }}
+          annotation={site.annotation}
+          locations={site.observations}
+        />
+      );
+    }
+    case 'block':
+      return <AlignmentBlockRow block={item.block} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

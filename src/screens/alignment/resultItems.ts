@@ -1,0 +1,81 @@
+import type { Option } from '../../components/SegmentedControl';
+import {
+  listAlignmentBlocks,
+  type AlignmentBlock,
+} from '../../domain/alignmentReport/alignmentBlocks';
+import type { AlignmentView } from '../../domain/alignmentReport/alignmentViews';
+import type {
+  AlignmentBody,
+  DifferenceFinding,
+  MixedSiteFinding,
+} from '../../domain/results/alignmentRecord';
+
+export type ResultTab = 'differences' | 'mixedSites' | 'text';
+
+/** One row of the Alignment screen's list. */
+export type ResultItem = { key: string } & (
+  | { kind: 'columnHeadings'; labels: readonly string[] }
+  | { kind: 'noDifferences' }
+  | { kind: 'difference'; difference: DifferenceFinding; hasQuality: boolean }
+  | { kind: 'mixedSite'; site: MixedSiteFinding }
+  | { kind: 'block'; block: AlignmentBlock }
+);
+
+export function listTabOptions(
+  { mixedSites }: AlignmentBody,
+  view: AlignmentView,
+): Option<ResultTab>[] {
+  const options: Option<ResultTab>[] = [
+    { value: 'differences', label: `Differences (${view.differences.length})` },
+    { value: 'mixedSites', label: `Mixed (${mixedSites.length})` },
+    { value: 'text', label: 'Alignment' },
+  ];
+  return options.filter(option => option.value !== 'mixedSites' || mixedSites.length > 0);
+}
+
+export function listResultItems(
+  body: AlignmentBody,
+  view: AlignmentView,
+  tab: ResultTab,
+  lineLength: number,
+): ResultItem[] {
+  switch (tab) {
+    case 'differences':
+      return listDifferenceItems(view);
+    case 'mixedSites':
+      return listMixedSiteItems(body.mixedSites);
+    case 'text':
+      return listAlignmentBlocks(view, lineLength).map((block, index) => ({
+        key: `block ${index}`,
+        kind: 'block',
+        block,
+      }));
+  }
+}
+
+function listDifferenceItems({ differences, hasQualities }: AlignmentView): ResultItem[] {
+  if (differences.length === 0) return [{ key: 'none', kind: 'noDifferences' }];
+  const labels = ['Position', 'Type', 'Ref → read', hasQualities ? 'Q' : ''];
+  return [
+    { key: 'headings', kind: 'columnHeadings', labels },
+    ...differences.map((difference): ResultItem => ({
+      // Unlike the column, these survive a new run, so the open row stays open after an edit.
+      key: `${difference.type} ${difference.refPos} ${difference.locations[0]?.position.baseIndex}`,
+      kind: 'difference',
+      difference,
+      hasQuality: hasQualities,
+    })),
+  ];
+}
+
+function listMixedSiteItems(sites: readonly MixedSiteFinding[]): ResultItem[] {
+  const labels = ['Position', 'Evidence', 'Ref → read', 'Share'];
+  return [
+    { key: 'headings', kind: 'columnHeadings', labels },
+    ...sites.map((site): ResultItem => ({
+      key: `site ${site.referenceIndex}`,
+      kind: 'mixedSite',
+      site,
+    })),
+  ];
+}
