@@ -7,37 +7,56 @@ import { SPACING } from '../../components/theme/tokens';
 import type { ColumnOptions } from '../../domain/chromatogram/drawExcerpts';
 import type { Orientation } from '../../domain/sequence/read';
 import { formatReadPosition, type ReadPosition } from '../../domain/trace/readPosition';
+import type { TraceRecord } from '../../domain/trace/traceRecord';
 import { QueryStatus } from './QueryStatus';
 import { useQuery } from './useQuery';
 import { useTraceChannels } from './useTraceChannels';
 
 const DEFAULT_HEIGHT = 124;
 
-type TraceExcerptProps = {
-  traceId: string;
-  orientation: Orientation;
-  /** A caption above the peaks. */
-  label?: string;
-  heightPx?: number;
-} & ({ focus: ReadPosition } | ColumnOptions);
+type ExcerptContent = { focus: ReadPosition } | ColumnOptions;
+
+/** A caller that already holds the trace passes it, which saves a query after each edit. */
+type ExcerptSource = { traceId: string; trace?: undefined } | { trace: TraceRecord };
+
+type TraceExcerptProps = ExcerptSource &
+  ExcerptContent & {
+    orientation: Orientation;
+    /** A caption above the peaks. */
+    label?: string;
+    heightPx?: number;
+  };
 
 /** Loads a trace and draws a few of its bases, with their current edits, across the parent's width. */
 export function TraceExcerpt(props: TraceExcerptProps) {
-  const { traceId, orientation, label, heightPx = DEFAULT_HEIGHT, ...content } = props;
-  const traceQuery = useQuery(({ traces }) => traces.get(traceId), [traceId]);
+  const { orientation, label, heightPx = DEFAULT_HEIGHT } = props;
+  const traceId = props.trace ? props.trace.id : props.traceId;
+  const needsTrace = !props.trace;
+  const traceQuery = useQuery(
+    ({ traces }) => (needsTrace ? traces.get(traceId) : Promise.resolve(undefined)),
+    [needsTrace, traceId],
+  );
   const channelQuery = useTraceChannels(traceId);
   const [widthPx, setWidthPx] = useState(0);
 
   const failedQuery = [traceQuery, channelQuery].find(query => query.error);
   if (failedQuery) return <QueryStatus query={failedQuery} />;
 
-  const { data: trace } = traceQuery;
-  const { data: channels } = channelQuery;
-  const frame = trace &&
-    channels &&
-    widthPx > 0 && { trace, channels, orientation, widthPx, heightPx };
+  const trace = props.trace ?? traceQuery.data;
+  const channels = channelQuery.data;
+
+  function renderDrawing() {
+    if (!trace || !channels || widthPx === 0) return null;
+    const frame = { trace, channels, orientation, widthPx, heightPx };
+    return 'focus' in props ? (
+      <FocusChromatogram {...frame} focus={props.focus} />
+    ) : (
+      <ColumnChromatogram {...props} {...frame} />
+    );
+  }
+
   const subject =
-    'focus' in content ? `Peaks around base ${formatReadPosition(content.focus)}` : 'Peaks';
+    'focus' in props ? `Peaks around base ${formatReadPosition(props.focus)}` : 'Peaks';
   return (
     <View>
       {label !== undefined && (
@@ -63,14 +82,7 @@ export function TraceExcerpt(props: TraceExcerptProps) {
           onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width))}
           style={{ height: heightPx }}
         >
-          <View style={styles.drawing}>
-            {frame &&
-              ('focus' in content ? (
-                <FocusChromatogram {...frame} {...content} />
-              ) : (
-                <ColumnChromatogram {...frame} {...content} />
-              ))}
-          </View>
+          <View style={styles.drawing}>{renderDrawing()}</View>
         </View>
       )}
     </View>

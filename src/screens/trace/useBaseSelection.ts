@@ -30,6 +30,8 @@ export function useBaseSelection(
   );
   /** While it is set, a tap chooses this end of a stretch instead of editing. */
   const [pendingEnd, setPendingEnd] = useState<keyof Selection | null>(null);
+  /** The first base of a stretch stays selected while the user looks for its last. */
+  const pendingAnchor = pendingEnd === 'head' ? current?.anchor : undefined;
 
   const findPositionAt = (x: number) => getLetterPosition(findNearestLetter(layout, x));
 
@@ -41,26 +43,20 @@ export function useBaseSelection(
   function showCalls(callRange: IndexRange) {
     const anchor = { baseIndex: callRange.start, insertionOffset: 0 };
     const head = { baseIndex: callRange.end - 1, insertionOffset: 0 };
-    selectStretch(anchor, head);
-    setPendingEnd(null);
+    selectStretch(pendingAnchor ?? anchor, head);
     const { startX, endX } = getSelectionSpan(layout, { anchor, head });
     const visible = getVisibleSpan(viewport.getCamera(), viewport.bounds.widthPx);
     // A stretch wider than the screen is shown from its start.
     viewport.scrollTo(startX + Math.min(endX - startX, visible.endX - visible.startX - 1) / 2);
   }
 
-  /** While the last base of a stretch is awaited, its first base stays selected. */
-  function selectBase(position: ReadPosition) {
-    selectStretch(pendingEnd === 'head' && current ? current.anchor : position, position);
-  }
-
   function showBase(position: ReadPosition) {
-    selectBase(position);
+    selectStretch(pendingAnchor ?? position, position);
     viewport.scrollTo(findLetter(layout, position).x);
   }
 
   function activateBase(position: ReadPosition) {
-    selectBase(position);
+    selectStretch(pendingAnchor ?? position, position);
     setPendingEnd(pendingEnd === 'anchor' ? 'head' : null);
     if (pendingEnd === null) openEditSheet();
   }
