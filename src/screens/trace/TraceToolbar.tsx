@@ -1,9 +1,16 @@
+import Info from 'lucide-react-native/icons/info';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
 import { memo } from 'react';
+import { useSheet } from '../../components/sheets/useSheet';
 import { Toolbar, type ToolbarItem } from '../../components/Toolbar';
 import type { Orientation } from '../../domain/sequence/read';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
+import { ExportSheet } from '../export/ExportSheet';
 import { useAppNavigation } from '../routes';
+import { DetailsSheet } from './sheets/DetailsSheet';
+import { TrimSheet } from './sheets/TrimSheet';
 
 interface TraceToolbarProps {
   trace: TraceRecord;
@@ -11,15 +18,24 @@ interface TraceToolbarProps {
 }
 
 /** The toolbar and the sheets that it opens. */
-export const TraceToolbar = memo(function TraceToolbar({ trace }: TraceToolbarProps) {
+export const TraceToolbar = memo(function TraceToolbar({ trace, orientation }: TraceToolbarProps) {
   const navigation = useAppNavigation();
+  const trimSheet = useSheet();
+  const exportSheet = useSheet();
+  const detailsSheet = useSheet();
   const source = { kind: 'trace', id: trace.id } as const;
   const items: ToolbarItem[] = [
+    { label: 'Trim', icon: Scissors, onPress: trimSheet.open },
     { label: 'Align', icon: ListChecks, onPress: () => navigation.navigate('Align', { source }) },
+    { label: 'Export', icon: Share, onPress: exportSheet.open },
+    { label: 'Details', icon: Info, onPress: detailsSheet.open },
   ];
   return (
     <>
       <Toolbar items={items} />
+      <TrimSheet control={trimSheet} trace={trace} />
+      <ExportSheet control={exportSheet} source={source} orientation={orientation} />
+      <DetailsSheet control={detailsSheet} trace={trace} />
     </>
   );
 });
