@@ -23,9 +23,6 @@ export async function withSourceFile<Result>(
   try {
     return await operation({ traceId, location: { area: 'data', path } });
   } finally {
-    const orphanPaths = await repository
-      .read(stores => stores.orphanFiles.list())
-      .catch((): string[] => []);
-    if (orphanPaths.includes(path)) await deleteOrphanFiles(dependencies, [path]);
+    await deleteOrphanFiles(dependencies, [path]);
   }
 }

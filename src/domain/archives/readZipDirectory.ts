@@ -64,7 +64,7 @@ export async function readZipDirectory(
   }
   // A damaged count would otherwise drop the remaining files silently.
   if (headerOffset !== directory.length) throw createDirectoryError();
-  return entries.filter(entry => !entry.name.endsWith('/'));
+  return entries.filter(entry => entry.byteLength > 0 || !entry.name.endsWith('/'));
 }
 
 async function locateDirectory(source: ByteSource): Promise<DirectoryLocation> {

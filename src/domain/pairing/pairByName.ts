@@ -60,17 +60,18 @@ function splitByQualifier(group: NamedRead[], qualifier: Qualifier): NamedRead[]
 }
 
 function identifiesSample(qualifier: Qualifier, subgroups: NamedRead[][]): boolean {
-  const pairCount = subgroups.filter(hasBothDirections).length;
+  const pairs = subgroups.filter(hasBothDirections);
+  const isSharedByMates = pairs.some(([read]) => read[qualifier] !== '');
   const isUnnamed = subgroups[0][0].sampleTokens.length === 0;
   switch (qualifier) {
     case 'leadingNumber': // 12F with 12R is sample 12, unlike 27F with 1492R.
-      return pairCount > 0;
+      return isSharedByMates;
     case 'well': // Mates from a forward plate and a reverse plate share their well.
-      return isUnnamed || (pairCount > 0 && subgroups.length > 1);
+      return isUnnamed || (isSharedByMates && subgroups.length > 1);
     case 'primerSet':
-      return pairCount > 1;
+      return pairs.length > 1;
     case 'date':
-      return isUnnamed || pairCount > 1;
+      return isUnnamed || pairs.length > 1;
   }
 }
 

@@ -52,6 +52,11 @@ export function parseReadName(name: string): ParsedReadName {
   };
 }
 
+/** Returns the sample part of a read's name, or the whole name when nothing else remains. */
+export function getSampleName(name: string): string {
+  return joinTokens(parseReadName(name).sampleTokens) || name;
+}
+
 export function joinTokens(tokens: readonly NameToken[]): string {
   return tokens
     .map(({ separator, text }, index) => (index === 0 ? text : separator + text))

@@ -108,7 +108,7 @@ export function TraceListScreen({
       </Screen>
       {selectedIds && (
         <SelectionToolbar
-          traceIds={[...selectedIds]}
+          selectedIds={selectedIds}
           onRename={onlySelectedTrace && (() => openRenameSheet(onlySelectedTrace))}
           onDelete={() =>
             openDeleteSheet({ traceIds: [...selectedIds], name: onlySelectedTrace?.name })

@@ -1,0 +1,95 @@
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { StatRow } from '../../components/StatRow';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { Tone } from '../../components/theme/tones';
+import { formatNameList } from '../../domain/batches/formatNameList';
+import { countOutcomes, splitByInclusion } from '../../domain/pairing/describeOutcomes';
+import { isReadPair } from '../../domain/pairing/pairCorrections';
+import {
+  SAMPLE_STATUS_LABELS,
+  SAMPLE_STATUSES,
+  type SampleOutcome,
+  type SampleStatus,
+} from '../../domain/pairing/sampleOutcome';
+import { formatCount, formatInteger } from '../../domain/text/formatNumbers';
+
+const MAXIMUM_LISTED_NAME_COUNT = 4;
+
+const TONE_BY_STATUS: Record<Exclude<SampleStatus, 'merged'>, Tone> = {
+  single: 'warning',
+  notMerged: 'danger',
+  unusable: 'neutral',
+};
+
+interface OutcomeListProps {
+  outcomes: readonly SampleOutcome[];
+  includeSingles: boolean;
+  onIncludeSinglesChange: (includeSingles: boolean) => void;
+  onOpen: (outcome: SampleOutcome) => void;
+}
+
+/** Samples without a consensus come first. */
+export function OutcomeList({
+  outcomes,
+  includeSingles,
+  onIncludeSinglesChange,
+  onOpen,
+}: OutcomeListProps) {
+  const omittedSamples = splitByInclusion(outcomes, includeSingles).omitted.map(
+    ({ sample }) => sample,
+  );
+  const stats = SAMPLE_STATUSES.map(status => ({
+    label: SAMPLE_STATUS_LABELS[status],
+    value: formatInteger(countOutcomes(outcomes, status)),
+  }));
+  const getRank = (outcome: SampleOutcome) => SAMPLE_STATUSES.indexOf(outcome.status);
+
+  return (
+    <CardList
+      items={[...outcomes].sort((first, second) => getRank(second) - getRank(first))}
+      getKey={({ source }) => (isReadPair(source) ? source.forward.id : source.id)}
+      renderRow={outcome => (
+        <ListRow
+          title={outcome.sample}
+          isName
+          subtitle={outcome.note}
+          trailing={
+            outcome.status !== 'merged' && (
+              <Badge
+                label={SAMPLE_STATUS_LABELS[outcome.status]}
+                tone={TONE_BY_STATUS[outcome.status]}
+              />
+            )
+          }
+          onPress={() => onOpen(outcome)}
+        />
+      )}
+      header={
+        <>
+          <StatRow stats={stats} />
+          {omittedSamples.length > 0 && (
+            <Notice
+              tone="warning"
+              title={`${formatCount(omittedSamples.length, 'sample is', 'samples are')} not in the FASTA`}
+              detail={formatNameList(omittedSamples, MAXIMUM_LISTED_NAME_COUNT)}
+            />
+          )}
+          {countOutcomes(outcomes, 'single') > 0 && (
+            <Card>
+              <SwitchRow
+                label="Include single reads"
+                description="Marked “single read” in the FASTA"
+                isChecked={includeSingles}
+                onChange={onIncludeSinglesChange}
+              />
+            </Card>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Pressable, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { NameText } from '../../components/NameText';
+import { createThemedStyles } from '../../components/theme/theme';
+import { SPACING } from '../../components/theme/tokens';
+import { READ_ROLES } from '../../domain/consensus/consensus';
+import type { ReadPair } from '../../domain/pairing/pairCorrections';
+import { VERDICT_LABELS } from '../../domain/verdicts/readVerdict';
+import { VerdictBadge } from '../library/traceList/VerdictBadge';
+
+const ICON_BY_ROLE = { forward: ArrowRight, reverse: ArrowLeft };
+
+export function PairRow({ pair, onPress }: { pair: ReadPair; onPress: () => void }) {
+  const styles = useStyles();
+  const readDescriptions = READ_ROLES.map(
+    role => `${role} ${pair[role].name}, ${VERDICT_LABELS[pair[role].verdict.kind]}`,
+  );
+  return (
+    <Pressable
+      role="button"
+      aria-label={[pair.sample, ...readDescriptions].join(', ')}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.labels}>
+        <NameText name={pair.sample} />
+        {READ_ROLES.map(role => (
+          <View key={role} style={styles.read}>
+            <Icon icon={ICON_BY_ROLE[role]} size={14} />
+            <NameText name={pair[role].name} variant="caption" color="muted" />
+            {pair[role].verdict.kind !== 'good' && (
+              <VerdictBadge verdict={pair[role].verdict.kind} />
+            )}
+          </View>
+        ))}
+      </View>
+      <Icon icon={Pencil} size={18} />
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  labels: { flex: 1, gap: 2 },
+  read: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+}));
