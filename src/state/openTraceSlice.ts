@@ -1,5 +1,5 @@
 import { createSlice, type Draft, type PayloadAction } from '@reduxjs/toolkit';
-import type { TraceChange } from '../domain/edits/traceChange';
+import { areRevisionsEqual, type TraceChange } from '../domain/edits/traceChange';
 import type { MeasuredTrace } from '../domain/trace/measuredTrace';
 import type { TraceRecord } from '../domain/trace/traceRecord';
 
@@ -45,7 +45,8 @@ export const openTraceSlice = createSlice({
     },
     changeApplied(state, { payload: { traceId, change } }: ChangeAction) {
       const openTrace = state.byId[traceId];
-      if (!openTrace) return;
+      // Applying the current trim again is logged, but leaves nothing to undo.
+      if (!openTrace || areRevisionsEqual(change.before, change.after)) return;
       Object.assign(openTrace.trace, change.after);
       openTrace.undoStack.push(change as Draft<TraceChange>);
       openTrace.redoStack = [];

@@ -16,6 +16,7 @@ import { UserError } from '../../domain/userError';
 import type { AppThunk } from '../../state/store';
 import type { Stores } from '../../storage/repository';
 import { buildConsensusReport } from '../consensus/buildConsensusReport';
+import { requireConsensus } from '../consensus/requireConsensus';
 import { readStorage } from '../storage/readStorage';
 import { requireTrace } from '../storage/requireTrace';
 
@@ -37,9 +38,7 @@ export async function loadExportSubject(
   if (source.kind === 'trace') {
     return createTraceSubject(await requireTrace(stores, source.id), options, settings);
   }
-  const record = await stores.consensuses.get(source.id);
-  if (!record) throw new UserError('This consensus has been deleted');
-  return createConsensusSubject(record, options);
+  return createConsensusSubject(await requireConsensus(stores, source.id), options);
 }
 
 function createTraceSubject(

@@ -25,10 +25,8 @@ export function applyTrimToTraces(
         for (const [index, traceId] of traceIds.entries()) {
           const trace = await requireTrace(stores, traceId);
           const change = buildTrimChange(trace, trim);
-          if (change) {
-            await storeChange(stores, trace, change);
-            changes.push({ traceId, change });
-          }
+          await storeChange(stores, trace, change);
+          changes.push({ traceId, change });
           await passCheckpoint((index + 1) / traceIds.length);
         }
         return changes;

@@ -2,13 +2,12 @@ import type { TraceRecord } from '../trace/traceRecord';
 import { keptRange } from '../trimming/keptRange';
 import type { TrimSettings } from '../trimming/trimSettings';
 import { describeKeptRange, describeTrim } from './describeTrim';
-import { areRevisionsEqual, pickRevision, type TraceChange } from './traceChange';
+import { pickRevision, type TraceChange } from './traceChange';
 
-/** Returns null when the trace already has this trim. Edits in the trimmed ends are retained. */
-export function buildTrimChange(trace: TraceRecord, trim: TrimSettings): TraceChange | null {
+/** Edits in the trimmed ends are retained. */
+export function buildTrimChange(trace: TraceRecord, trim: TrimSettings): TraceChange {
   const before = pickRevision(trace);
   const after = { ...before, trim, keptRange: keptRange(trace, trim) };
-  if (areRevisionsEqual(before, after)) return null;
   const description = `${describeKeptRange(after.keptRange)} (${describeTrim(trim)})`;
   return { before, after, action: 'trim', position: null, description };
 }

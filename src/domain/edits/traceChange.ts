@@ -1,7 +1,6 @@
 import type { ReadPosition } from '../trace/readPosition';
 import { getReadFingerprint } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
-import { describeTrim } from './describeTrim';
 
 const INVERSE_ACTIONS = { edit: 'revert', revert: 'edit', trim: 'trim' } as const;
 
@@ -26,7 +25,7 @@ export function pickRevision({ edits, trim, keptRange }: TraceRevision): TraceRe
 export function areRevisionsEqual(first: TraceRevision, second: TraceRevision): boolean {
   return (
     getReadFingerprint(first) === getReadFingerprint(second) &&
-    describeTrim(first.trim) === describeTrim(second.trim)
+    JSON.stringify(first.trim) === JSON.stringify(second.trim)
   );
 }
 

@@ -8,6 +8,7 @@ import type { TraceRecord } from '../trace/traceRecord';
 
 export const REVIEW_REASON_LABELS = {
   edit: 'Edited',
+  mixedStretch: 'Mixed stretch',
   flag: 'Mixed peak',
   ambiguous: 'Ambiguous call',
   lowQuality: 'Low quality',
@@ -19,11 +20,15 @@ export interface ReviewItem {
   reason: keyof typeof REVIEW_REASON_LABELS;
 }
 
-type ReviewedTrace = Pick<TraceRecord, 'calls' | 'quals' | 'hasQualities' | 'edits' | 'keptRange'>;
+type ReviewedTrace = Pick<
+  TraceRecord,
+  'calls' | 'quals' | 'hasQualities' | 'edits' | 'keptRange' | 'mixedStretch'
+>;
 
 /**
  * Lists the kept bases that deserve a look, in file order. A run of bases whose only fault is low
- * quality is one item, at its lowest quality, so that a poor stretch takes one step.
+ * quality is one item, at its lowest quality, so that a poor stretch takes one step. The mixed
+ * stretch is also one item, at its start.
  */
 export function listReviewItems(trace: ReviewedTrace, flags: readonly MixedPeak[]): ReviewItem[] {
   const editItems = trace.edits
@@ -38,7 +43,7 @@ export function listReviewItems(trace: ReviewedTrace, flags: readonly MixedPeak[
 }
 
 function listUneditedItems(trace: ReviewedTrace, flags: readonly MixedPeak[]): ReviewItem[] {
-  const { calls, quals, keptRange } = trace;
+  const { calls, quals, keptRange, mixedStretch } = trace;
   const flaggedIndexes = new Set(flags.map(flag => flag.position));
   const editedIndexes = new Set(
     trace.edits.filter(edit => edit.insertionOffset === 0).map(edit => edit.baseIndex),
@@ -46,6 +51,9 @@ function listUneditedItems(trace: ReviewedTrace, flags: readonly MixedPeak[]): R
 
   function getReason(baseIndex: number): ReviewItem['reason'] | null {
     if (editedIndexes.has(baseIndex)) return null;
+    if (mixedStretch && containsIndex(mixedStretch, baseIndex)) {
+      return baseIndex === Math.max(mixedStretch.start, keptRange.start) ? 'mixedStretch' : null;
+    }
     if (flaggedIndexes.has(baseIndex)) return 'flag';
     if (!isBase(calls[baseIndex])) return 'ambiguous';
     return trace.hasQualities && quals[baseIndex] < RELIABLE_QUALITY ? 'lowQuality' : null;

@@ -9,11 +9,11 @@ import type { Channels } from '../trace/decodedTrace';
 import type { TraceRecord } from '../trace/traceRecord';
 import type { Task } from '../tasks/task';
 import { buildHtml, type Html } from './html';
-import { renderCaption, renderFigure, renderSection } from './reportBlocks';
+import { renderCaption, renderFigure, renderSection, renderUnbreakable } from './reportBlocks';
 
 const BASES_PER_ROW = 80;
 const BASE_WIDTH_PX = 11;
-const ROW_HEIGHT_PX = 180;
+const ROW_HEIGHT_PX = 172;
 
 export interface ChromatogramContent {
   trace: TraceRecord;
@@ -23,7 +23,7 @@ export interface ChromatogramContent {
   channelPalette: Settings['channelPalette'];
 }
 
-/** Draws the kept range as vector rows. */
+/** Draws the kept range, which must not be empty, as vector rows. */
 export function* renderChromatogramSection(content: ChromatogramContent): Task<Html> {
   const ranges = splitIntoRows(content.trace.keptRange, content.orientation);
   const rows: Html[] = [];
@@ -31,7 +31,9 @@ export function* renderChromatogramSection(content: ChromatogramContent): Task<H
     rows.push(renderRow(content, range));
     yield rows.length / ranges.length;
   }
-  return renderSection('Chromatogram', [renderLegend(content), rows[0]], rows.slice(1));
+  const [firstRow, ...otherRows] = rows;
+  const opening = renderUnbreakable(renderSection('Chromatogram', renderLegend(content), firstRow));
+  return buildHtml`${opening}${otherRows}`;
 }
 
 /** Returns the rows in reading order, so the short row comes last in either orientation. */
@@ -65,9 +67,8 @@ function renderLegend({ trace, channelPalette }: ChromatogramContent): Html {
   const colors = CHANNEL_PALETTES[channelPalette].light;
   return renderCaption([
     BASES.map(base => buildHtml`<b style="color: ${colors[base]}">${base}</b> `),
-    ' · Orange marks are mixed peaks, with the suggested code.',
-    trace.hasQualities && ' Bars show quality, red below Q20.',
-    trace.edits.length > 0 &&
-      ' An underline is a change, a caret an insertion, a strike a deletion.',
+    ' · Orange: a mixed peak’s suggested code',
+    trace.hasQualities && ' · Bars: quality, red below Q20',
+    trace.edits.length > 0 && ' · Marked letters: edits',
   ]);
 }

@@ -1,7 +1,7 @@
 import { formatDateTime } from '../text/formatDates';
 import { RESEARCH_USE_NOTICE } from '../text/researchNotice';
 import { buildHtml, type HtmlContent } from './html';
-import { REPORT_STYLES } from './reportStyles';
+import { buildPageFooterStyles, REPORT_STYLES } from './reportStyles';
 
 interface Report {
   /** Such as "Trace report". */
@@ -23,7 +23,7 @@ export function renderReport({ kind, title, subtitle, exportedAt, blocks }: Repo
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>
-<style>${{ markup: REPORT_STYLES }}</style>
+<style>${{ markup: REPORT_STYLES + buildPageFooterStyles(title) }}</style>
 </head>
 <body>
 <header>

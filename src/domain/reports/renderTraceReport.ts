@@ -15,6 +15,7 @@ import { renderReport } from './renderReport';
 import { renderEditSection, renderFlagSection } from './renderTraceTables';
 import {
   renderCallout,
+  renderColumns,
   renderFacts,
   renderSection,
   renderSequenceBlock,
@@ -50,7 +51,6 @@ export function* renderTraceReport(content: TraceReportContent): Task<string> {
     isUsable &&
     (yield* renderChromatogramSection({ trace, channels, flags, orientation, channelPalette }));
 
-  const verdict = `${VERDICT_LABELS[trace.verdict.kind]}. ${trace.verdict.reason}`;
   return renderReport({
     kind: 'Trace report',
     title: trace.name,
@@ -66,17 +66,7 @@ export function* renderTraceReport(content: TraceReportContent): Task<string> {
       ]),
       !isUsable && renderCallout('No usable sequence', 'The current trim keeps no readable base.'),
       !trace.hasQualities && renderCallout(NO_QUALITY_WARNING.title, NO_QUALITY_WARNING.detail),
-      renderSection(
-        'Read',
-        renderFacts([
-          { label: 'Verdict', value: verdict },
-          ...listReadFacts(trace, read, mixedPeakShare),
-        ]),
-      ),
-      renderSection(
-        'Run and file',
-        renderFacts([...listRunFacts(trace.run), ...listFileFacts(trace)]),
-      ),
+      ...renderFactSections(trace, read, mixedPeakShare),
       renderEditSection(trace, orientation),
       renderFlagSection(trace, read),
       chromatogramSection,
@@ -84,6 +74,22 @@ export function* renderTraceReport(content: TraceReportContent): Task<string> {
       alignmentSection,
     ],
   });
+}
+
+function renderFactSections(trace: TraceRecord, read: TraceRead, mixedPeakShare: number): Html[] {
+  const verdict = `${VERDICT_LABELS[trace.verdict.kind]}. ${trace.verdict.reason}`;
+  const readFacts = [
+    { label: 'Verdict', value: verdict },
+    ...listReadFacts(trace, read, mixedPeakShare),
+  ];
+  const runFacts = listRunFacts(trace.run);
+  return [
+    renderColumns(
+      renderSection('Read', renderFacts(readFacts)),
+      runFacts.length > 0 && renderSection('Run', renderFacts(runFacts)),
+    ),
+    renderSection('File', renderFacts(listFileFacts(trace))),
+  ];
 }
 
 function renderSequenceSection({ bases, origins }: TraceRead): Html {

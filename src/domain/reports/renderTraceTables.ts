@@ -43,7 +43,9 @@ export function renderFlagSection({ mixedStretch }: TraceRecord, keptRead: Trace
   if (mixedStretch && unlistedCount > 0) {
     const count = formatCount(unlistedCount, 'mixed peak');
     blocks.push(
-      renderParagraph(`Not listed: ${count} in the mixed stretch, ${formatRange(mixedStretch)}.`),
+      renderParagraph(
+        `The mixed stretch, ${formatRange(mixedStretch)}, has ${count} in the kept range.`,
+      ),
     );
   }
   return renderSection('Mixed peaks', ...blocks);

@@ -11,9 +11,18 @@ export interface Fact {
   isMonospace?: boolean;
 }
 
-/** The heading stays on the page of the first block. */
 export function renderSection(title: string, ...blocks: HtmlContent[]): Html {
   return buildHtml`<section><h2>${title}</h2>${blocks}</section>`;
+}
+
+/** Keeps `blocks` on one page. Use it only for content that is shorter than a page. */
+export function renderUnbreakable(...blocks: HtmlContent[]): Html {
+  return buildHtml`<div class="unbreakable">${blocks}</div>`;
+}
+
+/** Puts short sections side by side. */
+export function renderColumns(...sections: HtmlContent[]): Html {
+  return renderUnbreakable(buildHtml`<div class="columns">${sections}</div>`);
 }
 
 export function renderParagraph(text: string): Html {

@@ -65,7 +65,7 @@ function PositionedEditSheet({
       <View style={isLandscape ? styles.row : styles.column}>
         <View style={columnStyle}>
           <Card>
-            <TraceExcerpt traceId={trace.id} orientation={orientation} focus={editor.position} />
+            <TraceExcerpt trace={trace} orientation={orientation} focus={editor.position} />
             <PeakHeightRow editor={editor} />
           </Card>
           <EditStatus editor={editor} />

@@ -1,9 +1,16 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { ShapeCanvas } from '../../../components/chromatogram/ShapeCanvas';
 import { Text } from '../../../components/Text';
+import { getChromatogramLayout } from '../../../domain/chromatogram/chromatogramLayout';
+import { drawOverview } from '../../../domain/chromatogram/drawOverview';
 import { previewTrim } from '../../../domain/edits/previewTrim';
+import type { IndexRange } from '../../../domain/sequence/indexRange';
 import type { TraceRecord } from '../../../domain/trace/traceRecord';
 import type { TrimSettings } from '../../../domain/trimming/trimSettings';
+
+const PROFILE_HEIGHT = 48;
 
 interface TrimPreviewProps {
   trace: TraceRecord;
@@ -15,6 +22,7 @@ export function TrimPreview({ trace, trim }: TrimPreviewProps) {
   const preview = trim && previewTrim(trace, trim);
   return (
     <Card layout="padded">
+      <QualityProfile trace={trace} keptRange={preview?.keptRange ?? { start: 0, end: 0 }} />
       <View accessible aria-live="polite">
         <Text variant="figure" color={preview ? 'text' : 'muted'}>
           {preview?.headline ?? 'No preview'}
@@ -26,3 +34,29 @@ export function TrimPreview({ trace, trim }: TrimPreviewProps) {
     </Card>
   );
 }
+
+function QualityProfile({ trace, keptRange }: { trace: TraceRecord; keptRange: IndexRange }) {
+  const [widthPx, setWidthPx] = useState(0);
+  const content = {
+    trace: { ...trace, keptRange },
+    layout: getChromatogramLayout(trace, 'fwd'),
+    flagCodes: new Map(),
+  };
+  return (
+    <View
+      aria-hidden
+      onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width))}
+      style={styles.profile}
+    >
+      {widthPx > 0 && (
+        <ShapeCanvas
+          shapes={drawOverview(content, widthPx, PROFILE_HEIGHT)}
+          widthPx={widthPx}
+          heightPx={PROFILE_HEIGHT}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ profile: { height: PROFILE_HEIGHT } });
