@@ -34,3 +34,16 @@ body,
 #root {
   display: flex;
 }
+
+/* SVG text selects its font by family and weight. */
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-weight: 400;
+  src: url('../assets/fonts/JetBrainsMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'JetBrains Mono';
+  font-weight: 700;
+  src: url('../assets/fonts/JetBrainsMono-Bold.ttf');
+}

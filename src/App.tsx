@@ -23,6 +23,19 @@ type Startup =
   | { status: 'ready'; store: AppStore }
   | { status: 'failed'; error: unknown };
 
+const storeByServices = new WeakMap<Services, Promise<AppStore>>();
+
+/**
+ * Android remounts App in the same JavaScript runtime when it recreates the activity. A second
+ * start would delete the files of an import that is still running.
+ */
+function startAppOnce(services: Services): Promise<AppStore> {
+  const store = storeByServices.get(services) ?? startApp(services);
+  storeByServices.set(services, store);
+  store.catch(() => storeByServices.delete(services));
+  return store;
+}
+
 export function App({ services }: AppProps) {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -39,7 +52,7 @@ function StartupGate({ services }: AppProps) {
 
   useEffect(() => {
     if (startup.status !== 'opening') return;
-    startApp(services).then(
+    startAppOnce(services).then(
       store => setStartup({ status: 'ready', store }),
       error => setStartup({ status: 'failed', error }),
     );

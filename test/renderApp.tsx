@@ -5,7 +5,8 @@ import { createTestDevice } from './testDevice';
 /** Mounts the whole App on a new or existing test device and waits for the Library. */
 export async function renderApp(existingDevice?) {
   const device = existingDevice ?? (await createTestDevice());
-  await render(<App services={device.services} />);
+  // App starts once for each services object, so a copy simulates a restart.
+  await render(<App services={{ ...device.services }} />);
   await screen.findByRole('heading', { name: 'Library' });
   return device;
 }

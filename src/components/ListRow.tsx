@@ -3,8 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { NameText } from './NameText';
 import { Text } from './Text';
@@ -18,7 +19,8 @@ interface ListRowProps {
   isName?: boolean;
   subtitle?: string;
   icon?: LucideIcon;
-  /** Non-interactive content, such as a Badge, before the indicator. */
+  badge?: ComponentProps<typeof Badge>;
+  /** Decorative content before the indicator. Screen readers skip it. */
   trailing?: ReactNode;
   /** Sets the role and the indicator at the end of the row. */
   kind?: 'link' | 'action' | 'destructive' | 'radio' | 'checkbox';
@@ -32,6 +34,7 @@ export function ListRow({
   isName = false,
   subtitle,
   icon,
+  badge,
   trailing,
   kind = 'link',
   isChecked = false,
@@ -43,7 +46,7 @@ export function ListRow({
   return (
     <Pressable
       role={isCheckable ? kind : 'button'}
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
       aria-checked={isCheckable ? isChecked : undefined}
       disabled={isDisabled}
       onPress={() => void onPress()}
@@ -68,6 +71,7 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {badge && <Badge {...badge} />}
       {trailing}
       {kind === 'link' && <Icon icon={ChevronRight} size={18} />}
       {kind === 'radio' && isChecked && <Icon icon={Check} color="accent" />}

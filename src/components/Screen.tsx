@@ -29,7 +29,11 @@ export function Screen({ layout = 'scroll', footer, children, ...headerProps }: 
     paddingBottom: needsBottomInset ? insets.bottom : 0,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insetPadding.paddingBottom}
+      style={styles.screen}
+    >
       <View style={[styles.safeArea, insetPadding]}>
         <View style={[styles.column, layout !== 'fullWidth' && styles.limitedWidth]}>
           <ScreenHeader {...headerProps} />

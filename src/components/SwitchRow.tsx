@@ -29,7 +29,7 @@ export function SwitchRow({ label, description, isChecked, onChange }: SwitchRow
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isChecked}
         onValueChange={onChange}
         trackColor={{ false: colors.qualityBar, true: colors.accent }}

@@ -1,14 +1,17 @@
-import { useState } from 'react';
+import { useState, type ComponentRef, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { MAXIMUM_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, useTheme } from './theme/theme';
 import { FONTS, MINIMUM_TOUCH_SIZE, RADII, SPACING } from './theme/tokens';
+
+export type TextInputHandle = ComponentRef<typeof TextInput>;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Shown below the field while there is no `errorText`. */
   hint?: string;
   errorText?: string;
+  ref?: Ref<TextInputHandle>;
 }
 
 export function TextField({
@@ -33,6 +36,7 @@ export function TextField({
         autoCapitalize="none"
         autoCorrect={false}
         disableFullscreenUI
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         placeholderTextColor={colors.muted}
         onFocus={() => setIsFocused(true)}
@@ -44,7 +48,11 @@ export function TextField({
         {...inputProps}
       />
       {caption !== undefined && (
-        <Text aria-live="polite" variant="caption" color={hasError ? 'danger' : 'muted'}>
+        <Text
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          color={hasError ? 'danger' : 'muted'}
+        >
           {caption}
         </Text>
       )}

@@ -3,6 +3,7 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import Library from 'lucide-react-native/icons/library';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { Toolbar } from '../components/Toolbar';
 import { ConsensusScreen } from '../screens/consensus/ConsensusScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
@@ -14,7 +15,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 const ICON_BY_TAB = { Library, Consensus: GitMerge, Log: ScrollText, Settings };
 
-function renderTabBar({ state, navigation }: BottomTabBarProps) {
+function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
+  if (StyleSheet.flatten(tabBarStyle as ViewStyle | undefined)?.display === 'none') return null;
+
   const items = state.routes.map((route, index) => ({
     label: route.name,
     icon: ICON_BY_TAB[route.name as keyof TabParams],

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState, type Ref } from 'react';
 import { MAXIMUM_NAME_LENGTH, normalizeName } from '../../domain/text/recordName';
 import { Button } from '../Button';
 import { ErrorNotice } from '../Notice';
-import { TextField } from '../TextField';
+import { TextField, type TextInputHandle } from '../TextField';
 import { useOperation } from '../useOperation';
 import { Sheet } from './Sheet';
 import type { SheetControl } from './useSheet';
@@ -16,14 +16,19 @@ interface RenameSheetProps {
 }
 
 export function RenameSheet(props: RenameSheetProps) {
+  const inputRef = useRef<TextInputHandle>(null);
   return (
-    <Sheet control={props.control} title={props.title}>
-      <RenameForm {...props} />
+    <Sheet control={props.control} title={props.title} onShow={() => inputRef.current?.focus()}>
+      <RenameForm {...props} inputRef={inputRef} />
     </Sheet>
   );
 }
 
-function RenameForm({ control, currentName, onRename }: RenameSheetProps) {
+interface RenameFormProps extends RenameSheetProps {
+  inputRef: Ref<TextInputHandle>;
+}
+
+function RenameForm({ control, currentName, onRename, inputRef }: RenameFormProps) {
   const operation = useOperation();
   const [text, setText] = useState(currentName);
   const name = normalizeName(text);
@@ -37,7 +42,7 @@ function RenameForm({ control, currentName, onRename }: RenameSheetProps) {
     <>
       <TextField
         label="Name"
-        autoFocus
+        ref={inputRef}
         enterKeyHint="done"
         maxLength={MAXIMUM_NAME_LENGTH}
         value={text}

@@ -23,13 +23,16 @@ interface SheetProps {
   actions?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Focus a field here: with `autoFocus`, Android may not show the keyboard for a new Modal. */
+  onShow?: () => void;
   /** Mounted only while the sheet is open, so a form inside starts fresh each time. */
   children: ReactNode;
 }
 
 /** A bottom sheet. The Close button, the backdrop and Android's back button all close it. */
 export function Sheet(props: SheetProps) {
-  const { control, title } = props;
+  const { control, title, onShow } = props;
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
     <Modal
@@ -40,6 +43,7 @@ export function Sheet(props: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={onShow}
       onRequestClose={control.close}
       onDismiss={control.onDismissed}
     >
@@ -52,7 +56,11 @@ export function Sheet(props: SheetProps) {
           onPress={control.close}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView behavior="padding" style={layoutStyles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={layoutStyles.container}
+        >
           <SheetPanel {...props} />
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 /** What a Sheet needs from its owner. */
 export interface SheetControl {
@@ -25,7 +25,11 @@ export function useSheet<Value = void>(): SheetState<Value> {
   const isPresented = useRef(false);
   const dismissalListeners = useRef<(() => void)[]>([]);
 
-  const open = useCallback((value: Value) => setState({ isOpen: true, value }), []);
+  const open = useCallback((value: Value) => {
+    // KeyboardAvoidingView ignores a keyboard that was already shown when it mounted.
+    Keyboard.dismiss();
+    setState({ isOpen: true, value });
+  }, []);
 
   const close = useCallback(async () => {
     setState(current => ({ ...current, isOpen: false }));

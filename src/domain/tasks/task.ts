@@ -17,7 +17,8 @@ export class TaskCancelledError extends Error {
   }
 }
 
-const SLICE_DURATION_MS = 10;
+/** On a phone a zero timeout fires at the next frame, so a slice fills most of one frame. */
+const SLICE_DURATION_MS = 12;
 
 /**
  * Returns a function for long work to await between steps. Once per time slice it reports progress

@@ -9,7 +9,13 @@ import type { QueryResult } from './useQuery';
 export function QueryStatus({ query }: { query: Omit<QueryResult<unknown>, 'data'> }) {
   const { colors } = useTheme();
   if (!query.error) {
-    return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={colors.accent}
+        style={styles.spinner}
+      />
+    );
   }
   return (
     <ErrorNotice error={query.error}>
