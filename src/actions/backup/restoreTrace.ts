@@ -1,0 +1,73 @@
+import { DamagedBackupError } from '../../domain/backup/backupFormat';
+import { TRACE_SCHEMA, type BackupTrace } from '../../domain/backup/backupSchemas';
+import { fitsBaseCount } from '../../domain/backup/backupTrace';
+import { decodeTrace } from '../../domain/formats/decodeTrace';
+import { buildTraceRecord } from '../../domain/trace/buildTraceRecord';
+import { getReadFingerprint } from '../../domain/trace/traceRead';
+import { requireTrace } from '../storage/requireTrace';
+import type { RestoreContext } from './restoreContext';
+
+/** Records the local id of a trace that this device imported by itself, for records that cite it. */
+export async function matchLocalTrace(
+  { backup, stores, localIdByBackupId }: RestoreContext,
+  entryName: string,
+): Promise<void> {
+  const { id, fileName, sha256 } = await backup.readJson(entryName, TRACE_SCHEMA);
+  const duplicate = await stores.traceSummaries.findDuplicate(fileName, sha256);
+  if (duplicate && duplicate.id !== id) localIdByBackupId.set(id, duplicate.id);
+}
+
+/** `sourceFile` is an unused path that is already in the orphan file journal. */
+export async function restoreTrace(
+  context: RestoreContext,
+  entryName: string,
+  sourceFile: string,
+): Promise<void> {
+  const { backup, stores, files, report } = context;
+  const backupTrace = await backup.readJson(entryName, TRACE_SCHEMA);
+  const { originalEntryName, trim, keptRange, edits, ...identity } = backupTrace;
+
+  const duplicate = await stores.traceSummaries.findDuplicate(identity.fileName, identity.sha256);
+  if (duplicate) {
+    if (!fitsBaseCount(backupTrace, duplicate.baseCount)) throw new DamagedBackupError(entryName);
+    await mergeIntoLocalTrace(context, backupTrace, duplicate.id);
+    return;
+  }
+
+  const original = await backup.readBytes(originalEntryName);
+  const location = { area: 'data', path: sourceFile } as const;
+  await files.writeBytes(location, original);
+  if ((await files.hashFile(location)) !== identity.sha256) {
+    throw new DamagedBackupError(originalEntryName);
+  }
+  const decoded = decodeTrace(original);
+  if (!fitsBaseCount(backupTrace, decoded.calls.length)) throw new DamagedBackupError(entryName);
+
+  const trace = buildTraceRecord(decoded, { ...identity, sourceFile }, trim);
+  await stores.traces.insert({ ...trace, keptRange, edits });
+  await stores.channels.insert(trace.id, decoded.channels);
+  report.traceCount += 1;
+}
+
+/**
+ * A local trace that the user has changed is retained as it is. One that was only imported has no
+ * work to lose, and takes the backup's name, trim and edits.
+ */
+async function mergeIntoLocalTrace(
+  { stores, locallyChangedIds, report }: RestoreContext,
+  backupTrace: BackupTrace,
+  localId: string,
+): Promise<void> {
+  const storedTrace = await requireTrace(stores, localId);
+  const localTrace = { ...storedTrace, batchId: storedTrace.batchId ?? backupTrace.batchId };
+  const isSameRead = getReadFingerprint(localTrace) === getReadFingerprint(backupTrace);
+
+  if (locallyChangedIds.has(localId)) {
+    await stores.traces.update(localTrace);
+    if (!isSameRead) report.differingTraceNames.push(localTrace.name);
+  } else {
+    const { name, trim, keptRange, edits } = backupTrace;
+    await stores.traces.update({ ...localTrace, name, trim, keptRange, edits });
+    if (!isSameRead) report.traceCount += 1;
+  }
+}

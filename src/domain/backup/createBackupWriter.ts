@@ -1,0 +1,72 @@
+import { Zip, ZipPassThrough } from 'fflate';
+import { formatByteLimit } from '../archives/formatByteLimit';
+import { formatInteger } from '../text/formatNumbers';
+import { UserError } from '../userError';
+import { BACKUP_LIMITS, BACKUP_MANIFEST_NAME, BACKUP_VERSION } from './backupFormat';
+
+export interface BackupWriter {
+  addBytes(entryName: string, bytes: Uint8Array): Promise<void>;
+  addJson(entryName: string, value: unknown): Promise<void>;
+  /** Writes the manifest and the zip directory. */
+  finish(createdAt: number): Promise<void>;
+}
+
+/**
+ * Streams a backup to `appendBytes`, holding one entry at a time. Entries are not compressed,
+ * because deflating a trace takes many times longer on Hermes than the rest of its backup.
+ */
+export function createBackupWriter(
+  appendBytes: (bytes: Uint8Array) => Promise<void>,
+): BackupWriter {
+  const crc32ByEntryName: Record<string, number> = {};
+  const pendingChunks: Uint8Array[] = [];
+  let entryCount = 0;
+  let totalByteLength = 0;
+
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    pendingChunks.push(chunk);
+  });
+
+  async function flushChunks() {
+    for (const chunk of pendingChunks.splice(0)) await appendBytes(chunk);
+  }
+
+  async function addBytes(entryName: string, bytes: Uint8Array) {
+    entryCount += 1;
+    totalByteLength += bytes.length;
+    checkLimits(entryCount, bytes.length, totalByteLength);
+    const entry = new ZipPassThrough(entryName);
+    zip.add(entry);
+    entry.push(bytes, true);
+    crc32ByEntryName[entryName] = entry.crc >>> 0;
+    await flushChunks();
+  }
+
+  function addJson(entryName: string, value: unknown) {
+    return addBytes(entryName, new TextEncoder().encode(JSON.stringify(value)));
+  }
+
+  async function finish(createdAt: number) {
+    await addJson(BACKUP_MANIFEST_NAME, { version: BACKUP_VERSION, createdAt, crc32ByEntryName });
+    zip.end();
+    await flushChunks();
+  }
+
+  return { addBytes, addJson, finish };
+}
+
+/** A backup that Restore would refuse is never written. */
+function checkLimits(entryCount: number, entryByteLength: number, totalByteLength: number): void {
+  const { maximumEntryCount, maximumEntryBytes, maximumTotalBytes } = BACKUP_LIMITS;
+  if (
+    entryCount > maximumEntryCount ||
+    entryByteLength > maximumEntryBytes ||
+    totalByteLength > maximumTotalBytes
+  ) {
+    throw new UserError(
+      'This library is too large for one backup',
+      `A backup holds up to ${formatByteLimit(maximumTotalBytes)} in ${formatInteger(maximumEntryCount)} files.`,
+    );
+  }
+}
