@@ -24,3 +24,8 @@ export function toVariant({ refPos, ref, read }: SequenceChange): Variant {
   if (ref === GAP) return { start: refPos, end: refPos, bases: read };
   return { start: refPos - 1, end: refPos - 1 + ref.length, bases: read === GAP ? '' : read };
 }
+
+/** The reference base at which a variant is reported: its first, or the one before an insertion. */
+export function getAnchorIndex({ start, end }: Variant): number {
+  return start === end ? start - 1 : start;
+}

@@ -1,4 +1,5 @@
 import type { IndexRange } from '../sequence/indexRange';
+import { formatList } from '../text/formatList';
 import { formatCount, formatRange } from '../text/formatNumbers';
 import type { Feature, Reference, ReferenceSummary } from './reference';
 import { mergeRanges } from './referenceRanges';
@@ -16,10 +17,7 @@ export function describeReference(reference: Reference | ReferenceSummary): stri
 
 /** Returns text such as "1–120, 480–512 and 3 more". */
 export function formatRanges(ranges: readonly IndexRange[], maximumCount = Infinity): string {
-  const listed = ranges.slice(0, maximumCount).map(formatRange).join(', ');
-  return ranges.length > maximumCount
-    ? `${listed} and ${ranges.length - maximumCount} more`
-    : listed;
+  return formatList(ranges.map(formatRange), maximumCount);
 }
 
 /** Returns text such as "CDS · 7–885 · reverse". */

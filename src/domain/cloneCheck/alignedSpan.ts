@@ -1,0 +1,26 @@
+import type { Alignment } from '../alignment/alignment';
+import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
+import { toVariant } from '../annotation/variant';
+import { sumRangeLengths } from '../reference/referenceRanges';
+import { getRangeLength, type IndexRange } from '../sequence/indexRange';
+
+/** The reference from the alignment's first column to its last. `end` counts on past the origin. */
+export function getAlignedSpan({ referenceRanges }: Alignment): IndexRange {
+  const { start } = referenceRanges[0];
+  return { start, end: start + sumRangeLengths(referenceRanges) };
+}
+
+/** The aligned span without its large deletions, in column order and cut at the origin. */
+export function listReadRanges(alignment: Alignment): IndexRange[] {
+  const span = getAlignedSpan(alignment);
+  const ranges: IndexRange[] = [];
+  let start = span.start;
+  for (const variant of alignment.largeEvents.map(toVariant)) {
+    if (getRangeLength(variant) === 0) continue;
+    const end = start + wrapIndex(variant.start - start, alignment.referenceLength);
+    ranges.push({ start, end });
+    start = end + getRangeLength(variant);
+  }
+  ranges.push({ start, end: span.end });
+  return ranges.flatMap(range => splitAtOrigin(range, alignment.referenceLength));
+}

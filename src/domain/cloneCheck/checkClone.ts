@@ -1,0 +1,105 @@
+import { alignReadTask } from '../alignment/alignRead';
+import { prepareReference, type PreparedReference } from '../alignment/prepareReference';
+import { annotateVariants } from '../annotation/annotateVariants';
+import { callGenotype } from '../genotype/callGenotype';
+import { findMixedSites, type MixedSite } from '../genotype/mixedSites';
+import { findMixedPeaks } from '../mixedPeaks/findMixedPeaks';
+import type { Reference } from '../reference/reference';
+import { containsIndex } from '../sequence/indexRange';
+import { scaleProgress, type Task } from '../tasks/task';
+import { countReliableBases } from '../trace/qualityStatistics';
+import { buildTraceRead } from '../trace/traceRead';
+import type { TraceRecord } from '../trace/traceRecord';
+import { assembleSequence } from './assembleSequence';
+import { getCheckedRange } from './checkedRange';
+import type { AnnotatedMixedSite, CheckedRead, CloneCheck } from './cloneCheck';
+import { findStandingFlags } from './findStandingFlags';
+import { findUncoveredRanges } from './findUncoveredRanges';
+import { mergeDifferences } from './mergeDifferences';
+import { collectEvidence, type ReadEvidence } from './readEvidence';
+
+const ALIGNMENT_PROGRESS_SHARE = 0.9;
+
+/** Aligns each of `traces` to `reference` and combines what they show. */
+export function* checkClone(
+  traces: readonly TraceRecord[],
+  reference: Reference,
+  mixedPeakShare: number,
+): Task<CloneCheck> {
+  const prepared = yield* scaleProgress(prepareReference(reference), 0, 0);
+  const progressStep = ALIGNMENT_PROGRESS_SHARE / traces.length;
+  const reads: CheckedRead[] = [];
+  const alignedReads: ReadEvidence[] = [];
+  for (const [index, trace] of traces.entries()) {
+    const task = checkRead(trace, prepared, mixedPeakShare);
+    const { checkedRead, evidence } = yield* scaleProgress(
+      task,
+      index * progressStep,
+      (index + 1) * progressStep,
+    );
+    reads.push(checkedRead);
+    if (evidence) alignedReads.push(evidence);
+    yield (index + 1) * progressStep;
+  }
+
+  const differences = yield* scaleProgress(
+    mergeDifferences(alignedReads, reference),
+    ALIGNMENT_PROGRESS_SHARE,
+    1,
+  );
+  const mixedSites = findMixedSites(alignedReads).map(site => annotateSite(site, reference));
+  yield 1;
+  const standingFlagIndexes = findStandingFlags(alignedReads, mixedSites);
+  const standingSites = mixedSites.filter(site =>
+    standingFlagIndexes.includes(site.referenceIndex),
+  );
+  const uncoveredRanges = findUncoveredRanges(alignedReads, differences, reference);
+  yield 1;
+  const assembledSequence = assembleSequence(
+    alignedReads,
+    differences,
+    standingSites,
+    reference.sequence,
+  );
+  return {
+    reads,
+    differences,
+    mixedSites,
+    standingFlagIndexes,
+    uncoveredRanges,
+    assembledSequence,
+    mixedPeakShare,
+  };
+}
+
+function* checkRead(
+  trace: TraceRecord,
+  reference: PreparedReference,
+  mixedPeakShare: number,
+): Task<{ checkedRead: CheckedRead; evidence: ReadEvidence | null }> {
+  const range = getCheckedRange(trace);
+  const read = buildTraceRead(trace, range, findMixedPeaks(trace, mixedPeakShare));
+  const alignment = yield* scaleProgress(alignReadTask(read, reference), 0, 0.8);
+  const genotype = yield* scaleProgress(callGenotype(trace, reference, mixedPeakShare), 0.8, 1);
+  return {
+    checkedRead: {
+      traceId: trace.id,
+      hasQualities: trace.hasQualities,
+      baseCount: read.bases.length,
+      reliableBaseCount: countReliableBases(read.effectiveQuals),
+      editCount: trace.edits.filter(edit => containsIndex(range, edit.baseIndex)).length,
+      alignment,
+      genotype,
+    },
+    evidence: alignment && collectEvidence({ trace, read, alignment }),
+  };
+}
+
+function annotateSite(site: MixedSite, reference: Reference): AnnotatedMixedSite {
+  const { referenceIndex, referenceBase, bases } = site;
+  const otherBase = bases[0] === referenceBase ? bases[1] : bases[0];
+  const [annotation] = annotateVariants(reference, [
+    { start: referenceIndex, end: referenceIndex + 1, bases: otherBase },
+  ]);
+  return { ...site, annotation };
+}

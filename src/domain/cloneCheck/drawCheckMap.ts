@@ -1,0 +1,157 @@
+import type { Alignment } from '../alignment/alignment';
+import { splitAtOrigin } from '../alignment/circularRanges';
+import { getAnchorIndex } from '../annotation/variant';
+import type { Shape, ShapeColor } from '../chromatogram/shapes';
+import { drawLinearMap } from '../reference/map/drawLinearMap';
+import { createLaneAllocator } from '../reference/map/laneAllocator';
+import { buildArrowPath, toPixelRanges, type LinearScale } from '../reference/map/linearScale';
+import { createFill, type MapDrawing } from '../reference/map/mapDrawing';
+import { mergeRanges } from '../reference/referenceRanges';
+import type { IndexRange } from '../sequence/indexRange';
+import { listReadRanges } from './alignedSpan';
+import type { MergedDifference } from './cloneCheck';
+import type { JudgedCheck } from './judgedCheck';
+
+const COVERAGE_ROW_HEIGHT_PX = 6;
+const READ_HEIGHT_PX = 7;
+const READ_LANE_HEIGHT_PX = 10;
+const MAXIMUM_READ_LANE_COUNT = 16;
+const TRACK_GAP_PX = 8;
+const VIEW_MARGIN_SHARE = 0.15;
+const ORIENTATIONS = ['fwd', 'rev'] as const;
+
+export const MAP_LEGEND = {
+  fwd: { label: 'Forward', color: 'accent' },
+  rev: { label: 'Reverse', color: 'qualityBar' },
+  established: { label: 'Differs', color: 'danger' },
+  doubtful: { label: 'Needs a look', color: 'mixedPeak' },
+  uncovered: { label: 'Not covered', color: 'warningSoft' },
+} satisfies Record<string, { label: string; color: ShapeColor }>;
+
+/** The whole reference, or the chosen feature with a margin. */
+export function getMapViewRange({
+  reference,
+  judgement: { scopeRanges },
+}: JudgedCheck): IndexRange {
+  const { start } = scopeRanges[0];
+  const { end } = scopeRanges[scopeRanges.length - 1];
+  const margin = Math.ceil((end - start) * VIEW_MARGIN_SHARE);
+  return {
+    start: Math.max(0, start - margin),
+    end: Math.min(reference.sequence.length, end + margin),
+  };
+}
+
+/** Draws, from the top: the ruler, the features, coverage by strand and an arrow for each read. */
+export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
+  const { reads, differences, standingFlagIndexes, uncoveredRanges } = check.record.body;
+  const scale = { viewRange: getMapViewRange(check), widthPx };
+  const alignments = reads.flatMap(read => read.alignment ?? []);
+  const featureMap = drawLinearMap(check.reference.features, scale);
+  const coverageTopPx = featureMap.heightPx + TRACK_GAP_PX;
+  const arrows = drawReadArrows(
+    alignments,
+    scale,
+    coverageTopPx + 2 * COVERAGE_ROW_HEIGHT_PX + TRACK_GAP_PX,
+  );
+
+  const drawBands = (id: keyof typeof MAP_LEGEND, ranges: readonly IndexRange[]) =>
+    createFill(
+      id,
+      MAP_LEGEND[id].color,
+      buildBars(ranges, scale, featureMap.heightPx, arrows.heightPx - featureMap.heightPx),
+    );
+  const listDifferenceRanges = (status: MergedDifference['status']) =>
+    differences
+      .filter(difference => difference.status === status)
+      .flatMap(difference =>
+        splitAtOrigin(
+          { start: getAnchorIndex(difference), end: difference.end },
+          check.reference.sequence.length,
+        ),
+      );
+  const flagRanges = standingFlagIndexes.map(index => ({ start: index, end: index + 1 }));
+  return {
+    shapes: [
+      drawBands('uncovered', uncoveredRanges),
+      ...featureMap.shapes,
+      ...drawCoverage(alignments, scale, coverageTopPx),
+      ...arrows.shapes,
+      drawBands('doubtful', [...listDifferenceRanges('disputed'), ...flagRanges]),
+      drawBands('established', listDifferenceRanges('established')),
+    ],
+    heightPx: arrows.heightPx,
+  };
+}
+
+function buildBars(
+  ranges: readonly IndexRange[],
+  scale: LinearScale,
+  topPx: number,
+  heightPx: number,
+): string[] {
+  return toPixelRanges(mergeRanges(ranges), scale).map(range =>
+    buildArrowPath(range, topPx, heightPx, 0),
+  );
+}
+
+function drawCoverage(
+  alignments: readonly Alignment[],
+  scale: LinearScale,
+  topPx: number,
+): Shape[] {
+  return ORIENTATIONS.flatMap((orientation, rowIndex) => {
+    const buildRow = (ranges: readonly IndexRange[]) =>
+      buildBars(
+        ranges,
+        scale,
+        topPx + rowIndex * COVERAGE_ROW_HEIGHT_PX,
+        COVERAGE_ROW_HEIGHT_PX - 1,
+      );
+    const readRanges = alignments
+      .filter(alignment => alignment.orientation === orientation)
+      .flatMap(listReadRanges);
+    return [
+      createFill(`strand-${orientation}`, 'line', buildRow([scale.viewRange])),
+      createFill(`coverage-${orientation}`, MAP_LEGEND[orientation].color, buildRow(readRanges)),
+    ];
+  });
+}
+
+function drawReadArrows(
+  alignments: readonly Alignment[],
+  scale: LinearScale,
+  topPx: number,
+): MapDrawing {
+  const lanes = createLaneAllocator(MAXIMUM_READ_LANE_COUNT);
+  const buildReadPaths = (alignment: Alignment) => {
+    const extents = toPixelRanges(alignment.referenceRanges, scale).map(({ start, end }) => ({
+      start,
+      end: end + 2,
+    }));
+    const laneIndex = extents.length > 0 ? lanes.allocateLane(extents) : null;
+    return laneIndex === null
+      ? []
+      : buildReadArrow(alignment, scale, topPx + laneIndex * READ_LANE_HEIGHT_PX);
+  };
+  const shapes = ORIENTATIONS.map(orientation => {
+    const paths = alignments
+      .filter(alignment => alignment.orientation === orientation)
+      .flatMap(buildReadPaths);
+    return createFill(`reads-${orientation}`, MAP_LEGEND[orientation].color, paths);
+  });
+  return {
+    shapes,
+    heightPx: topPx + lanes.getLaneCount() * READ_LANE_HEIGHT_PX + TRACK_GAP_PX / 2,
+  };
+}
+
+function buildReadArrow(alignment: Alignment, scale: LinearScale, topPx: number): string[] {
+  const ranges = listReadRanges(alignment);
+  const [headIndex, direction] = alignment.orientation === 'fwd' ? [ranges.length - 1, 1] : [0, -1];
+  return ranges.flatMap((range, index) =>
+    toPixelRanges([range], scale).map(pixelRange =>
+      buildArrowPath(pixelRange, topPx, READ_HEIGHT_PX, index === headIndex ? direction : 0),
+    ),
+  );
+}

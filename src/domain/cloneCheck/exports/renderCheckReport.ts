@@ -1,0 +1,152 @@
+import { describeAnnotation } from '../../annotation/describeAnnotation';
+import { serializeShapes } from '../../chromatogram/serializeShapes';
+import { OTHER_STRAND_LABELS } from '../../genotype/mixedSites';
+import {
+  describeFeature,
+  describeReference,
+  formatRanges,
+} from '../../reference/describeReference';
+import type { HtmlContent } from '../../reports/html';
+import { renderReport } from '../../reports/renderReport';
+import {
+  renderCallout,
+  renderCaption,
+  renderFacts,
+  renderFigure,
+  renderParagraph,
+  renderSection,
+  renderStats,
+  renderTable,
+} from '../../reports/reportBlocks';
+import { formatDateTime } from '../../text/formatDates';
+import { formatInteger, formatPercent } from '../../text/formatNumbers';
+import { drawCheckMap } from '../drawCheckMap';
+import { judgeClone } from '../judgeClone';
+import { formatScopeName, getNamedRead, type JudgedCheck } from '../judgedCheck';
+import {
+  describeCalls,
+  describeVariant,
+  DIFFERENCE_STATUS_LABELS,
+  formatVariantPosition,
+  listSiteReadNames,
+} from '../text/describeDifference';
+import {
+  describePlacement,
+  describeReadProblem,
+  ESTIMATED_QUALITY_NOTE,
+} from '../text/describeRead';
+import { CLONE_VERDICT_LABELS, listCheckStats, listVerdictReasons } from '../text/describeVerdict';
+
+const MAP_WIDTH_PX = 680;
+const MAP_CAPTION =
+  'Below the features: coverage by forward reads (purple) and reverse reads (grey), then each read. ' +
+  'Red lines differ, orange lines need a look, and shaded ranges are not covered.';
+
+/** Returns the HTML of the PDF, for the check's chosen feature or its whole reference. */
+export function renderCheckReport(check: JudgedCheck, exportedAt: number): string {
+  const { record, reference, judgement } = check;
+  return renderReport({
+    kind: 'Clone check',
+    title: record.name,
+    subtitle: `Checked against ${formatScopeName(judgement, reference)}`,
+    exportedAt,
+    blocks: [
+      renderCallout(CLONE_VERDICT_LABELS[judgement.verdict], listVerdictReasons(check).join(' ')),
+      renderStats(listCheckStats(check)),
+      renderCheckFacts(check),
+      renderMap(check),
+      renderDifferences(check),
+      renderMixedSites(check),
+      judgement.uncoveredRanges.length > 0 &&
+        renderSection(
+          'Not covered',
+          renderCaption('These bases are neither read at Q20 nor agreed by two reads.'),
+          renderParagraph(formatRanges(judgement.uncoveredRanges)),
+        ),
+      renderReads(check),
+    ],
+  });
+}
+
+function renderCheckFacts({ record, reference, judgement: { feature } }: JudgedCheck): HtmlContent {
+  const featureFacts = feature && [
+    { label: 'Feature', value: `${feature.name} · ${describeFeature(feature)}` },
+    {
+      label: 'Whole reference',
+      value: CLONE_VERDICT_LABELS[judgeClone(record.body, reference, null).verdict],
+    },
+  ];
+  return renderFacts([
+    { label: 'Reference', value: `${reference.name} · ${describeReference(reference)}` },
+    ...(featureFacts ?? []),
+    { label: 'Checked', value: formatDateTime(record.createdAt) },
+    { label: 'Mixed-peak share', value: record.body.mixedPeakShare.toFixed(2) },
+  ]);
+}
+
+function renderMap(check: JudgedCheck): HtmlContent {
+  const { shapes, heightPx } = drawCheckMap(check, MAP_WIDTH_PX);
+  const svg = serializeShapes(shapes, {
+    title: 'Map',
+    widthPx: MAP_WIDTH_PX,
+    heightPx,
+    channelPalette: 'standard',
+  });
+  return renderSection('Map', renderFigure(svg, MAP_CAPTION));
+}
+
+function renderDifferences({ record, reference, judgement }: JudgedCheck): HtmlContent {
+  const rows = judgement.differences.map(difference => [
+    formatVariantPosition(difference, reference.sequence),
+    describeVariant(difference, reference.sequence),
+    DIFFERENCE_STATUS_LABELS[difference.status],
+    describeAnnotation(difference.annotation),
+    describeCalls(difference.supporting, record).join(', '),
+    describeCalls(difference.contradicting, record).join(', '),
+  ]);
+  return renderSection(
+    'Differences',
+    rows.length === 0
+      ? renderParagraph('None in the bases that were read.')
+      : renderTable(
+          ['Position', 'Change', 'Assessment', 'Feature', 'Supported by', 'Contradicted by'],
+          rows,
+        ),
+  );
+}
+
+function renderMixedSites({ record, judgement }: JudgedCheck): HtmlContent {
+  const rows = judgement.mixedSites.map(site => [
+    formatInteger(site.referenceIndex + 1),
+    `${site.referenceBase}→${site.bases.join('/')}`,
+    formatPercent(site.ratio),
+    OTHER_STRAND_LABELS[site.otherStrand],
+    describeAnnotation(site.annotation),
+    listSiteReadNames(site, 'mixed', record).join(', '),
+    listSiteReadNames(site, 'clean', record).join(', '),
+  ]);
+  const columns = [
+    'Position',
+    'Bases',
+    'Second peak',
+    'Evidence',
+    'Feature',
+    'Mixed in',
+    'Clean in',
+  ];
+  return rows.length > 0 && renderSection('Mixed sites', renderTable(columns, rows));
+}
+
+function renderReads({ record }: JudgedCheck): HtmlContent {
+  const reads = record.sources.map(source => getNamedRead(record, source.id));
+  const rows = reads.map(read => [
+    read.status === 'deleted' ? `${read.name} (deleted)` : read.name,
+    describePlacement(read),
+    describeReadProblem(read),
+  ]);
+  return renderSection(
+    'Reads',
+    renderTable(['Read', 'Alignment', 'Note'], rows),
+    reads.some(read => !read.hasQualities) && renderCaption(ESTIMATED_QUALITY_NOTE),
+  );
+}

@@ -1,0 +1,76 @@
+import { wrapIndex } from '../alignment/circularRanges';
+import { getVariantType, type Variant } from '../annotation/variant';
+import { areCodesCompatible, GAP, isBase } from '../sequence/iupac';
+import type { ReadCall } from './cloneCheck';
+import { getObservation, type Observation, type ReadEvidence } from './readEvidence';
+
+/** Lower than any quality. */
+const NO_EVIDENCE = -1;
+
+/** Returns a call for each of `otherReads` that shows something else where `variant` lies. */
+export function findContradictions(
+  variant: Variant,
+  otherReads: readonly ReadEvidence[],
+  sequence: string,
+): ReadCall[] {
+  const isSubstitution = getVariantType(variant) === 'sub';
+  const windowLength = countEquivalentShifts(variant, sequence) + 2;
+  return otherReads
+    .map(evidence => ({
+      traceId: evidence.trace.id,
+      quality: isSubstitution
+        ? measureAgainstSubstitution(variant, evidence)
+        : measureAgainstIndel(variant, evidence, windowLength),
+    }))
+    .filter(call => call.quality !== NO_EVIDENCE);
+}
+
+function measureAgainstSubstitution(variant: Variant, evidence: ReadEvidence): number {
+  const observation = getObservation(evidence, variant.start);
+  if (observation && areCodesCompatible(observation.code, variant.bases)) return NO_EVIDENCE;
+  return getDefiniteQuality(observation);
+}
+
+/**
+ * A read that ends inside a repeat fits it with or without the indel. To contradict the indel it
+ * must show `windowLength` consecutive bases there, and their lowest quality is its weight.
+ */
+function measureAgainstIndel(
+  variant: Variant,
+  evidence: ReadEvidence,
+  windowLength: number,
+): number {
+  let bestQuality = NO_EVIDENCE;
+  for (let windowStart = variant.start - 1; windowStart < variant.end; windowStart++) {
+    let quality = Infinity;
+    for (let offset = 0; offset < windowLength && quality > bestQuality; offset++) {
+      quality = Math.min(
+        quality,
+        getDefiniteQuality(getObservation(evidence, windowStart + offset)),
+      );
+    }
+    bestQuality = Math.max(bestQuality, quality);
+  }
+  return bestQuality;
+}
+
+function getDefiniteQuality(observation: Observation | undefined): number {
+  if (!observation) return NO_EVIDENCE;
+  return observation.code === GAP || isBase(observation.code) ? observation.quality : NO_EVIDENCE;
+}
+
+/** Counts the positions to the right of a leftmost indel that would give the same sequence. */
+function countEquivalentShifts(variant: Variant, sequence: string): number {
+  const type = getVariantType(variant);
+  if (type !== 'ins' && type !== 'del') return 0;
+  const getReferenceBase = (index: number) => sequence[wrapIndex(index, sequence.length)];
+  const getChangedBase = (offset: number) =>
+    variant.bases[offset] ?? getReferenceBase(variant.end + offset - variant.bases.length);
+  let shift = 0;
+  while (
+    shift < sequence.length &&
+    getChangedBase(shift) === getReferenceBase(variant.start + shift)
+  )
+    shift++;
+  return shift;
+}

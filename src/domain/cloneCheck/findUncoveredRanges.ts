@@ -1,0 +1,87 @@
+import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
+import type { Reference } from '../reference/reference';
+import type { IndexRange } from '../sequence/indexRange';
+import { areCodesCompatible, isBase } from '../sequence/iupac';
+import { RELIABLE_QUALITY } from '../sequence/read';
+import { getAlignedSpan } from './alignedSpan';
+import type { MergedDifference } from './cloneCheck';
+import type { ReadEvidence } from './readEvidence';
+
+/** One call at Q20 gives a base this much support, and any other call gives 1. */
+const REQUIRED_SUPPORT = 2;
+
+/** An alignment can run this many bases into foreign sequence by chance. */
+const JUNCTION_MARGIN = 10;
+
+/**
+ * Returns the bases whose reference call is neither read at Q20 nor agreed by two reads, without
+ * those of a difference at Q20, which is a finding of its own.
+ */
+export function findUncoveredRanges(
+  reads: readonly ReadEvidence[],
+  differences: readonly MergedDifference[],
+  reference: Reference,
+): IndexRange[] {
+  const support = sumSupport(reads, reference.sequence);
+  const setSupport = (range: IndexRange, value: number) =>
+    splitAtOrigin(range, support.length).forEach(({ start, end }) =>
+      support.fill(value, start, end),
+    );
+  const getFlanks = (nextIndex: number) => ({ start: nextIndex - 1, end: nextIndex + 1 });
+
+  for (const index of findUnbridgedJunctions(reads, support, reference.circular))
+    setSupport(getFlanks(index), 0);
+  for (const { start, end, status } of differences) {
+    if (status === 'unresolved') setSupport(start === end ? getFlanks(start) : { start, end }, 0);
+  }
+  for (const difference of differences) {
+    if (difference.status === 'established' || difference.status === 'disputed')
+      setSupport(difference, REQUIRED_SUPPORT);
+  }
+  return listUnsupportedRanges(support);
+}
+
+function sumSupport(reads: readonly ReadEvidence[], sequence: string): Uint16Array {
+  const support = new Uint16Array(sequence.length);
+  for (const { start, observations } of reads) {
+    observations.forEach(({ code, quality }, offset) => {
+      const index = (start + offset) % sequence.length;
+      if (isBase(code) && areCodesCompatible(code, sequence[index])) {
+        support[index] += quality >= RELIABLE_QUALITY ? REQUIRED_SUPPORT : 1;
+      }
+    });
+  }
+  return support;
+}
+
+/**
+ * Finds where one read ends, another takes over, and none reads well across. Every base there is
+ * covered, yet an insertion of any size could lie between the two reads.
+ */
+function findUnbridgedJunctions(
+  reads: readonly ReadEvidence[],
+  support: Uint16Array,
+  isCircular: boolean,
+): number[] {
+  const baseCount = support.length;
+  const isBridged = (index: number) =>
+    reads.some(({ start, alignment }) => {
+      const distance = wrapIndex(index - JUNCTION_MARGIN - start, baseCount);
+      return start + distance + 2 * JUNCTION_MARGIN <= getAlignedSpan(alignment).end;
+    });
+  return reads
+    .map(({ alignment }) => getAlignedSpan(alignment).end)
+    .filter(end => isCircular || wrapIndex(end - 1, baseCount) + 1 + JUNCTION_MARGIN < baseCount)
+    .filter(end => support[(end + JUNCTION_MARGIN) % baseCount] > 0 && !isBridged(end));
+}
+
+function listUnsupportedRanges(support: Uint16Array): IndexRange[] {
+  const ranges: IndexRange[] = [];
+  for (let index = 0; index < support.length; index++) {
+    if (support[index] >= REQUIRED_SUPPORT) continue;
+    const previous: IndexRange | undefined = ranges[ranges.length - 1];
+    if (previous?.end === index) previous.end++;
+    else ranges.push({ start: index, end: index + 1 });
+  }
+  return ranges;
+}

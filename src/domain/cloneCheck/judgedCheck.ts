@@ -1,0 +1,36 @@
+import type { Reference, ReferenceRecord } from '../reference/reference';
+import type { CloneCheckRecord, CloneCheckSummary } from '../results/cloneCheckRecord';
+import type { ResolvedSource } from '../results/savedResult';
+import type { CheckedRead, CloneCheck } from './cloneCheck';
+import { judgeClone, type Judgement } from './judgeClone';
+
+/** A saved check with all that its screens and exports need. */
+export interface JudgedCheck {
+  record: CloneCheckRecord;
+  reference: ReferenceRecord;
+  judgement: Judgement;
+}
+
+export type NamedRead = CheckedRead & Pick<ResolvedSource, 'name' | 'status'>;
+
+export function getNamedRead({ sources, body }: CloneCheckRecord, traceId: string): NamedRead {
+  const index = sources.findIndex(source => source.id === traceId);
+  return { ...body.reads[index], name: sources[index].name, status: sources[index].status };
+}
+
+export function summarizeCheck(
+  check: CloneCheck,
+  reference: Reference,
+  featureIndex: number | null,
+): CloneCheckSummary {
+  const judgement = judgeClone(check, reference, featureIndex);
+  return {
+    verdict: judgement.verdict,
+    featureIndex,
+    scopeName: formatScopeName(judgement, reference),
+  };
+}
+
+export function formatScopeName({ feature }: Judgement, reference: Reference): string {
+  return feature ? `${feature.name} in ${reference.name}` : reference.name;
+}

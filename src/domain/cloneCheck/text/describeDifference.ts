@@ -1,0 +1,66 @@
+import { sliceCircular, splitAtOrigin } from '../../alignment/circularRanges';
+import { getVariantType, type Variant } from '../../annotation/variant';
+import type { MixedSite } from '../../genotype/mixedSites';
+import { formatRanges } from '../../reference/describeReference';
+import type { CloneCheckRecord } from '../../results/cloneCheckRecord';
+import { formatCount, formatInteger } from '../../text/formatNumbers';
+import type { MergedDifference, ReadCall } from '../cloneCheck';
+import { getNamedRead } from '../judgedCheck';
+
+const MAXIMUM_SPELLED_LENGTH = 8;
+
+export const DIFFERENCE_STATUS_LABELS: Record<MergedDifference['status'], string> = {
+  established: 'Differs',
+  disputed: 'Reads disagree',
+  unresolved: 'Low quality',
+  overruled: 'Likely miscall',
+};
+
+/** Returns "2,325", "100–102", or "after 99" for an insertion. */
+export function formatVariantPosition(variant: Variant, sequence: string): string {
+  if (getVariantType(variant) === 'ins') return `after ${formatInteger(variant.start)}`;
+  return formatRanges(splitAtOrigin(variant, sequence.length));
+}
+
+/** Returns text such as "T→A", "GGA inserted" or "312 bases deleted". */
+export function describeVariant(variant: Variant, sequence: string): string {
+  const referenceBases = summarizeBases(sliceCircular(sequence, variant.start, variant.end));
+  switch (getVariantType(variant)) {
+    case 'sub':
+      return `${referenceBases}→${variant.bases}`;
+    case 'ins':
+      return `${summarizeBases(variant.bases)} inserted`;
+    case 'del':
+      return `${referenceBases} deleted`;
+    case 'replacement':
+      return `${referenceBases} replaced by ${summarizeBases(variant.bases)}`;
+  }
+}
+
+function summarizeBases(bases: string): string {
+  return bases.length > MAXIMUM_SPELLED_LENGTH ? formatCount(bases.length, 'base') : bases;
+}
+
+/** Returns "name (Q52)" for each call. An estimated quality is left out. */
+export function describeCalls(calls: readonly ReadCall[], record: CloneCheckRecord): string[] {
+  return calls.map(({ traceId, quality }) => {
+    const { name, hasQualities } = getNamedRead(record, traceId);
+    return hasQualities ? `${name} (Q${quality})` : name;
+  });
+}
+
+export function listSiteReadNames(
+  site: MixedSite,
+  state: 'mixed' | 'clean',
+  record: CloneCheckRecord,
+): string[] {
+  return site.observations
+    .filter(observation => observation.state === state)
+    .map(({ traceId }) => getNamedRead(record, traceId).name);
+}
+
+/** Returns text such as "T→A at 2,325" or "GGA inserted after 99". */
+export function describeWithPosition(variant: Variant, sequence: string): string {
+  const separator = getVariantType(variant) === 'ins' ? ' ' : ' at ';
+  return describeVariant(variant, sequence) + separator + formatVariantPosition(variant, sequence);
+}

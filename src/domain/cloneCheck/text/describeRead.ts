@@ -1,0 +1,40 @@
+import { describeGenotype } from '../../genotype/describeGenotype';
+import { formatRanges } from '../../reference/describeReference';
+import { formatCount, formatPercent } from '../../text/formatNumbers';
+import type { CheckedRead } from '../cloneCheck';
+
+export const ESTIMATED_QUALITY_NOTE =
+  'Reads without quality values were judged by a quality estimated from their signal.';
+
+/** Returns text such as "Forward · 2,210–2,930 · 99.4% identity". */
+export function describePlacement({
+  alignment,
+  baseCount,
+  editCount,
+  hasQualities,
+}: CheckedRead): string {
+  const facts = alignment
+    ? [
+        alignment.orientation === 'fwd' ? 'Forward' : 'Reverse',
+        formatRanges(alignment.referenceRanges),
+        `${formatPercent(alignment.identity, 1)} identity`,
+        `${formatPercent(alignment.coverage.alignedShare)} aligned`,
+      ]
+    : [formatCount(baseCount, 'base')];
+  if (editCount > 0) facts.push(formatCount(editCount, 'edit'));
+  if (!hasQualities) facts.push('no quality values');
+  return facts.join(' · ');
+}
+
+/** Returns null for a read that aligns cleanly. */
+export function describeReadProblem({
+  alignment,
+  baseCount,
+  genotype,
+}: CheckedRead): string | null {
+  const problems: string[] = [];
+  if (!alignment) problems.push(baseCount === 0 ? 'No usable sequence' : 'Does not align');
+  if (alignment?.coverage.status === 'partial') problems.push('Matches only in part');
+  if (genotype) problems.push(describeGenotype(genotype).title);
+  return problems.length > 0 ? problems.join('. ') : null;
+}
