@@ -1,3 +1,4 @@
+import { listRemainingTraceIds } from '../../domain/cloneCheck/judgedCheck';
 import type { TaskOptions } from '../../domain/tasks/task';
 import type { AppThunk } from '../../state/store';
 import { readStorage } from '../storage/readStorage';
@@ -10,9 +11,7 @@ export function rerunCloneCheck(checkId: string, options?: TaskOptions): AppThun
     const { record, reference } = await dispatch(
       readStorage(stores => requireJudgedCheck(stores, checkId)),
     );
-    const traceIds = record.sources
-      .filter(source => source.status !== 'deleted')
-      .map(source => source.id);
+    const traceIds = listRemainingTraceIds(record);
     await dispatch(
       runCloneCheck({ traceIds, choice: { reference, shouldSave: false }, checkId }, options),
     );

@@ -11,11 +11,13 @@ export interface JudgedCheck {
   judgement: Judgement;
 }
 
-export type NamedRead = CheckedRead & Pick<ResolvedSource, 'name' | 'status'>;
-
-export function getNamedRead({ sources, body }: CloneCheckRecord, traceId: string): NamedRead {
+/** Joins a read's findings with its current name and status. */
+export function getNamedRead(
+  { sources, body }: CloneCheckRecord,
+  traceId: string,
+): CheckedRead & ResolvedSource {
   const index = sources.findIndex(source => source.id === traceId);
-  return { ...body.reads[index], name: sources[index].name, status: sources[index].status };
+  return { ...body.reads[index], ...sources[index] };
 }
 
 export function summarizeCheck(
@@ -33,4 +35,8 @@ export function summarizeCheck(
 
 export function formatScopeName({ feature }: Judgement, reference: Reference): string {
   return feature ? `${feature.name} in ${reference.name}` : reference.name;
+}
+
+export function listRemainingTraceIds({ sources }: CloneCheckRecord): string[] {
+  return sources.filter(source => source.status !== 'deleted').map(source => source.id);
 }

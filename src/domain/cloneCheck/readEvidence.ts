@@ -1,7 +1,7 @@
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
 import { wrapIndex } from '../alignment/circularRanges';
 import type { AlignedTrace } from '../genotype/mixedSites';
-import { GAP, isBase } from '../sequence/iupac';
+import { isBase } from '../sequence/iupac';
 import type { TraceRead } from '../trace/traceRead';
 
 /** What one read shows at one reference base. */

@@ -39,18 +39,20 @@ interface PositionedRead {
   end: number;
 }
 
-/** Lines up those of `reads` that cover the reference base `focusIndex`. */
+/** Lines up those of `reads` that cover the reference base `focusIndex` or end right beside it. */
 export function buildReadStack(
   reads: readonly CheckedRead[],
   baseCount: number,
   focusIndex: number,
 ): ReadStack {
+  const firstIndex = Math.max(0, focusIndex - 1);
+  const lastIndex = Math.min(baseCount - 1, focusIndex + 1);
   const coveringReads = reads.flatMap(({ traceId, alignment }) => {
     if (!alignment) return [];
     const span = getAlignedSpan(alignment);
-    const start = focusIndex - wrapIndex(focusIndex - span.start, baseCount);
+    const start = lastIndex - wrapIndex(lastIndex - span.start, baseCount);
     const end = start + getRangeLength(span);
-    return end > focusIndex ? { traceId, alignment, start, end } : [];
+    return end > firstIndex ? { traceId, alignment, start, end } : [];
   });
   const start = Math.min(
     Math.max(0, focusIndex - MINIMUM_CONTEXT_LENGTH),
@@ -119,4 +121,16 @@ export function listRowPositions(row: StackRow, trace: TraceRecord): (ReadPositi
     const { baseIndex, insertionOffset } = origins[readIndex];
     return { baseIndex, insertionOffset };
   });
+}
+
+/** Returns the entry of `positions` that is nearest to `column` and not a gap. */
+export function findNearestPosition(
+  positions: readonly (ReadPosition | null)[],
+  column: number,
+): ReadPosition | undefined {
+  for (let distance = 0; distance < positions.length; distance++) {
+    const position = positions[column - distance] ?? positions[column + distance];
+    if (position) return position;
+  }
+  return undefined;
 }

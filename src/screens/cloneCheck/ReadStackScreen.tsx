@@ -1,10 +1,32 @@
+import { loadJudgedCheck } from '../../actions/cloneCheck/loadJudgedCheck';
 import { Screen } from '../../components/Screen';
+import { describePosition } from '../../domain/cloneCheck/text/describeDifference';
+import { formatInteger } from '../../domain/text/formatNumbers';
 import type { StackScreenProps } from '../routes';
+import { useQuery } from '../shared/useQuery';
+import { CheckQueryStatus } from './CheckQueryStatus';
+import { ReadStackView } from './stack/ReadStackView';
 
-export function ReadStackScreen({ navigation }: StackScreenProps<'ReadStack'>) {
+export function ReadStackScreen({ navigation, route }: StackScreenProps<'ReadStack'>) {
+  const { checkId, referenceIndex } = route.params;
+  const query = useQuery(stores => loadJudgedCheck(stores, checkId), [checkId]);
+  const check = query.data ?? undefined;
   return (
-    <Screen title="ReadStack" onBack={navigation.goBack}>
-      {null}
+    <Screen
+      title={`Reads at ${formatInteger(referenceIndex + 1)}`}
+      subtitle={check && describePosition(check, referenceIndex)}
+      layout="fullWidth"
+      onBack={navigation.goBack}
+    >
+      {check ? (
+        <ReadStackView
+          check={check}
+          focusIndex={referenceIndex}
+          onFocusChange={index => navigation.setParams({ referenceIndex: index })}
+        />
+      ) : (
+        <CheckQueryStatus query={query} />
+      )}
     </Screen>
   );
 }

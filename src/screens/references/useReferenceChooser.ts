@@ -12,6 +12,11 @@ type ReferenceSource =
 
 export type ReferenceChooserState = ReturnType<typeof useReferenceChooser>;
 
+function getInitialSource(record: ReferenceRecord | null): ReferenceSource {
+  if (!record) return { kind: 'text' };
+  return record.isSaved ? { kind: 'saved', record } : { kind: 'loaded', records: [record] };
+}
+
 function listRecords(
   source: ReferenceSource,
   text: string,
@@ -27,9 +32,9 @@ function listRecords(
 }
 
 /** The state of a ReferenceChooser or ReferenceInput. Its owner calls `submit` from its button. */
-export function useReferenceChooser() {
+export function useReferenceChooser(initialReference: ReferenceRecord | null = null) {
   const [text, setText] = useState('');
-  const [source, setSource] = useState<ReferenceSource>({ kind: 'text' });
+  const [source, setSource] = useState(getInitialSource(initialReference));
   const [recordIndex, setRecordIndex] = useState(-1);
   const [name, setName] = useState('');
   const [shouldSave, setShouldSave] = useState(false);
@@ -63,6 +68,11 @@ export function useReferenceChooser() {
     setShouldSave,
     changeText(newText: string) {
       setText(newText);
+      changeSource({ kind: 'text' });
+    },
+    reset() {
+      setText('');
+      setName('');
       changeSource({ kind: 'text' });
     },
     /** Returns the choice, or null after making the chooser show what is missing. */

@@ -21,7 +21,6 @@ import {
 import { formatDateTime } from '../../text/formatDates';
 import { formatInteger, formatPercent } from '../../text/formatNumbers';
 import { drawCheckMap } from '../drawCheckMap';
-import { judgeClone } from '../judgeClone';
 import { formatScopeName, getNamedRead, type JudgedCheck } from '../judgedCheck';
 import {
   describeCalls,
@@ -35,7 +34,7 @@ import {
   describeReadProblem,
   ESTIMATED_QUALITY_NOTE,
 } from '../text/describeRead';
-import { CLONE_VERDICT_LABELS, listCheckStats, listVerdictReasons } from '../text/describeVerdict';
+import { formatVerdictTitle, listCheckStats, listVerdictReasons } from '../text/describeVerdict';
 
 const MAP_WIDTH_PX = 680;
 const MAP_CAPTION =
@@ -51,7 +50,7 @@ export function renderCheckReport(check: JudgedCheck, exportedAt: number): strin
     subtitle: `Checked against ${formatScopeName(judgement, reference)}`,
     exportedAt,
     blocks: [
-      renderCallout(CLONE_VERDICT_LABELS[judgement.verdict], listVerdictReasons(check).join(' ')),
+      renderCallout(formatVerdictTitle(judgement), listVerdictReasons(check).join(' ')),
       renderStats(listCheckStats(check)),
       renderCheckFacts(check),
       renderMap(check),
@@ -69,16 +68,12 @@ export function renderCheckReport(check: JudgedCheck, exportedAt: number): strin
 }
 
 function renderCheckFacts({ record, reference, judgement: { feature } }: JudgedCheck): HtmlContent {
-  const featureFacts = feature && [
-    { label: 'Feature', value: `${feature.name} · ${describeFeature(feature)}` },
-    {
-      label: 'Whole reference',
-      value: CLONE_VERDICT_LABELS[judgeClone(record.body, reference, null).verdict],
-    },
-  ];
+  const featureFacts = feature
+    ? [{ label: 'Feature', value: `${feature.name} · ${describeFeature(feature)}` }]
+    : [];
   return renderFacts([
     { label: 'Reference', value: `${reference.name} · ${describeReference(reference)}` },
-    ...(featureFacts ?? []),
+    ...featureFacts,
     { label: 'Checked', value: formatDateTime(record.createdAt) },
     { label: 'Mixed-peak share', value: record.body.mixedPeakShare.toFixed(2) },
   ]);

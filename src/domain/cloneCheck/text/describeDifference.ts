@@ -1,11 +1,11 @@
 import { sliceCircular, splitAtOrigin } from '../../alignment/circularRanges';
-import { getVariantType, type Variant } from '../../annotation/variant';
-import type { MixedSite } from '../../genotype/mixedSites';
+import { getAnchorIndex, getVariantType, type Variant } from '../../annotation/variant';
+import { OTHER_STRAND_LABELS, type MixedSite } from '../../genotype/mixedSites';
 import { formatRanges } from '../../reference/describeReference';
 import type { CloneCheckRecord } from '../../results/cloneCheckRecord';
 import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { MergedDifference, ReadCall } from '../cloneCheck';
-import { getNamedRead } from '../judgedCheck';
+import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 
 const MAXIMUM_SPELLED_LENGTH = 8;
 
@@ -63,4 +63,21 @@ export function listSiteReadNames(
 export function describeWithPosition(variant: Variant, sequence: string): string {
   const separator = getVariantType(variant) === 'ins' ? ' ' : ' at ';
   return describeVariant(variant, sequence) + separator + formatVariantPosition(variant, sequence);
+}
+
+/** Says what was found at a reference base, or else names the reference. */
+export function describePosition(
+  { record, reference }: JudgedCheck,
+  referenceIndex: number,
+): string {
+  const differences = record.body.differences
+    .filter(difference => getAnchorIndex(difference) === referenceIndex)
+    .map(
+      difference =>
+        `${describeVariant(difference, reference.sequence)} · ${DIFFERENCE_STATUS_LABELS[difference.status]}`,
+    );
+  const sites = record.body.mixedSites
+    .filter(site => site.referenceIndex === referenceIndex)
+    .map(site => `${site.bases.join(' and ')} · ${OTHER_STRAND_LABELS[site.otherStrand]}`);
+  return differences.join('; ') || sites.join('; ') || reference.name;
 }

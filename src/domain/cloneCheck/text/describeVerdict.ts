@@ -2,9 +2,9 @@ import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { formatRanges } from '../../reference/describeReference';
 import { sumRangeLengths } from '../../reference/referenceRanges';
 import { formatList } from '../../text/formatList';
-import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
+import { formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
-import type { CloneVerdict } from '../judgeClone';
+import { judgeClone, type CloneVerdict, type Judgement } from '../judgeClone';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 import { describeWithPosition } from './describeDifference';
 import { describeReadProblem } from './describeRead';
@@ -17,6 +17,12 @@ export const CLONE_VERDICT_LABELS: Record<CloneVerdict, string> = {
   notCovered: 'Not fully covered',
   confirmed: 'Confirmed',
 };
+
+/** Names a chosen feature, so that its verdict cannot be taken for the whole clone's. */
+export function formatVerdictTitle({ verdict, feature }: Judgement): string {
+  const label = CLONE_VERDICT_LABELS[verdict];
+  return feature ? `${label}: ${feature.name}` : label;
+}
 
 /** Returns a sentence for each kind of finding, the one that decided the verdict first. */
 export function listVerdictReasons(check: JudgedCheck): string[] {
@@ -39,7 +45,12 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
   const failedReads = check.record.body.reads.filter(
     read => !read.alignment && !suspectReads.includes(read),
   );
-  return [...reasons, ...describeReads(failedReads, check)];
+  reasons.push(...describeReads(failedReads, check));
+  if (check.judgement.feature) {
+    const { verdict: overallVerdict } = judgeClone(check.record.body, check.reference, null);
+    reasons.push(`Whole reference: ${CLONE_VERDICT_LABELS[overallVerdict].toLowerCase()}.`);
+  }
+  return reasons;
 }
 
 function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck): string[] {

@@ -22,8 +22,9 @@ export function toPixelRanges(
   });
 }
 
-export function toReferenceIndex(xPx: number, { viewRange, widthPx }: LinearScale): number {
-  const index = viewRange.start + Math.floor((xPx / widthPx) * getRangeLength(viewRange));
+/** `fraction` is the distance from the map's left edge over its width. */
+export function toReferenceIndex(fraction: number, viewRange: IndexRange): number {
+  const index = viewRange.start + Math.floor(fraction * getRangeLength(viewRange));
   return Math.min(viewRange.end - 1, Math.max(viewRange.start, index));
 }
 

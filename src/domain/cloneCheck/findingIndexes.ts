@@ -1,0 +1,25 @@
+import { getAnchorIndex } from '../annotation/variant';
+import type { CloneCheck } from './cloneCheck';
+
+type Findings = Pick<CloneCheck, 'differences' | 'standingFlagIndexes'>;
+
+/** Returns the reference indexes worth a look, in order: differences but for likely miscalls, and standing flags. */
+export function listFindingIndexes({ differences, standingFlagIndexes }: Findings): number[] {
+  const differenceIndexes = differences
+    .filter(({ status }) => status !== 'overruled')
+    .map(getAnchorIndex);
+  return [...differenceIndexes, ...standingFlagIndexes].sort((first, second) => first - second);
+}
+
+/** Returns the nearest finding's index within `maximumDistance`, or else `referenceIndex` itself. */
+export function snapToFinding(
+  findings: Findings,
+  referenceIndex: number,
+  maximumDistance: number,
+): number {
+  const getDistance = (index: number) => Math.abs(index - referenceIndex);
+  const [nearestIndex = referenceIndex] = listFindingIndexes(findings)
+    .filter(index => getDistance(index) <= maximumDistance)
+    .sort((first, second) => getDistance(first) - getDistance(second));
+  return nearestIndex;
+}
