@@ -47,9 +47,8 @@ export function runCloneCheck(
     return dispatch(
       commitChange(async stores => {
         throwIfCancelled(options);
-        for (const { id, name } of traces) {
-          if (!(await stores.traceSummaries.get(id)))
-            throw new UserError(`${name} has been deleted`);
+        if ((await stores.traceSummaries.count({ ids: traceIds })) < traceIds.length) {
+          throw new UserError('One of these traces has been deleted');
         }
         const referenceId = await storeReference(stores, choice, createId);
         const previous = checkId

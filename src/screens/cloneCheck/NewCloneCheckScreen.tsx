@@ -9,8 +9,10 @@ import { Section } from '../../components/Section';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useOperation } from '../../components/useOperation';
 import type { ReferenceRecord } from '../../domain/reference/reference';
+import { formatList } from '../../domain/text/formatList';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../state/hooks';
+import { ALL_ROWS } from '../../storage/sql';
 import { ReferenceChooser } from '../references/ReferenceChooser';
 import { useReferenceChooser } from '../references/useReferenceChooser';
 import { useAppNavigation, type StackScreenProps } from '../routes';
@@ -85,17 +87,15 @@ function ReadChooser({
   onChange: (traceIds: string[]) => void;
 }) {
   const sheet = useSheet();
-  const { data: names = [] } = useQuery(
-    async ({ traceSummaries }) => {
-      const summaries = await Promise.all(
-        traceIds.slice(0, LISTED_NAME_COUNT).map(id => traceSummaries.get(id)),
-      );
-      return summaries.flatMap(summary => summary?.name ?? []);
-    },
+  const { data: summaries = [] } = useQuery(
+    stores => stores.traceSummaries.list({ ids: traceIds }, 'name', ALL_ROWS),
     [traceIds],
     { keepPreviousData: true },
   );
-  const nameList = names.join(', ') + (traceIds.length > LISTED_NAME_COUNT ? ', …' : '');
+  const nameList = formatList(
+    summaries.map(summary => summary.name),
+    LISTED_NAME_COUNT,
+  );
   return (
     <Section title="Reads of one clone">
       <Card>

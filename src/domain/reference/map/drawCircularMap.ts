@@ -15,8 +15,8 @@ import {
 
 const MAXIMUM_RADIUS_PX = 110;
 const MARGIN_PX = 26;
-const FEATURE_THICKNESS_PX = 11;
-const LANE_THICKNESS_PX = 13;
+const FEATURE_THICKNESS_PX = 9;
+const LANE_THICKNESS_PX = 11;
 const MAXIMUM_LANE_COUNT = 3;
 const MAXIMUM_DRAWN_FEATURE_COUNT = 100;
 const LABEL_ROW_HEIGHT_PX = 13;
@@ -66,7 +66,7 @@ export function drawCircularMap({ sequence, features }: Reference, widthPx: numb
   return {
     shapes: [
       createFill('backbone', 'qualityBar', [backbonePath]),
-      ...createFeatureFills(outlines),
+      ...createFeatureFills(outlines, 1),
       createFill('origin', 'muted', [originPath]),
       createLabelRow('length', 'muted', [lengthLabel], ring.centerY),
       ...drawFeatureLabels(

@@ -17,6 +17,8 @@ import {
 const RULER_LINE_TOP_PX = 18;
 const FEATURES_TOP_PX = 25;
 const FEATURE_HEIGHT_PX = 16;
+/** Low enough for the label on a feature to keep its contrast. */
+const FEATURE_OPACITY = 0.38;
 const LANE_HEIGHT_PX = 19;
 const MAXIMUM_LANE_COUNT = 4;
 const MINIMUM_TICK_SPACING_PX = 48;
@@ -43,7 +45,7 @@ export function drawLinearMap(features: readonly Feature[], scale: LinearScale):
     ),
   );
   return {
-    shapes: [...drawRuler(scale), ...createFeatureFills(outlines), ...labelRows],
+    shapes: [...drawRuler(scale), ...createFeatureFills(outlines, FEATURE_OPACITY), ...labelRows],
     heightPx: getLaneTop(lanes.getLaneCount()),
   };
 }

@@ -62,11 +62,12 @@ export function rankFeatures(features: readonly Feature[]): Feature[] {
 
 export function createFeatureFills(
   outlines: readonly { feature: Feature; path: string }[],
+  opacity: number,
 ): Shape[] {
   const listPaths = (isCoding: boolean) =>
     outlines.filter(({ feature }) => (feature.type === 'CDS') === isCoding).map(({ path }) => path);
   return [
-    createFill('coding-features', 'accent', listPaths(true), 0.38),
-    createFill('other-features', 'qualityBar', listPaths(false), 0.38),
+    createFill('coding-features', 'accent', listPaths(true), opacity),
+    createFill('other-features', 'qualityBar', listPaths(false), opacity),
   ];
 }
