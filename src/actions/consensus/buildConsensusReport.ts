@@ -2,6 +2,7 @@ import {
   renderConsensusReport,
   type ConsensusPeaks,
 } from '../../domain/consensus/renderConsensusReport';
+import type { Html } from '../../domain/reports/html';
 import type { ConsensusRecord } from '../../domain/results/consensusRecord';
 import { selectSettings } from '../../state/settingsSlice';
 import type { AppThunk } from '../../state/store';
@@ -11,14 +12,18 @@ import { requireConsensus } from './requireConsensus';
 import { requireSourceTraces } from './sourceTraces';
 
 /** Returns the HTML of a saved consensus's PDF. */
-export function buildConsensusReport(consensusId: string): AppThunk<string> {
+export function buildConsensusReport(
+  consensusId: string,
+  alignmentSection: Html | null,
+): AppThunk<string> {
   return (dispatch, getState) =>
     dispatch(
       readStorage(async stores => {
         const record = await requireConsensus(stores, consensusId);
         const signals = await loadUnchangedSignals(stores, record);
         const { channelPalette } = selectSettings(getState());
-        return renderConsensusReport(record, signals && { signals, channelPalette }, Date.now());
+        const peaks = signals && { signals, channelPalette };
+        return renderConsensusReport(record, peaks, alignmentSection, Date.now());
       }),
     );
 }

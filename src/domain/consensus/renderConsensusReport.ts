@@ -60,6 +60,7 @@ export interface ConsensusPeaks {
 export function renderConsensusReport(
   record: ConsensusRecord,
   peaks: ConsensusPeaks | null,
+  alignmentSection: Html | null,
   exportedAt: number,
 ): string {
   const { body } = record;
@@ -84,6 +85,7 @@ export function renderConsensusReport(
       renderSection('Conflicts', renderConflictTable(body, columnPositions)),
       body.conflicts.length > 0 &&
         renderSection('Peaks', renderConflictFigures(body.conflicts, columnPositions, peaks)),
+      alignmentSection,
     ],
   });
 }
