@@ -1,0 +1,112 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardList } from '../../components/CardList';
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { StatRow } from '../../components/StatRow';
+import type { ByRole, Conflict } from '../../domain/consensus/consensus';
+import {
+  listConsensusStats,
+  listConsensusWarnings,
+} from '../../domain/consensus/describeConsensus';
+import type { ConsensusDraft } from '../../domain/results/consensusRecord';
+import type { ResolvedSource } from '../../domain/results/savedResult';
+import { formatInteger } from '../../domain/text/formatNumbers';
+import { ConflictCard } from './conflicts/ConflictCard';
+import { ConflictRow, ConflictTableHeader } from './conflicts/ConflictRow';
+import { useConflictReview } from './conflicts/useConflictReview';
+import { listBlockStarts, SequenceBlock, SequenceLegend } from './SequenceBlock';
+
+/** A row of the conflict table, or the index of the first base of a sequence block. */
+type ResultItem = Conflict | number;
+
+interface ConsensusResultProps {
+  draft: ConsensusDraft;
+  sourceStatuses?: ByRole<ResolvedSource['status']>;
+  /** True while `draft` is about to be replaced, after a change to a read. */
+  isUpdating: boolean;
+  header: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A consensus, saved or not: its figures, then either its conflicts or its sequence. */
+export function ConsensusResult({
+  draft,
+  sourceStatuses = { forward: 'current', reverse: 'current' },
+  isUpdating,
+  header,
+  footer,
+}: ConsensusResultProps) {
+  const { body } = draft;
+  const [pane, setPane] = useState(body.conflicts.length > 0 ? 'conflicts' : 'sequence');
+  const review = useConflictReview(draft);
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  const paneOffset = useRef(0);
+  const blockStarts = useMemo(() => listBlockStarts(body.sequence), [body]);
+
+  function showConflict(conflict: Conflict) {
+    setPane('conflicts');
+    review.selectConflict(conflict);
+    listRef.current?.scrollToOffset({ offset: paneOffset.current, animated: true });
+  }
+
+  function renderItem(item: ResultItem) {
+    return typeof item === 'number' ? (
+      <SequenceBlock consensus={body} start={item} onShowConflict={showConflict} />
+    ) : (
+      <ConflictRow
+        consensus={body}
+        conflict={item}
+        isSelected={item === review.conflict}
+        onPress={() => showConflict(item)}
+      />
+    );
+  }
+
+  return (
+    <CardList<ResultItem>
+      ref={listRef}
+      items={pane === 'conflicts' ? body.conflicts : blockStarts}
+      getKey={item => (typeof item === 'number' ? `block-${item}` : `conflict-${item.columnIndex}`)}
+      renderRow={renderItem}
+      header={
+        <>
+          {header}
+          {listConsensusWarnings(body).map(({ message, detail }) => (
+            <Notice key={message} tone="warning" title={message} detail={detail} />
+          ))}
+          <StatRow stats={listConsensusStats(draft.summary)} />
+          <View onLayout={event => (paneOffset.current = event.nativeEvent.layout.y)}>
+            <SegmentedControl
+              label="Result"
+              options={[
+                {
+                  value: 'conflicts',
+                  label: `Conflicts (${formatInteger(body.conflicts.length)})`,
+                },
+                { value: 'sequence', label: 'Sequence' },
+              ]}
+              value={pane}
+              onChange={setPane}
+            />
+          </View>
+          {pane === 'sequence' ? (
+            <SequenceLegend sequence={body.sequence} />
+          ) : (
+            <>
+              <ConflictCard
+                draft={draft}
+                review={review}
+                sourceStatuses={sourceStatuses}
+                isUpdating={isUpdating}
+              />
+              {body.conflicts.length > 0 && <ConflictTableHeader />}
+            </>
+          )}
+        </>
+      }
+      footer={footer}
+    />
+  );
+}

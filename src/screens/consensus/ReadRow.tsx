@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Pressable, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { NameText } from '../../components/NameText';
+import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../components/theme/theme';
+import { SPACING } from '../../components/theme/tokens';
+import { ROLE_LABELS, type ReadRole } from '../../domain/consensus/consensus';
+import type { ResolvedSource } from '../../domain/results/savedResult';
+
+const PLACEHOLDER = 'Choose a trace';
+
+interface ReadRowProps {
+  readRole: ReadRole;
+  name: string | undefined;
+  status?: ResolvedSource['status'];
+  onPress: () => void;
+}
+
+export function ReadRow({ readRole, name, status = 'current', onPress }: ReadRowProps) {
+  const styles = useStyles();
+  const statusSuffix = status === 'current' ? '' : `, ${status}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${ROLE_LABELS[readRole]} read: ${name ?? PLACEHOLDER}${statusSuffix}`}
+      disabled={status === 'deleted'}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.labels}>
+        <Text variant="caption" color="muted" style={styles.role}>
+          {ROLE_LABELS[readRole]}
+        </Text>
+        <View style={styles.name}>
+          {name === undefined ? (
+            <Text variant="label" color="accent">
+              {PLACEHOLDER}
+            </Text>
+          ) : (
+            <NameText name={name} color={status === 'deleted' ? 'muted' : 'text'} />
+          )}
+        </View>
+        {status !== 'current' && (
+          <Badge label={status} tone={status === 'changed' ? 'warning' : 'neutral'} />
+        )}
+      </View>
+      {status !== 'deleted' && <Icon icon={ChevronRight} size={18} />}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  role: { minWidth: 56 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0 },
+  pressed: { backgroundColor: colors.pressed },
+}));

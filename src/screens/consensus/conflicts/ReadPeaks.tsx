@@ -1,0 +1,94 @@
+import { Pressable, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { createThemedStyles } from '../../../components/theme/theme';
+import { SPACING } from '../../../components/theme/tokens';
+import {
+  ORIENTATION_BY_ROLE,
+  ROLE_LABELS,
+  type ReadRole,
+} from '../../../domain/consensus/consensus';
+import {
+  sliceColumnWindow,
+  type ReadPositions,
+} from '../../../domain/consensus/consensusPositions';
+import type { ResolvedSource } from '../../../domain/results/savedResult';
+import { getRangeLength, type IndexRange } from '../../../domain/sequence/indexRange';
+import { formatReadPosition } from '../../../domain/trace/readPosition';
+import { useAppNavigation } from '../../routes';
+import { TraceExcerpt } from '../../shared/TraceExcerpt';
+
+const COLUMN_RADIUS = 8;
+const EXCERPT_HEIGHT = 112;
+
+interface ReadPeaksProps {
+  readRole: ReadRole;
+  traceId: string;
+  status: ResolvedSource['status'];
+  columnPositions: ReadPositions;
+  columnRange: IndexRange;
+  qualityText: string | null;
+}
+
+/** One read's peaks around `columnRange`. A tap opens its trace at that base. */
+export function ReadPeaks(props: ReadPeaksProps) {
+  const { readRole, traceId, status, columnPositions, columnRange, qualityText } = props;
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  if (status !== 'current') {
+    const cause = status === 'deleted' ? 'was deleted' : 'has changed since';
+    return (
+      <Text variant="caption" color="muted" style={styles.placeholder}>
+        {`The ${readRole} read ${cause}, so its peaks are not shown.`}
+      </Text>
+    );
+  }
+
+  const orientation = ORIENTATION_BY_ROLE[readRole];
+  const columns = sliceColumnWindow(columnPositions, columnRange.start, COLUMN_RADIUS)[readRole];
+  const highlightedCount = getRangeLength(columnRange);
+  const position = highlightedCount > 0 ? columns[COLUMN_RADIUS] : null;
+  const focus = columnPositions[readRole].slice(columnRange.start).find(other => other !== null);
+  const caption = [
+    ROLE_LABELS[readRole],
+    position ? `base ${formatReadPosition(position)}` : 'no base',
+    qualityText,
+  ].filter(Boolean);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open in trace: ${caption.join(', ')}`}
+      onPress={() => navigation.push('Trace', { traceId, focus, orientation })}
+      style={({ pressed }) => [styles.peaks, pressed && styles.pressed]}
+    >
+      <View style={styles.captionRow}>
+        <Text variant="caption" color="muted">
+          {caption.join(' · ')}
+        </Text>
+        <Text variant="captionStrong" color="accent">
+          Open in trace
+        </Text>
+      </View>
+      <TraceExcerpt
+        traceId={traceId}
+        orientation={orientation}
+        columns={columns}
+        highlightedColumns={{ start: COLUMN_RADIUS, end: COLUMN_RADIUS + highlightedCount }}
+        heightPx={EXCERPT_HEIGHT}
+      />
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  peaks: { paddingVertical: SPACING.xs },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  placeholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  pressed: { backgroundColor: colors.pressed },
+}));
