@@ -1,15 +1,62 @@
 import type { MeasuredTrace } from './measuredTrace';
+import { computeSpacingErrors } from './peakSpacing';
 
-type PeakMeasurements = Pick<MeasuredTrace, 'calls' | 'peaks' | 'peakHeights' | 'apexMasks'>;
+/**
+ * A least-squares fit of ln Q to the instrument's qualities in 39 public reads. Each term is the
+ * mean of a per-base measurement (0 is best, 1 is worst) over `radius` bases on either side.
+ */
+const INTERCEPT = 4.26;
+const TERMS = [
+  { measurement: 'secondaryRatios', radius: 1, weight: -0.96 },
+  { measurement: 'secondaryRatios', radius: 10, weight: -1.57 },
+  { measurement: 'spacingErrors', radius: 3, weight: -2.64 },
+  { measurement: 'uncalledFlags', radius: 3, weight: -0.91 },
+] as const;
 
-/** Estimates a Phred quality for each call from its peak's purity and spacing. */
-export function estimateQualities(trace: PeakMeasurements, spacings: readonly number[]): number[] {
-  const { A, C, G, T } = trace.peakHeights;
-  return trace.peaks.map((peak, index) => {
-    if (trace.calls[index] === 'N') return 0;
-    const [first, second] = [A[index], C[index], G[index], T[index]].sort((a, b) => b - a);
-    const gap = index > 0 ? peak - trace.peaks[index - 1] : spacings[index];
-    const penalty = (first > 0 ? second / first : 1) + Math.abs(gap / spacings[index] - 1) / 2;
-    return Math.round(55 * Math.exp(-2.5 * penalty));
+const MAXIMUM_ESTIMATE = 60;
+
+/** Estimates a Phred quality for each call from the signal. See docs/methods/trimming.md. */
+export function estimateQualities({
+  calls,
+  peaks,
+  peakHeights,
+}: Pick<MeasuredTrace, 'calls' | 'peaks' | 'peakHeights'>): number[] {
+  const measurements = {
+    secondaryRatios: computeSecondaryRatios(peakHeights),
+    spacingErrors: computeSpacingErrors(peaks),
+    uncalledFlags: calls.split('').map(call => (call === 'N' ? 1 : 0)),
+  };
+  const logQuals = peaks.map(() => INTERCEPT);
+  for (const { measurement, radius, weight } of TERMS) {
+    computeMovingMeans(measurements[measurement], radius).forEach((mean, index) => {
+      logQuals[index] += weight * mean;
+    });
+  }
+  return logQuals.map(logQuality => Math.min(MAXIMUM_ESTIMATE, Math.round(Math.exp(logQuality))));
+}
+
+/** Returns the second-tallest channel's height over the tallest's, or 1 where there is no signal. */
+function computeSecondaryRatios({ A, C, G, T }: MeasuredTrace['peakHeights']): number[] {
+  return A.map((heightA, index) => {
+    const tallerOfAC = Math.max(heightA, C[index]);
+    const tallerOfGT = Math.max(G[index], T[index]);
+    const tallest = Math.max(tallerOfAC, tallerOfGT);
+    const second = Math.max(
+      Math.min(tallerOfAC, tallerOfGT),
+      Math.min(heightA, C[index]),
+      Math.min(G[index], T[index]),
+    );
+    return tallest === 0 ? 1 : second / tallest;
+  });
+}
+
+/** The window is shortened at either end of `values`. */
+function computeMovingMeans(values: readonly number[], radius: number): number[] {
+  const prefixSums = [0];
+  values.forEach((value, index) => prefixSums.push(prefixSums[index] + value));
+  return values.map((_, index) => {
+    const start = index > radius ? index - radius : 0;
+    const end = index + radius < values.length ? index + radius + 1 : values.length;
+    return (prefixSums[end] - prefixSums[start]) / (end - start);
   });
 }

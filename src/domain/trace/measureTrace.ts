@@ -20,8 +20,7 @@ export function hasQualityValues(quals: readonly number[]): boolean {
 }
 
 export function measureTrace({ calls, quals, peaks, channels }: CalledSignal): MeasuredTrace {
-  const spacings = computePeakSpacings(peaks, channels.A.length);
-  const windowRadii = spacings.map(spacing => Math.floor(spacing * WINDOW_RADIUS));
+  const windowRadii = computeWindowRadii(peaks, channels.A.length);
   const apexMasks = peaks.map(() => 0);
   const [A, C, G, T] = BASES.map(base => {
     const { heights, apexBaseIndexes } = measureChannel(channels[base], peaks, windowRadii);
@@ -39,15 +38,21 @@ export function measureTrace({ calls, quals, peaks, channels }: CalledSignal): M
     apexMasks,
     hasQualities,
     quals: hasQualities ? quals : quals.map(() => 0),
-    effectiveQuals: hasQualities
-      ? quals
-      : estimateQualities({ calls, peaks, peakHeights, apexMasks }, spacings),
+    effectiveQuals: hasQualities ? quals : estimateQualities({ calls, peaks, peakHeights }),
   };
 }
 
 /** Returns `trace` itself when it is already measured. */
 export function ensureMeasured(trace: CalledSignal | MeasuredTrace): MeasuredTrace {
   return 'peakHeights' in trace ? trace : measureTrace(trace);
+}
+
+/** The cap keeps the work linear in `sampleCount` when damaged peaks jump back and forth. */
+function computeWindowRadii(peaks: readonly number[], sampleCount: number): number[] {
+  const maximumRadius = sampleCount / peaks.length;
+  return computePeakSpacings(peaks).map(spacing =>
+    Math.floor(Math.min(spacing * WINDOW_RADIUS, maximumRadius)),
+  );
 }
 
 /**
