@@ -14,7 +14,7 @@ import { requireSourceTraces } from './sourceTraces';
 /** Returns the HTML of a saved consensus's PDF. */
 export function buildConsensusReport(
   consensusId: string,
-  alignmentSection: Html | null,
+  alignmentSection: Html | null = null,
 ): AppThunk<string> {
   return (dispatch, getState) =>
     dispatch(
