@@ -42,7 +42,7 @@ export function listHeadlines(body: AlignmentBody): Headline[] {
     ...genotypeHeadlines,
     ...describePartialMatch(view),
     ...describeLargeEvents(view),
-    ...describeMixedSites(body.mixedSites),
+    ...(view.allele ? [] : describeMixedSites(body.mixedSites)),
     ...describeOverhang(view),
     ...describeOriginCrossing(view),
   ];
@@ -75,7 +75,7 @@ function describePartialMatch(view: AlignmentView): Headline[] {
   const { alignment } = view;
   const detail =
     `Only bases ${formatReadSpan(view, alignment.readRange)} match, at reference ` +
-    `${formatReferenceSpan(alignment)}. Bases ${unmatchedSpans} are good sequence that does not.`;
+    `${formatReferenceSpan(alignment)}. Bases ${unmatchedSpans} are of good quality and do not.`;
   return [{ tone: 'warning', title: 'Partial match', detail }];
 }
 
@@ -83,7 +83,7 @@ function describeOverhang(view: AlignmentView): Headline[] {
   const overhangSpans = formatUnalignedEnds(view, 'pastReferenceEnd');
   if (!overhangSpans) return [];
   const detail = `Bases ${overhangSpans} were not compared.`;
-  return [{ tone: 'neutral', title: 'The read runs past the end of the reference', detail }];
+  return [{ tone: 'neutral', title: 'Runs past the reference’s end', detail }];
 }
 
 function describeOriginCrossing({ alignment }: AlignmentView): Headline[] {

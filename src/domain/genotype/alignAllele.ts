@@ -1,12 +1,14 @@
-import type { SequenceChange } from '../alignment/alignment';
+import type { Alignment, SequenceChange } from '../alignment/alignment';
 import { alignReadTask } from '../alignment/alignRead';
 import { listChanges } from '../alignment/listChanges';
 import type { PreparedReference } from '../alignment/prepareReference';
-import { GAP } from '../sequence/iupac';
+import { GAP, isBase } from '../sequence/iupac';
 import { RELIABLE_QUALITY } from '../sequence/read';
 import type { Task } from '../tasks/task';
 import type { Allele } from './genotype';
 import { getIndelEnd, type AlleleModel } from './readTemplate';
+
+const CONTEXT_LENGTH = 5;
 
 /**
  * Aligns an allele like any read, so that its indel is placed by the same rules. Returns null
@@ -23,7 +25,16 @@ export function* alignAllele(
   const { readRange } = alignment;
   if (readRange.start >= model.breakpoint || readRange.end <= getIndelEnd(model)) return null;
   const indels = model.shift === 0 ? [] : findIndels(listChanges(alignment), model);
-  return indels && { sequence, shift: model.shift, indels, alignment };
+  if (!indels) return null;
+  const isPositionCertain = indels.every(indel => hasUnambiguousReference(alignment, indel));
+  return { sequence, shift: model.shift, indels, isPositionCertain, alignment };
+}
+
+/** An ambiguity code in the reference scores alike on either side of a gap, and so can move it. */
+function hasUnambiguousReference(alignment: Alignment, indel: SequenceChange): boolean {
+  const start = Math.max(0, indel.column - CONTEXT_LENGTH);
+  const end = indel.column + indel.columnCount + CONTEXT_LENGTH;
+  return [...alignment.referenceRow.slice(start, end)].every(code => code === GAP || isBase(code));
 }
 
 /** Takes gaps in order of distance from the breakpoint until they add up to the shift. */

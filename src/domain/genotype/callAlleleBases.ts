@@ -2,12 +2,12 @@ import { getBaseMask, getCodeForMask } from '../sequence/iupac';
 import type { TraceRead } from '../trace/traceRead';
 import type { AllelePairFit } from './fitAllelePair';
 import {
-  CHANNEL_COUNT,
   scoreAllPeaks,
   scoreChannelPair,
   UNKNOWN_CHANNEL,
   type PeakEvidence,
 } from './peakEvidence';
+import { CHANNEL_COUNT } from './peakStatistics';
 import { getExpectedChannel, getIndelEnd, type ReadTemplate } from './readTemplate';
 
 /** The log odds by which the peaks must favour a base other than the reference's. */
@@ -88,23 +88,4 @@ function removeDistantPhase(firstMasks: number[], secondMasks: number[], fit: Al
     firstMasks[readIndex] = mask;
     secondMasks[readIndex + offset] = mask;
   }
-}
-
-/** Returns the first allele's share of the signal, over the bases at which the alleles differ. */
-export function measureFirstShare(
-  { shares }: PeakEvidence,
-  template: ReadTemplate,
-  { models: [first, second], end }: AllelePairFit,
-): number {
-  let firstTotal = 0;
-  let secondTotal = 0;
-  for (let readIndex = 0; readIndex < end; readIndex++) {
-    const firstChannel = getExpectedChannel(template, first, readIndex);
-    const secondChannel = getExpectedChannel(template, second, readIndex);
-    const isKnown = firstChannel !== UNKNOWN_CHANNEL && secondChannel !== UNKNOWN_CHANNEL;
-    if (!isKnown || firstChannel === secondChannel) continue;
-    firstTotal += shares[readIndex * CHANNEL_COUNT + firstChannel];
-    secondTotal += shares[readIndex * CHANNEL_COUNT + secondChannel];
-  }
-  return firstTotal / (firstTotal + secondTotal || 1);
 }

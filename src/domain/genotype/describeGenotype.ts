@@ -27,17 +27,22 @@ export function describeGenotype({ mixedStart, split, slippage }: Genotype): Gen
         'No two alleles of this reference explain the peaks. The sample may hold more than one template. Do not rely on the calls after that base.',
     };
   }
+  return describeSplit(split);
+}
+
+function describeSplit(split: AlleleSplit): GenotypeHeadline {
   const indels = listIndels(split);
   const frameEffects = split.alleles.filter(hasIndel).map(describeFrameEffect);
-  return indels.length === 1
-    ? {
-        title: `Heterozygous ${indels[0]}`,
-        detail: `In a coding sequence: ${frameEffects[0]}. The other allele has no indel there.`,
-      }
-    : {
-        title: `An indel in each allele: ${indels.join(' and ')}`,
-        detail: `In a coding sequence: ${frameEffects.join(' and ')}. Neither allele is the reference’s.`,
-      };
+  const positionNote = split.alleles.every(allele => allele.isPositionCertain)
+    ? ''
+    : ' The position may be a few bases off.';
+  return {
+    title:
+      indels.length === 1
+        ? `Heterozygous ${indels[0]}`
+        : `An indel in each allele: ${indels.join(' and ')}`,
+    detail: `If in a coding sequence: ${frameEffects.join(' and ')}.${positionNote}`,
+  };
 }
 
 function hasIndel(allele: Allele): boolean {
@@ -49,11 +54,12 @@ function listIndels(split: AlleleSplit): string[] {
 }
 
 /** Returns text such as "7-base deletion at 1,234", or "no indel". */
-export function describeAlleleIndel({ shift, indels }: Allele): string {
+export function describeAlleleIndel({ shift, indels, isPositionCertain }: Allele): string {
   if (shift === 0) return 'no indel';
   const isComplex = indels.length > 1 || indels[0].type === 'replacement';
   const size = `${isComplex ? 'net ' : ''}${formatInteger(Math.abs(shift))}-base`;
-  return `${size} ${shift < 0 ? 'deletion' : 'insertion'} at ${formatInteger(indels[0].refPos)}`;
+  const position = `${isPositionCertain ? 'at' : 'near'} ${formatInteger(indels[0].refPos)}`;
+  return `${size} ${shift < 0 ? 'deletion' : 'insertion'} ${position}`;
 }
 
 export function describeFrameEffect({ shift }: Allele): string {

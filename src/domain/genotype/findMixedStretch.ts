@@ -1,18 +1,18 @@
 import type { IndexRange } from '../sequence/indexRange';
 import type { Channels } from '../trace/decodedTrace';
 import type { MeasuredTrace } from '../trace/measuredTrace';
-import { computePurities, measurePeakShape } from './peakStatistics';
+import { computeSignalShares, measurePeakShape } from './peakStatistics';
 
 /** The number of bases over which purity is averaged on each side of a step. */
 const WINDOW_LENGTH = 40;
 /** A window is shortened to this length at either end of the read. */
 const MINIMUM_WINDOW_LENGTH = 30;
-const MINIMUM_CLEAN_PURITY = 0.6;
-const MINIMUM_PURITY_DROP = 0.2;
+const MINIMUM_CLEAN_PURITY = 0.7;
+const MINIMUM_PURITY_DROP = 0.23;
 /** Past the end of a PCR product purity drops too, but so does the signal. */
-const MINIMUM_HEIGHT_RATIO = 0.5;
-const MINIMUM_SHARPNESS_RATIO = 0.75;
-const MINIMUM_SHARPNESS = 0.45;
+const MINIMUM_HEIGHT_RATIO = 0.6;
+const MINIMUM_SHARPNESS_RATIO = 0.6;
+const MINIMUM_SHARPNESS = 0.33;
 /** Longer than an insertion that leaves one allele alone at the end of a PCR product. */
 const RECOVERY_LENGTH = 60;
 /**
@@ -31,11 +31,13 @@ interface PurityStep {
 }
 
 /**
- * Finds the calls from the step at which purity drops and stays down while the peaks stay tall and
- * sharp. A fading end loses purity gradually and with its resolution, so it has no such step.
+ * Finds the calls from the step at which purity (the tallest channel's share less the second's)
+ * drops and stays down while the peaks stay tall and sharp. A fading end loses purity gradually,
+ * along with its resolution, so it has no such step.
  */
 export function findMixedStretch(trace: MeasuredTrace, channels: Channels): IndexRange | null {
-  const purities = computePurities(trace);
+  const { tallest, second } = computeSignalShares(trace);
+  const purities = tallest.map((share, index) => share - second[index]);
   const getMeanPurity = createMeanPurity(purities);
   const step = listPuritySteps(getMeanPurity, purities.length).find(
     candidate =>

@@ -1,4 +1,5 @@
-import { CHANNEL_COUNT, UNKNOWN_CHANNEL, type PeakEvidence } from './peakEvidence';
+import { UNKNOWN_CHANNEL, type PeakEvidence } from './peakEvidence';
+import { CHANNEL_COUNT } from './peakStatistics';
 import {
   MAXIMUM_DELETION_LENGTH,
   MAXIMUM_INSERTION_LENGTH,

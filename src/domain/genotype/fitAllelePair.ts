@@ -1,11 +1,12 @@
-import { BREAKPOINT_RADIUS, findShifts } from './findShifts';
+import { findShifts } from './findShifts';
+import { locateIndels } from './locateIndels';
 import {
   scoreAllPeaks,
   scoreChannelPair,
   UNKNOWN_CHANNEL,
   type PeakEvidence,
 } from './peakEvidence';
-import { getExpectedChannel, type AlleleModel, type ReadTemplate } from './readTemplate';
+import { getExpectedChannel, type AlleleModelPair, type ReadTemplate } from './readTemplate';
 
 /** A fully explained base adds 1 to a fit, and an unexplained one subtracts up to this much. */
 const MAXIMUM_MISFIT_PENALTY = 2;
@@ -16,9 +17,6 @@ const MINIMUM_FIT_SCORE = 25;
 const MINIMUM_SCORE_LEAD = 3;
 /** Where the peaks fit both, one indel is more likely than two. */
 const SECOND_INDEL_PENALTY = 6;
-const BREAKPOINT_ROUND_COUNT = 2;
-
-export type AlleleModelPair = readonly [AlleleModel, AlleleModel];
 
 export interface AllelePairFit {
   models: AlleleModelPair;
@@ -45,56 +43,6 @@ export function fitAllelePair(
     .sort((first, second) => second.score - first.score);
   if (!best || best.score < MINIMUM_FIT_SCORE) return null;
   return runnerUp && best.score - runnerUp.score < MINIMUM_SCORE_LEAD ? null : best;
-}
-
-/** Optimises each allele's breakpoint in turn, with the other's held fixed. */
-function locateIndels(
-  evidence: PeakEvidence,
-  template: ReadTemplate,
-  firstShift: number,
-  secondShift: number,
-): AlleleModelPair {
-  let first = { shift: firstShift, breakpoint: evidence.mixedIndex };
-  let second = locateIndel(evidence, template, secondShift, first);
-  if (firstShift === 0) return [{ ...second, shift: 0 }, second];
-  for (let round = 0; round < BREAKPOINT_ROUND_COUNT; round++) {
-    first = locateIndel(evidence, template, firstShift, second);
-    second = locateIndel(evidence, template, secondShift, first);
-  }
-  return [first, second];
-}
-
-/** Slides the breakpoint along the read. Each step changes the expected base at two indexes. */
-function locateIndel(
-  evidence: PeakEvidence,
-  template: ReadTemplate,
-  shift: number,
-  otherModel: AlleleModel,
-): AlleleModel {
-  const scoreBase = (model: AlleleModel, readIndex: number) =>
-    scoreChannelPair(
-      evidence,
-      readIndex,
-      getExpectedChannel(template, model, readIndex),
-      getExpectedChannel(template, otherModel, readIndex),
-    );
-  const lastBreakpoint = Math.min(
-    evidence.mixedIndex + BREAKPOINT_RADIUS,
-    evidence.baseCount - Math.max(0, shift),
-  );
-  let model = { shift, breakpoint: Math.max(0, evidence.mixedIndex - BREAKPOINT_RADIUS) };
-  let best = { model, score: 0 };
-  let score = 0;
-  while (model.breakpoint < lastBreakpoint) {
-    const { breakpoint } = model;
-    const nextModel = { shift, breakpoint: breakpoint + 1 };
-    for (const readIndex of shift > 0 ? [breakpoint, breakpoint + shift] : [breakpoint]) {
-      score += scoreBase(nextModel, readIndex) - scoreBase(model, readIndex);
-    }
-    model = nextModel;
-    if (score >= best.score) best = { model, score };
-  }
-  return best.model;
 }
 
 /** Follows both alleles from the first indel for as long as they explain the peaks. */

@@ -12,6 +12,8 @@ export interface Allele {
   shift: number;
   /** The gaps of `alignment` that add up to `shift`: none for 0, and several for a complex indel. */
   indels: SequenceChange[];
+  /** False when a weak peak decides where the indel lies, so that it may be a few bases away. */
+  isPositionCertain: boolean;
   /** Of `sequence`. Its qualities are nominal, since a base caller's describe the mixture. */
   alignment: Alignment;
 }

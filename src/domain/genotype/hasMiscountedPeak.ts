@@ -1,8 +1,7 @@
 import type { BaseCalls } from '../trace/decodedTrace';
 import type { TraceRead } from '../trace/traceRead';
-import type { AlleleModelPair } from './fitAllelePair';
 import { computeQuantile } from './peakStatistics';
-import { getIndelEnd } from './readTemplate';
+import { getIndelEnd, type AlleleModelPair } from './readTemplate';
 
 const MARGIN_LENGTH = 15;
 /** In peak spacings. A missed or doubled call changes a distance by one. */

@@ -1,28 +1,27 @@
-import { BASES, getBaseMask } from '../sequence/iupac';
+import { getBaseMask } from '../sequence/iupac';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import type { TraceRead } from '../trace/traceRead';
-import { computeQuantile } from './peakStatistics';
+import { CHANNEL_COUNT, computeQuantile, computeSignalShares } from './peakStatistics';
 
-/** A channel is an index in BASES. */
-export const CHANNEL_COUNT = 4;
 /** Stands for a base that the reference does not give: inserted, ambiguous or past its end. */
 export const UNKNOWN_CHANNEL = -1;
 
-/** A channel without an apex of its own may only be a neighbouring peak's flank. */
-const FLANK_WEIGHT = 0.5;
 const CALIBRATION_LENGTH = 60;
+const BACKGROUND_QUANTILE = 0.9;
+/** The median of the minor peaks, given that a quarter of the mixed bases have none. */
+const MINOR_PEAK_QUANTILE = 0.6;
+/** The bounds of the threshold, relative to a typical minor peak. */
+const THRESHOLD_RATIO = { minimum: 0.25, maximum: 0.5 };
 const SCORE_SLOPE = 3;
-const MAXIMUM_SCORE = 5;
+/** Scores saturate towards this bound, so that no single peak outweighs its neighbours. */
+const MAXIMUM_SCORE = 7;
 const UNKNOWN_BASE_PENALTY = Math.log(CHANNEL_COUNT);
 
-/** Both arrays are indexed by `readIndex * CHANNEL_COUNT + channel`. */
 export interface PeakEvidence {
   baseCount: number;
   /** The index in the read at which the mixed stretch starts. */
   mixedIndex: number;
-  /** The channel's share of the signal at the base. */
-  shares: Float64Array;
-  /** The log odds that the channel has a peak at the base. */
+  /** The log odds that a channel has a peak, indexed by `readIndex * CHANNEL_COUNT + channel`. */
   scores: Float64Array;
 }
 
@@ -35,52 +34,33 @@ export function buildPeakEvidence(
   read: TraceRead,
   mixedIndex: number,
 ): PeakEvidence {
-  const shares = computeShares(trace, read);
-  const threshold = computePeakThreshold(shares, mixedIndex);
-  const scores = shares.map(share => {
-    const score = SCORE_SLOPE * Math.log(share / threshold);
-    return score > MAXIMUM_SCORE ? MAXIMUM_SCORE : Math.max(score, -MAXIMUM_SCORE);
-  });
-  read.origins.forEach(({ isEdited }, readIndex) => {
-    if (!isEdited || read.bases[readIndex] === 'N') return;
-    const editMask = getBaseMask(read.bases[readIndex]);
+  const { byChannel, second } = computeSignalShares(trace);
+  const secondShares = read.origins.map(origin => second[origin.baseIndex]);
+  const threshold = computePeakThreshold(secondShares, mixedIndex);
+  const scores = new Float64Array(read.bases.length * CHANNEL_COUNT);
+  read.origins.forEach(({ baseIndex, isEdited }, readIndex) => {
+    const code = read.bases[readIndex];
+    const editMask = isEdited && code !== 'N' ? getBaseMask(code) : 0;
     for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+      const share = editMask
+        ? (editMask >> channel) & 1
+        : byChannel[baseIndex * CHANNEL_COUNT + channel];
+      const score = SCORE_SLOPE * Math.log(share / threshold);
       scores[readIndex * CHANNEL_COUNT + channel] =
-        editMask & (1 << channel) ? MAXIMUM_SCORE : -MAXIMUM_SCORE;
+        MAXIMUM_SCORE * Math.tanh(score / MAXIMUM_SCORE);
     }
   });
-  return { baseCount: read.bases.length, mixedIndex, shares, scores };
+  return { baseCount: read.bases.length, mixedIndex, scores };
 }
 
-function computeShares({ peakHeights, apexMasks }: MeasuredTrace, read: TraceRead): Float64Array {
-  const heightsByChannel = BASES.map(base => peakHeights[base]);
-  const { A, C, G, T } = peakHeights;
-  const shares = new Float64Array(read.bases.length * CHANNEL_COUNT);
-  read.origins.forEach(({ baseIndex }, readIndex) => {
-    const totalHeight = A[baseIndex] + C[baseIndex] + G[baseIndex] + T[baseIndex] || 1;
-    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-      const weight = apexMasks[baseIndex] & (1 << channel) ? 1 : FLANK_WEIGHT;
-      shares[readIndex * CHANNEL_COUNT + channel] =
-        (weight * heightsByChannel[channel][baseIndex]) / totalHeight;
-    }
-  });
-  return shares;
-}
-
-function computePeakThreshold(shares: Float64Array, mixedIndex: number): number {
-  const listSecondShares = (start: number) => {
-    const end = Math.min(start + CALIBRATION_LENGTH, shares.length / CHANNEL_COUNT);
-    const secondShares: number[] = [];
-    for (let readIndex = Math.max(0, start); readIndex < end; readIndex++) {
-      const offset = readIndex * CHANNEL_COUNT;
-      secondShares.push(shares.slice(offset, offset + CHANNEL_COUNT).sort()[CHANNEL_COUNT - 2]);
-    }
-    return secondShares;
-  };
-  const backgroundShare = computeQuantile(listSecondShares(mixedIndex - CALIBRATION_LENGTH), 0.9);
-  const minorShare = computeQuantile(listSecondShares(mixedIndex), 0.6) || 1;
-  const geometricMean = Math.sqrt(backgroundShare * minorShare);
-  return Math.min(Math.max(geometricMean, 0.25 * minorShare), 0.5 * minorShare);
+/** Returns the geometric mean of a high background and a typical minor peak, within bounds. */
+function computePeakThreshold(secondShares: readonly number[], mixedIndex: number): number {
+  const cleanShares = secondShares.slice(Math.max(0, mixedIndex - CALIBRATION_LENGTH), mixedIndex);
+  const mixedShares = secondShares.slice(mixedIndex, mixedIndex + CALIBRATION_LENGTH);
+  const backgroundShare = computeQuantile(cleanShares, BACKGROUND_QUANTILE);
+  const minorShare = computeQuantile(mixedShares, MINOR_PEAK_QUANTILE) || 1;
+  const ratio = Math.sqrt(backgroundShare / minorShare);
+  return minorShare * Math.min(Math.max(ratio, THRESHOLD_RATIO.minimum), THRESHOLD_RATIO.maximum);
 }
 
 /** Returns the log odds that two alleles' channels, either of which may be unknown, are the peaks. */

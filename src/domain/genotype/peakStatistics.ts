@@ -3,31 +3,51 @@ import { BASES, type Base } from '../sequence/iupac';
 import type { Channels } from '../trace/decodedTrace';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 
-/** Returns, for each call, the tallest channel's share of the signal less the second's. */
-export function computePurities({ calls, peakHeights }: MeasuredTrace): Float64Array {
-  const purities = new Float64Array(calls.length);
+/** A channel without an apex of its own may only be a neighbouring peak's flank. */
+const FLANK_WEIGHT = 0.5;
+
+/** A channel is an index in BASES. */
+export const CHANNEL_COUNT = 4;
+
+/** Shares of the signal at each call, from 0 to 1. */
+export interface SignalShares {
+  /** Indexed by `baseIndex * CHANNEL_COUNT + channel`. */
+  byChannel: Float64Array;
+  tallest: Float64Array;
+  second: Float64Array;
+}
+
+export function computeSignalShares({ peakHeights, apexMasks }: MeasuredTrace): SignalShares {
+  const baseCount = apexMasks.length;
   const heightsByChannel = BASES.map(base => peakHeights[base]);
-  for (let index = 0; index < calls.length; index++) {
-    let tallest = 0;
-    let second = 0;
-    let total = 0;
-    for (let channelIndex = 0; channelIndex < BASES.length; channelIndex++) {
-      const height = heightsByChannel[channelIndex][index];
-      total += height;
-      if (height > tallest) {
-        second = tallest;
-        tallest = height;
-      } else if (height > second) {
-        second = height;
+  const byChannel = new Float64Array(baseCount * CHANNEL_COUNT);
+  const tallest = new Float64Array(baseCount);
+  const second = new Float64Array(baseCount);
+  for (let baseIndex = 0; baseIndex < baseCount; baseIndex++) {
+    const offset = baseIndex * CHANNEL_COUNT;
+    let totalHeight = 0;
+    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+      const weight = apexMasks[baseIndex] & (1 << channel) ? 1 : FLANK_WEIGHT;
+      const height = weight * heightsByChannel[channel][baseIndex];
+      byChannel[offset + channel] = height;
+      totalHeight += height;
+    }
+    for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+      const share = byChannel[offset + channel] / (totalHeight || 1);
+      byChannel[offset + channel] = share;
+      if (share > tallest[baseIndex]) {
+        second[baseIndex] = tallest[baseIndex];
+        tallest[baseIndex] = share;
+      } else if (share > second[baseIndex]) {
+        second[baseIndex] = share;
       }
     }
-    purities[index] = total === 0 ? 0 : (tallest - second) / total;
   }
-  return purities;
+  return { byChannel, tallest, second };
 }
 
 /** Returns the four bases at a call, tallest first. */
-export function rankBases({ peakHeights }: MeasuredTrace, baseIndex: number): Base[] {
+function rankBases({ peakHeights }: MeasuredTrace, baseIndex: number): Base[] {
   return [...BASES].sort(
     (first, second) => peakHeights[second][baseIndex] - peakHeights[first][baseIndex],
   );

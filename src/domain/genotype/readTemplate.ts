@@ -27,6 +27,9 @@ export interface AlleleModel {
   breakpoint: number;
 }
 
+/** The allele with the smaller indel comes first. */
+export type AlleleModelPair = readonly [AlleleModel, AlleleModel];
+
 export function buildReadTemplate(
   { sequence, circular }: { sequence: string; circular: boolean },
   anchor: Anchor,

@@ -14,11 +14,13 @@ import { buildTraceRead, type TraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { keptRange } from '../trimming/keptRange';
 import { alignAllele } from './alignAllele';
-import { callAlleleBases, measureFirstShare } from './callAlleleBases';
+import { callAlleleBases } from './callAlleleBases';
 import { fitAllelePair } from './fitAllelePair';
 import { findMixedStretch } from './findMixedStretch';
 import type { Allele, AlleleSplit } from './genotype';
 import { hasMiscountedPeak } from './hasMiscountedPeak';
+import { isBreakpointStable } from './locateIndels';
+import { measureFirstShare } from './measureFirstShare';
 import { buildPeakEvidence } from './peakEvidence';
 import { buildReadTemplate, type Anchor } from './readTemplate';
 
@@ -79,13 +81,20 @@ export function* splitAllelesTask(
   yield 0.5;
 
   const sequences = callAlleleBases(read, evidence, template, fit);
-  const firstShare = measureFirstShare(evidence, template, fit);
+  const firstShare = measureFirstShare(trace, read, template, fit);
   const alleles: Allele[] = [];
   for (const [index, model] of fit.models.entries()) {
     const task = alignAllele(sequences[index], model, prepared);
     const aligned = yield* scaleProgress(task, 0.6 + 0.2 * index, 0.8 + 0.2 * index);
     if (!aligned) return null;
-    alleles.push({ ...aligned, share: index === 0 ? firstShare : 1 - firstShare });
+    const models = [model, fit.models[1 - index]] as const;
+    alleles.push({
+      ...aligned,
+      share: index === 0 ? firstShare : 1 - firstShare,
+      isPositionCertain:
+        aligned.isPositionCertain &&
+        isBreakpointStable(evidence, template, models, anchor.orientation),
+    });
   }
 
   const [first, second] = alleles;
