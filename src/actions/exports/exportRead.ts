@@ -11,7 +11,6 @@ import { formatFasta } from '../../domain/exports/formatFasta';
 import { formatFastq } from '../../domain/exports/formatFastq';
 import { formatQualityCsv } from '../../domain/exports/formatQualityCsv';
 import type { AlignmentRecord } from '../../domain/results/alignmentRecord';
-import { isOutOfDate } from '../../domain/results/savedResult';
 import { throwIfCancelled, type TaskOptions } from '../../domain/tasks/task';
 import { UserError } from '../../domain/userError';
 import type { ShareOutcome } from '../../device/services';
@@ -71,7 +70,7 @@ export function exportRead(
 async function loadCurrentAlignment(stores: Stores, source: ExportSource, options: ExportOptions) {
   if (options.format !== 'alignmentReport' && options.format !== 'pdf') return null;
   const alignment = await findExportAlignment(stores, source.id, options.alignmentId);
-  return alignment && !isOutOfDate(alignment) ? stores.alignments.get(alignment.id) : null;
+  return alignment && !alignment.isOutOfDate ? alignment.record : null;
 }
 
 function buildContent(

@@ -1,18 +1,21 @@
-import type { AlignmentSummary } from '../../domain/results/alignmentRecord';
-import { isOutOfDate, type ResultListItem } from '../../domain/results/savedResult';
 import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
+import { loadAlignment, type LoadedAlignment } from '../alignment/loadAlignment';
 
 /**
- * Returns the alignment with `alignmentId` or, without one, the read's newest alignment that is up
- * to date. The result is out of date only when the read has no other; check it before exporting.
+ * Returns the alignment with `alignmentId` or, without that argument, the read's newest alignment
+ * that is up to date. The result is out of date when there is no other, so check before exporting.
  */
 export async function findExportAlignment(
   stores: Stores,
   sourceId: string,
   alignmentId?: string,
-): Promise<ResultListItem<AlignmentSummary> | null> {
-  const alignments = await stores.alignments.list({ sourceId }, ALL_ROWS);
-  const candidates = alignments.filter(({ id }) => alignmentId === undefined || id === alignmentId);
-  return candidates.find(alignment => !isOutOfDate(alignment)) ?? candidates[0] ?? null;
+): Promise<LoadedAlignment | null> {
+  if (alignmentId !== undefined) return loadAlignment(stores, alignmentId);
+  let alignment: LoadedAlignment | null = null;
+  for (const { id } of await stores.alignments.list({ sourceId }, ALL_ROWS)) {
+    alignment = await loadAlignment(stores, id);
+    if (!alignment?.isOutOfDate) break;
+  }
+  return alignment;
 }

@@ -70,6 +70,6 @@ function createConsensusSubject(
     name: record.name,
     buildSequenceRecord: () => buildConsensusExport(record, orientation),
     listQualityRows: () => listConsensusQualityRows(record, orientation),
-    renderPdfHtml: () => buildConsensusReport(record.id),
+    renderPdfHtml: alignmentSection => buildConsensusReport(record.id, alignmentSection),
   };
 }

@@ -1,5 +1,6 @@
 import { OVERHANG, READ_ROLES, type ReadRole } from '../consensus/consensus';
 import type { ConsensusBody, ConsensusRecord } from '../results/consensusRecord';
+import { isOutOfDate } from '../results/savedResult';
 import { GAP, reverseComplement } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import { listEditedIndexes, orientCode } from '../trace/traceRead';
@@ -14,6 +15,7 @@ export function buildConsensusExport(
 ): FastqRecord {
   const { sequence, quals, hasQualities } = record.body;
   const remarks = [`consensus of ${record.sources.map(source => source.name).join(' and ')}`];
+  if (isOutOfDate(record)) remarks.push('out of date');
   const isReversed = orientation === 'rev';
   return {
     name: record.name,

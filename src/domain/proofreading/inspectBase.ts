@@ -49,7 +49,7 @@ export function inspectBase(
 
 /** Returns text such as "Called C · Q45" or "C changed to N · Q0". */
 export function describeBase({ base, originalBase, isEdited, quality }: BaseInspection): string {
-  const qualityText = quality === null ? '' : ` · Q${quality}`;
+  const qualityText = quality === null ? ' · no Q value' : ` · Q${quality}`;
   if (!isEdited) return `Called ${base}${qualityText}`;
   if (base === originalBase) return `Confirmed ${base}${qualityText}`;
   if (base === GAP) return `Deleted ${originalBase}`;
@@ -58,12 +58,8 @@ export function describeBase({ base, originalBase, isEdited, quality }: BaseInsp
 }
 
 /** Returns the remarks under `describeBase`, or an empty string when there is none. */
-export function describeEvidence({ flag, quality, base, isKept }: BaseInspection): string {
-  const remarks = [
-    flag && `Mixed peak: ${describeFlag(flag)}`,
-    quality === null && base !== GAP && 'No quality values',
-    !isKept && 'Trimmed away',
-  ];
+export function describeEvidence({ flag, isKept }: BaseInspection): string {
+  const remarks = [flag && `Mixed peak: ${describeFlag(flag)}`, !isKept && 'Trimmed away'];
   return remarks.filter(Boolean).join(' · ');
 }
 

@@ -26,7 +26,7 @@ export function listQualityStats(
   lengthLabel: string,
 ): Fact[] {
   const length = { label: lengthLabel, value: formatInteger(quals.length) };
-  if (!hasQualities) return [length, { label: 'Quality values', value: 'None' }];
+  if (!hasQualities) return [length, { label: 'Mean Q', value: 'No quality values' }];
   return [
     length,
     { label: 'Mean Q', value: computeMeanQuality(quals).toFixed(1) },

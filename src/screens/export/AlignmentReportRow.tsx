@@ -2,7 +2,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { findExportAlignment } from '../../actions/exports/findExportAlignment';
 import { ListRow } from '../../components/ListRow';
 import { EXPORT_FORMAT_LABELS } from '../../domain/exports/exportOptions';
-import { isOutOfDate } from '../../domain/results/savedResult';
 import { useQuery } from '../shared/useQuery';
 
 interface AlignmentReportRowProps {
@@ -29,9 +28,9 @@ export function AlignmentReportRow({
   if (alignment === null) {
     return <ListRow {...rowProps} subtitle="Align to a reference first" onPress={onAlign} />;
   }
-  if (alignment && isOutOfDate(alignment)) {
+  if (alignment?.isOutOfDate) {
     return <ListRow {...rowProps} subtitle="Out of date: align again first" onPress={onAlign} />;
   }
-  const subtitle = `Differences from ${alignment?.summary.referenceName ?? 'the reference'}`;
+  const subtitle = `Differences from ${alignment?.record.summary.referenceName ?? 'the reference'}`;
   return <ListRow {...rowProps} kind="action" subtitle={subtitle} onPress={onExport} />;
 }

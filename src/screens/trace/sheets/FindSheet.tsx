@@ -1,13 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetControl } from '../../../components/sheets/useSheet';
-import { TextField } from '../../../components/TextField';
+import { TextField, type TextInputHandle } from '../../../components/TextField';
 import { FONTS } from '../../../components/theme/tokens';
 import { getMismatchLimit } from '../../../domain/proofreading/findMotif';
 import {
@@ -31,6 +30,7 @@ interface FindSheetProps {
 }
 
 export function FindSheet({ control, trace, orientation, onShowRange }: FindSheetProps) {
+  const inputRef = useRef<TextInputHandle>(null);
   // The query outlives the open sheet, so that the other matches are there when it opens again.
   const [query, setQuery] = useState('');
   const result = useMemo(() => searchTrace(trace, orientation, query), [trace, orientation, query]);
@@ -51,12 +51,13 @@ export function FindSheet({ control, trace, orientation, onShowRange }: FindShee
     <Sheet
       control={control}
       title="Find"
+      onShow={() => inputRef.current?.focus()}
       footer={
         <TextField
           label="Position, motif or primer"
           placeholder="250 or GAATTC"
           hint="Searches both strands. IUPAC codes work."
-          autoFocus
+          ref={inputRef}
           autoCapitalize="characters"
           enterKeyHint="search"
           selectTextOnFocus
@@ -117,7 +118,7 @@ function SearchResults({ result, onSelect }: SearchResultsProps) {
             key={index}
             title={formatBases(match.range)}
             subtitle={describeMatch(match)}
-            trailing={!match.isKept && <Badge label="Trimmed" tone="neutral" />}
+            badge={match.isKept ? undefined : { label: 'Trimmed', tone: 'neutral' }}
             onPress={() => onSelect(match.range)}
           />
         ))}

@@ -44,7 +44,7 @@ export function KeypadKey({
         <Text
           variant="small"
           color="muted"
-          numberOfLines={1}
+          style={styles.caption}
           maxFontSizeMultiplier={MAXIMUM_KEY_FONT_SCALE}
         >
           {caption}
@@ -71,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.card,
   },
+  caption: { textAlign: 'center' },
   active: { borderWidth: 2, borderColor: colors.accent },
   suggested: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.mixedPeak },
   pressed: { backgroundColor: colors.pressed },

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { createThemedStyles, useTheme } from '../../../components/theme/theme';
 import { SPACING } from '../../../components/theme/tokens';
 import type { Base } from '../../../domain/sequence/iupac';
-import { formatInteger } from '../../../domain/text/formatNumbers';
+import { MAXIMUM_KEY_FONT_SCALE } from './KeypadKey';
 import type { BaseEditor } from './useBaseEditor';
 
 const BAR_HEIGHT = 4;
@@ -49,7 +49,7 @@ interface HeightMeterProps {
 function HeightMeter({ channel, height, maximumHeight }: HeightMeterProps) {
   const styles = useStyles();
   const { channelColors } = useTheme();
-  const heightText = height === null ? 'none' : formatInteger(height);
+  const heightText = height === null ? 'none' : String(height);
   const percent = (100 * Math.max(0, height ?? 0)) / maximumHeight;
   return (
     <View
@@ -58,17 +58,17 @@ function HeightMeter({ channel, height, maximumHeight }: HeightMeterProps) {
       aria-label={`${channel} height: ${heightText}`}
       style={styles.meter}
     >
-      <View style={styles.labels}>
+      <View style={styles.gauge}>
         <BaseText bases={channel} />
-        <Text variant="small" color="muted">
-          {height === null ? '' : heightText}
-        </Text>
+        <View style={styles.track}>
+          <View
+            style={[styles.bar, { width: `${percent}%`, backgroundColor: channelColors[channel] }]}
+          />
+        </View>
       </View>
-      <View style={styles.track}>
-        <View
-          style={[styles.bar, { width: `${percent}%`, backgroundColor: channelColors[channel] }]}
-        />
-      </View>
+      <Text variant="small" color="muted" maxFontSizeMultiplier={MAXIMUM_KEY_FONT_SCALE}>
+        {heightText}
+      </Text>
     </View>
   );
 }
@@ -78,12 +78,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   meters: {
     flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
+    columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  meter: { minWidth: '22%' },
-  labels: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
-  track: { borderRadius: BAR_HEIGHT, backgroundColor: colors.line },
+  meter: { flex: 1 },
+  gauge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  track: { flex: 1, borderRadius: BAR_HEIGHT, backgroundColor: colors.line },
   bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT },
 }));

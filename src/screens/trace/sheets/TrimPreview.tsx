@@ -28,7 +28,7 @@ export function TrimPreview({ trace, trim }: TrimPreviewProps) {
           {preview?.headline ?? 'No preview'}
         </Text>
         <Text variant="caption" color="muted">
-          {preview?.detail ?? 'Correct the value below.'}
+          {preview?.detail ?? 'Correct the value above.'}
         </Text>
       </View>
     </Card>
@@ -38,7 +38,7 @@ export function TrimPreview({ trace, trim }: TrimPreviewProps) {
 function QualityProfile({ trace, keptRange }: { trace: TraceRecord; keptRange: IndexRange }) {
   const [widthPx, setWidthPx] = useState(0);
   const content = {
-    trace: { ...trace, keptRange },
+    trace: { ...trace, keptRange, edits: [] },
     layout: getChromatogramLayout(trace, 'fwd'),
     flagCodes: new Map(),
   };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { applyTrim } from '../../../actions/trace/applyTrim';
 import { Button } from '../../../components/Button';
 import { ErrorNotice, Notice } from '../../../components/Notice';
@@ -33,21 +33,21 @@ interface TrimSheetProps {
   trace: TraceRecord;
 }
 
-export function TrimSheet(props: TrimSheetProps) {
-  return (
-    <Sheet control={props.control} title="Trim settings">
-      <TrimEditor {...props} />
-    </Sheet>
-  );
-}
-
-function TrimEditor({ control, trace }: TrimSheetProps) {
+export function TrimSheet({ control, trace }: TrimSheetProps) {
   const dispatch = useAppDispatch();
   const operation = useOperation();
   const settings = useAppSelector(selectSettings);
-  const [form, setForm] = useState(() => createTrimForm(trace, settings));
-  const updateForm = (changes: Partial<TrimForm>) => setForm({ ...form, ...changes });
+  const [typedForm, setTypedForm] = useState<TrimForm | null>(null);
+  const form = typedForm ?? createTrimForm(trace, settings);
+  const updateForm = (changes: Partial<TrimForm>) => setTypedForm({ ...form, ...changes });
   const trim = parseTrimForm(form, trace.calls.length);
+
+  const { clearError } = operation;
+  useLayoutEffect(() => {
+    if (!control.isOpen) return;
+    setTypedForm(null);
+    clearError();
+  }, [control.isOpen, clearError]);
 
   const submitTrim = () =>
     operation.run(async () => {
@@ -57,29 +57,36 @@ function TrimEditor({ control, trace }: TrimSheetProps) {
     });
 
   return (
-    <>
-      {!trace.hasQualities && <Notice tone="warning" {...NO_QUALITY_WARNING} />}
-      <TrimPreview trace={trace} trim={trim} />
+    <Sheet
+      control={control}
+      title="Trim settings"
+      footer={
+        <>
+          {' '}
+          <ErrorNotice error={operation.error} />
+          <Button
+            label="Apply trim"
+            isDisabled={!trim}
+            isBusy={operation.isRunning}
+            onPress={submitTrim}
+          />
+        </>
+      }
+    >
       <SegmentedControl<TrimForm['method']>
         label="Trim method"
         options={METHOD_OPTIONS}
         value={form.method}
         onChange={method => updateForm({ method })}
       />
-      {(form.method === 'mott' || form.method === 'window') && (
+      {form.method === 'mott' || form.method === 'window' ? (
         <QualityTrimInputs method={form.method} fields={form} onChange={updateForm} />
-      )}
-      {form.method === 'range' && (
+      ) : (
         <RangeInputs form={form} baseCount={trace.calls.length} onChange={updateForm} />
       )}
-      <ErrorNotice error={operation.error} />
-      <Button
-        label="Apply trim"
-        isDisabled={!trim}
-        isBusy={operation.isRunning}
-        onPress={submitTrim}
-      />
-    </>
+      <TrimPreview trace={trace} trim={trim} />
+      {!trace.hasQualities && <Notice tone="warning" {...NO_QUALITY_WARNING} />}
+    </Sheet>
   );
 }
 
@@ -89,22 +96,25 @@ interface RangeInputsProps {
   onChange: (changes: Partial<TrimForm>) => void;
 }
 
+/** For "Keep all" the fields show the whole read, and typing in one switches to "Range". */
 function RangeInputs({ form, baseCount, onChange }: RangeInputsProps) {
   const rule = getPositionRule(baseCount);
+  const { firstPosition, lastPosition } =
+    form.method === 'whole' ? { firstPosition: '1', lastPosition: String(baseCount) } : form;
   return (
     <FieldRow>
       <NumberField
         label="First kept base"
         rule={rule}
-        value={form.firstPosition}
-        onChangeText={firstPosition => onChange({ firstPosition })}
+        value={firstPosition}
+        onChangeText={text => onChange({ method: 'range', firstPosition: text, lastPosition })}
       />
       <NumberField
         label="Last kept base"
         rule={rule}
-        value={form.lastPosition}
+        value={lastPosition}
         errorText={isRangeReversed(form, baseCount) ? 'This is before the first base.' : undefined}
-        onChangeText={lastPosition => onChange({ lastPosition })}
+        onChangeText={text => onChange({ method: 'range', firstPosition, lastPosition: text })}
       />
     </FieldRow>
   );

@@ -51,11 +51,16 @@ export function useBaseEditor(options: BaseEditorOptions) {
     clearError();
   }, [isOpen, clearError]);
 
-  function runCommand(command: () => Promise<unknown>, nextMode: EditorMode = 'changing') {
-    return run(async () => {
-      await command();
-      setMode(nextMode);
+  function runCommand(command: () => Promise<unknown>) {
+    return run(() => {
+      setMode('changing');
+      return command();
     });
+  }
+
+  async function revertAll() {
+    await dispatch(revertAllBases(trace.id));
+    setMode('revertedAll');
   }
 
   async function applyCode(base: string) {
@@ -94,7 +99,7 @@ export function useBaseEditor(options: BaseEditorOptions) {
     selectCode: (base: string) => runCommand(() => applyCode(base)),
     deleteBase: () => runCommand(() => dispatch(deleteBase(trace.id, position))),
     revertBase: () => runCommand(() => dispatch(revertBase(trace.id, position))),
-    revertAllBases: () => runCommand(() => dispatch(revertAllBases(trace.id)), 'revertedAll'),
+    revertAllBases: () => runCommand(revertAll),
     undoChange: () => runCommand(() => stepHistory(undo)),
     redoChange: () => runCommand(() => stepHistory(redo)),
   };
