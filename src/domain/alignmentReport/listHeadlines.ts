@@ -1,4 +1,5 @@
 import type { LargeEvent, UnalignedEnd } from '../alignment/alignment';
+import { groupBy } from '../batches/groupBy';
 import { describeGenotype } from '../genotype/describeGenotype';
 import type { MixedSite } from '../genotype/mixedSites';
 import type { AlignmentBody } from '../results/alignmentRecord';
@@ -30,11 +31,7 @@ const NO_ALIGNMENT_HEADLINE: Headline = {
 
 /** Lists what a reader must know before the figures, most important first. */
 export function listHeadlines(body: AlignmentBody): Headline[] {
-  const genotypeHeadlines = body.genotypes.map((genotype): Headline => {
-    const { title, detail } = describeGenotype(genotype);
-    const prefix = body.positions ? '' : `Seen in ${getTraceName(body, genotype.traceId)}. `;
-    return { tone: 'warning', title, detail: prefix + detail };
-  });
+  const genotypeHeadlines = describeGenotypes(body);
   // After a split this is an allele, whose alignment is free of the mixture's artefacts.
   const [view] = listAlignmentViews(body);
   if (!view) return [NO_ALIGNMENT_HEADLINE, ...genotypeHeadlines];
@@ -53,13 +50,23 @@ export function describeOutcome(body: AlignmentBody): string {
   const headlines = listHeadlines(body);
   const listTitles = (tone: Headline['tone']) =>
     headlines.filter(headline => headline.tone === tone).map(headline => headline.title);
-  const warnings = new Set(listTitles('warning'));
-  if (warnings.size > 0 || !body.alignment) return [...warnings].join('; ');
+  const warnings = listTitles('warning');
+  if (warnings.length > 0 || !body.alignment) return warnings.join('; ');
   return [
     `${formatPercent(body.alignment.identity, 1)} identity`,
     formatCount(body.differences.length, 'difference'),
     ...listTitles('accent'),
   ].join(', ');
+}
+
+/** The two reads of a consensus share one headline when they show the same genotype. */
+function describeGenotypes(body: AlignmentBody): Headline[] {
+  return groupBy(body.genotypes, genotype => describeGenotype(genotype).title).map(genotypes => {
+    const { title, detail } = describeGenotype(genotypes[0]);
+    const traceNames = genotypes.map(({ traceId }) => getTraceName(body, traceId));
+    const prefix = body.positions ? '' : `Seen in ${traceNames.join(' and ')}. `;
+    return { tone: 'warning', title, detail: prefix + detail };
+  });
 }
 
 function formatUnalignedEnds(view: AlignmentView, kind: UnalignedEnd['kind']): string {

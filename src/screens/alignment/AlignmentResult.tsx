@@ -1,22 +1,21 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/CardList';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StatRow } from '../../components/StatRow';
-import { Text } from '../../components/Text';
 import { formatAlignmentText } from '../../domain/alignmentReport/alignmentBlocks';
 import { listAlignmentViews, listViewFigures } from '../../domain/alignmentReport/alignmentViews';
 import { describeSiteEvidence } from '../../domain/alignmentReport/findingTables';
 import { listHeadlines } from '../../domain/alignmentReport/listHeadlines';
 import { PHASE_NOTE } from '../../domain/genotype/describeGenotype';
 import type { AlignmentRecord, PeakLocation } from '../../domain/results/alignmentRecord';
+import { useAppNavigation } from '../routes';
 import { useCopyText } from '../shared/useCopyText';
 import { AlleleChooser } from './AlleleChooser';
 import { LineLengthProbe } from './LineLengthProbe';
 import { PositionBar } from './PositionBar';
-import { ResultRow } from './ResultRow';
+import { ResultList } from './ResultList';
 import { listResultItems, listTabOptions, type ResultTab } from './resultItems';
 
 /** Fits the narrowest phone. It applies until the first layout. */
@@ -38,23 +37,23 @@ export function AlignmentResult({
   onOpenTrace,
 }: AlignmentResultProps) {
   const { body } = record;
+  const navigation = useAppNavigation();
   const copyText = useCopyText();
   const [selectedTitle, setSelectedTitle] = useState<string | null>(null);
   const [selectedTab, setSelectedTab] = useState<ResultTab>('differences');
-  const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [lineLength, setLineLength] = useState(INITIAL_LINE_LENGTH);
 
   const views = useMemo(() => listAlignmentViews(body), [body]);
-  const view =
-    views.find(({ title }) => title === selectedTitle) ??
-    views.find(({ allele }) => allele?.shift !== 0);
+  const defaultView = views.find(({ allele }) => !allele || allele.shift !== 0);
+  const view = views.find(({ title }) => title === selectedTitle) ?? defaultView;
   const tabOptions = view ? listTabOptions(body, view) : [];
   const tab = tabOptions.some(option => option.value === selectedTab) ? selectedTab : 'differences';
   const items = useMemo(
     () => (view ? listResultItems(body, view, tab, lineLength) : []),
     [body, view, tab, lineLength],
   );
-  const footnote = tab === 'mixedSites' ? describeSiteEvidence(body) : view?.allele && PHASE_NOTE;
+  const alleleNote = view?.allele ? PHASE_NOTE : null;
+  const footnote = tab === 'mixedSites' ? describeSiteEvidence(body) : alleleNote;
 
   const header = (
     <>
@@ -91,31 +90,24 @@ export function AlignmentResult({
           )}
         </>
       )}
+      {!view && (
+        <Button
+          label="Choose another reference"
+          variant="secondary"
+          onPress={() => navigation.popTo('Align', { source: record.sources[0] })}
+        />
+      )}
       <LineLengthProbe onChange={setLineLength} />
     </>
   );
 
   return (
-    <CardList
+    <ResultList
+      body={body}
       items={items}
-      getKey={item => item.key}
       header={header}
-      footer={
-        footnote && (
-          <Text variant="caption" color="muted">
-            {footnote}
-          </Text>
-        )
-      }
-      renderRow={item => (
-        <ResultRow
-          item={item}
-          body={body}
-          isExpanded={item.key === expandedKey}
-          onToggle={() => setExpandedKey(item.key === expandedKey ? null : item.key)}
-          onOpenTrace={onOpenTrace}
-        />
-      )}
+      footnote={footnote}
+      onOpenTrace={onOpenTrace}
     />
   );
 }
