@@ -23,3 +23,24 @@ test('opens the library on retry after a failed start', async () => {
   await pressButton('Try again');
   expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
 });
+
+test('opens the library once when Android remounts the app', async () => {
+  const { services } = await createTestDevice();
+  jest.spyOn(services, 'openDatabase');
+  for (const key of ['first activity', 'recreated activity']) {
+    await render(<App key={key} services={services} />);
+    await screen.findByRole('heading', { name: 'Library' });
+    await screen.unmount();
+  }
+  expect(services.openDatabase).toHaveBeenCalledTimes(1);
+});
+
+test('offers a way back when a screen fails to render', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { driver } = await renderApp();
+  await driver.execute("INSERT INTO log_entries (at, action, detail) VALUES (0, 'unknown', '')");
+  await pressControl('tab', 'Log');
+  await pressButton('Back to Library');
+  expect(await screen.findByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

@@ -1,11 +1,10 @@
 import initializeSqlJs from 'sql.js';
 import { StorageFullError } from '../src/domain/userError';
-import type { SqlDriver } from '../src/storage/sqlDriver';
 
 /** Real SQLite in memory. `close` discards only an open transaction, so a test can reopen it. */
-export async function createMemorySqlDriver(): Promise<SqlDriver> {
+export async function createMemorySqlDriver(databaseBytes?: Uint8Array) {
   const { Database } = await initializeSqlJs();
-  const database = new Database();
+  const database = new Database(databaseBytes?.slice());
   database.run('PRAGMA foreign_keys = ON');
 
   async function execute(sql, parameters = []) {
@@ -21,5 +20,17 @@ export async function createMemorySqlDriver(): Promise<SqlDriver> {
     }
   }
 
-  return { execute, close: async () => void (await execute('ROLLBACK').catch(() => undefined)) };
+  function exportBytes(): Uint8Array {
+    const bytes = database.export();
+    // `export` reopens the connection, which resets its pragmas.
+    database.run('PRAGMA foreign_keys = ON');
+    return bytes;
+  }
+
+  return {
+    execute,
+    exportBytes,
+    destroy: () => database.close(),
+    close: async () => void (await execute('ROLLBACK').catch(() => undefined)),
+  };
 }

@@ -11,10 +11,13 @@ export interface TestFile {
   bytes: Uint8Array;
 }
 
-/** In-memory services, with the state that a test arranges and inspects. */
-export async function createTestDevice() {
-  const driver = await createMemorySqlDriver();
-  const blobsByArea = { data: new Map<string, Blob>(), cache: new Map<string, Blob>() };
+/** In-memory services, with the state that a test arranges and inspects. `template` is copied. */
+export async function createTestDevice(template?) {
+  const driver = await createMemorySqlDriver(template?.driver.exportBytes());
+  const blobsByArea = {
+    data: new Map<string, Blob>(template?.blobsByArea.data),
+    cache: new Map<string, Blob>(template?.blobsByArea.cache),
+  };
   const files = createBlobFileSystem({
     data: createMemoryBlobStore(blobsByArea.data),
     cache: createMemoryBlobStore(blobsByArea.cache),

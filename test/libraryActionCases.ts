@@ -1,0 +1,162 @@
+import { deleteAlignment } from '../src/actions/alignment/deleteAlignment';
+import { rerunAlignment } from '../src/actions/alignment/rerunAlignment';
+import { runAlignment } from '../src/actions/alignment/runAlignment';
+import { backUpLibrary } from '../src/actions/backup/backUpLibrary';
+import { restoreLibrary } from '../src/actions/backup/restoreLibrary';
+import { correctPair } from '../src/actions/batches/correctPair';
+import { forceMergePair } from '../src/actions/batches/forceMergePair';
+import { mergeAllPairs } from '../src/actions/batches/mergeAllPairs';
+import { renameBatch } from '../src/actions/batches/renameBatch';
+import { chooseCheckFeature } from '../src/actions/cloneCheck/chooseCheckFeature';
+import { deleteCloneCheck } from '../src/actions/cloneCheck/deleteCloneCheck';
+import { exportCloneCheck } from '../src/actions/cloneCheck/exportCloneCheck';
+import { renameCloneCheck } from '../src/actions/cloneCheck/renameCloneCheck';
+import { rerunCloneCheck } from '../src/actions/cloneCheck/rerunCloneCheck';
+import { runCloneCheck } from '../src/actions/cloneCheck/runCloneCheck';
+import { deleteConsensus } from '../src/actions/consensus/deleteConsensus';
+import { refreshConsensus } from '../src/actions/consensus/refreshConsensus';
+import { renameConsensus } from '../src/actions/consensus/renameConsensus';
+import { runConsensus } from '../src/actions/consensus/runConsensus';
+import { saveConsensus } from '../src/actions/consensus/saveConsensus';
+import { settleConflict } from '../src/actions/consensus/settleConflict';
+import { exportRead } from '../src/actions/exports/exportRead';
+import { shareOriginalFile } from '../src/actions/exports/shareOriginalFile';
+import { importFiles } from '../src/actions/import/importFiles';
+import { deleteTraces } from '../src/actions/library/deleteTraces';
+import { exportTraces } from '../src/actions/library/exportTraces';
+import { generateSampleData } from '../src/actions/library/generateSampleData';
+import { renameTrace } from '../src/actions/library/renameTrace';
+import { exportLog } from '../src/actions/log/exportLog';
+import { deleteReference } from '../src/actions/references/deleteReference';
+import { renameReference } from '../src/actions/references/renameReference';
+import { saveReference } from '../src/actions/references/saveReference';
+import { updateSettings } from '../src/actions/settings/updateSettings';
+import { applyTrim, applyTrimToTraces } from '../src/actions/trace/applyTrim';
+import {
+  deleteBase,
+  editBase,
+  insertBase,
+  revertAllBases,
+  revertBase,
+} from '../src/actions/trace/editBases';
+import { openTrace } from '../src/actions/trace/openTrace';
+import { redo, undo } from '../src/actions/trace/undoRedo';
+import { listOutcomes } from '../src/domain/batches/importReport';
+import { createSampleData } from '../src/domain/sample/createSampleData';
+import { readsPicked, selectLastConsensusRun } from '../src/state/consensusSlice';
+import { buildBaseInput, buildPairZip } from './populatedLibrary';
+
+const OTHER_SAMPLE = createSampleData(2);
+const OTHER_REFERENCE = { ...OTHER_SAMPLE.reference, name: 'Other' };
+const WINDOW_TRIM = { method: 'window', windowSize: 20, minimumMeanQ: 35 };
+const FORWARD_FASTA = { format: 'fasta', orientation: 'fwd' };
+const FORWARD_PDF = { format: 'pdf', orientation: 'fwd' };
+
+/** `importFiles` reports a failure instead of rejecting. */
+function importOrReject({ device }, file) {
+  return async dispatch => {
+    const report = await dispatch(importFiles([device.createExternalFile(file)]));
+    const [failure] = listOutcomes(report, 'failed');
+    if (failure) throw new Error(failure.error.message);
+  };
+}
+
+async function editForwardRead({ dispatch, ids }) {
+  await dispatch(openTrace(ids.forward));
+  await dispatch(editBase(ids.forward, buildBaseInput(200, 'N')));
+}
+
+async function buildConsensusDraft({ dispatch, store, ids }) {
+  dispatch(readsPicked({ forward: ids.reverse, reverse: ids.forward }));
+  await dispatch(runConsensus());
+  return selectLastConsensusRun(store.getState()).outcome.draft;
+}
+
+async function backUpAndDeleteTrace({ dispatch, device, ids }) {
+  await dispatch(backUpLibrary());
+  await dispatch(deleteTraces([ids.forward]));
+  return device.createExternalFile(device.sharedFiles[0]);
+}
+
+/** Actions that commit once. `run` returns the thunk, and receives the result of `prepare`. */
+export const ATOMIC_ACTIONS = {
+  importTrace: { run: context => importOrReject(context, OTHER_SAMPLE.forward) },
+  importReference: {
+    run: context =>
+      importOrReject(context, { name: 'two.fa', bytes: Buffer.from('>a\nACGT\n>b\nGGCC') }),
+  },
+  renameTrace: { run: ({ ids }) => renameTrace(ids.forward, 'Renamed') },
+  deleteTraces: { run: ({ ids }) => deleteTraces([ids.forward, ids.reverse]) },
+  applyTrim: { run: ({ ids }) => applyTrim(ids.forward, WINDOW_TRIM) },
+  applyTrimToTraces: {
+    run: ({ ids }) => applyTrimToTraces([ids.forward, ids.reverse], WINDOW_TRIM),
+  },
+  editBase: { run: ({ ids }) => editBase(ids.forward, buildBaseInput(200, 'N')) },
+  insertBase: { run: ({ ids }) => insertBase(ids.forward, buildBaseInput(200, 'A')) },
+  deleteBase: { run: ({ ids }) => deleteBase(ids.forward, { baseIndex: 200, insertionOffset: 0 }) },
+  revertBase: { run: ({ ids }) => revertBase(ids.forward, { baseIndex: 99, insertionOffset: 0 }) },
+  revertAllBases: { run: ({ ids }) => revertAllBases(ids.forward) },
+  undo: { prepare: editForwardRead, run: ({ ids }) => undo(ids.forward) },
+  redo: {
+    prepare: context =>
+      editForwardRead(context).then(() => context.dispatch(undo(context.ids.forward))),
+    run: ({ ids }) => redo(ids.forward),
+  },
+  saveReference: { run: () => saveReference(OTHER_REFERENCE) },
+  renameReference: { run: ({ ids }) => renameReference(ids.reference, 'Renamed') },
+  deleteReference: { run: ({ ids }) => deleteReference(ids.reference) },
+  runAlignment: {
+    run: ({ ids, choice }) => runAlignment({ kind: 'trace', id: ids.reverse }, choice),
+  },
+  rerunAlignment: { prepare: editForwardRead, run: ({ ids }) => rerunAlignment(ids.alignment) },
+  deleteAlignment: { run: ({ ids }) => deleteAlignment(ids.alignment) },
+  runConsensus: { prepare: buildConsensusDraft, run: () => runConsensus() },
+  saveConsensus: { prepare: buildConsensusDraft, run: (_context, draft) => saveConsensus(draft) },
+  settleConflict: {
+    prepare: buildConsensusDraft,
+    run: (_context, draft) => settleConflict(draft, draft.body.conflicts[0], 'B'),
+  },
+  refreshConsensus: { prepare: editForwardRead, run: ({ ids }) => refreshConsensus(ids.consensus) },
+  renameConsensus: { run: ({ ids }) => renameConsensus(ids.consensus, 'Renamed') },
+  deleteConsensus: { run: ({ ids }) => deleteConsensus(ids.consensus) },
+  renameBatch: { run: ({ ids }) => renameBatch(ids.batch, 'Renamed') },
+  correctPair: { run: ({ ids, pair }) => correctPair({ kind: 'split', pair }, ids.batch) },
+  forceMergePair: { prepare: editForwardRead, run: ({ pair }) => forceMergePair(pair) },
+  runCloneCheck: { run: ({ ids, choice }) => runCloneCheck({ traceIds: [ids.forward], choice }) },
+  rerunCloneCheck: { prepare: editForwardRead, run: ({ ids }) => rerunCloneCheck(ids.check) },
+  chooseCheckFeature: { run: ({ ids }) => chooseCheckFeature(ids.check, 0) },
+  renameCloneCheck: { run: ({ ids }) => renameCloneCheck(ids.check, 'Renamed') },
+  deleteCloneCheck: { run: ({ ids }) => deleteCloneCheck(ids.check) },
+  updateSettings: { run: () => updateSettings({ mixedPeakShare: 0.5 }) },
+  exportFasta: { run: ({ ids }) => exportRead({ kind: 'trace', id: ids.forward }, FORWARD_FASTA) },
+  exportTracePdf: { run: ({ ids }) => exportRead({ kind: 'trace', id: ids.forward }, FORWARD_PDF) },
+  exportConsensusPdf: {
+    run: ({ ids }) => exportRead({ kind: 'consensus', id: ids.consensus }, FORWARD_PDF),
+  },
+  exportTraces: {
+    run: ({ ids }) =>
+      exportTraces({ traceIds: [ids.forward, ids.reverse], format: 'fastq', scopeName: 'plate' }),
+  },
+  exportCloneCheck: { run: ({ ids }) => exportCloneCheck(ids.check, 'pdf') },
+  shareOriginalFile: { run: ({ ids }) => shareOriginalFile(ids.forward) },
+  exportLog: { run: () => exportLog() },
+  backUpLibrary: { run: () => backUpLibrary() },
+  restoreLibrary: { prepare: backUpAndDeleteTrace, run: (_context, file) => restoreLibrary(file) },
+};
+
+/** Actions that commit each record by itself, so that a failure retains the earlier ones. */
+export const INCREMENTAL_ACTIONS = {
+  importFiles: {
+    run: ({ device }) =>
+      importFiles([OTHER_SAMPLE.forward, OTHER_SAMPLE.reverse].map(device.createExternalFile)),
+  },
+  importZip: {
+    run: ({ device }) =>
+      importFiles([device.createExternalFile(buildPairZip('other.zip', OTHER_SAMPLE))]),
+  },
+  generateSampleData: { run: () => generateSampleData(3) },
+  mergeAllPairs: {
+    prepare: ({ dispatch, ids }) => dispatch(deleteConsensus(ids.consensus)),
+    run: ({ pair }) => mergeAllPairs({ pairs: [pair], singles: [] }, 'plate'),
+  },
+};
