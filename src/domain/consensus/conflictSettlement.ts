@@ -34,6 +34,7 @@ export function planSettlement(
       return { kind: 'insert', position: earlierPositions[earlierPositions.length - 1], ...input };
     }
     if (code === GAP) return { kind: 'delete', position };
-    return { kind: needsConfirmation ? 'confirm' : 'change', position, ...input };
+    // Unlike 'change', this leaves an edit even when `code` is the file's own call.
+    return { kind: 'confirm', position, ...input };
   });
 }

@@ -1,11 +1,9 @@
-import { computeQuantile } from '../genotype/peakStatistics';
 import { getRangeLength, type IndexRange } from '../sequence/indexRange';
-import { BASES } from '../sequence/iupac';
 import { formatCount, formatInteger, formatPercent } from '../text/formatNumbers';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import { computeMeanQuality, countReliableBases } from '../trace/qualityStatistics';
 import { findMottRange } from '../trimming/mottRange';
-import { measurePeakMixture } from './peakMixture';
+import { BASELINE_HEIGHT_RATIO, computeMedianHeight, measurePeakMixture } from './peakMixture';
 import type { ReadVerdict } from './readVerdict';
 
 // docs/methods/verdicts.md gives the evidence for these thresholds.
@@ -25,7 +23,6 @@ const MINIMUM_DOUBLE_PEAKS_TO_BACKGROUND = 4;
 const NOISE_BACKGROUND_RATIO = 0.4;
 
 const END_WINDOW_LENGTH = 30;
-const MAXIMUM_HEIGHT_RATIO_AFTER_PRODUCT = 0.2;
 
 /** Judges the sequencing reaction. `mixedStretch` is the result of `findMixedStretch`. */
 export function assessRead(trace: MeasuredTrace, mixedStretch: IndexRange | null): ReadVerdict {
@@ -73,7 +70,10 @@ function assessQualities(trace: MeasuredTrace): ReadVerdict {
   ) {
     return { kind: 'good', reason: `Clear peaks, with ${countText}.` };
   }
-  if (computeMeanQuality(readableQuals) < MINIMUM_CLEAN_MEAN_QUALITY) {
+  if (
+    reliableCount < MINIMUM_RELIABLE_COUNTS.signal ||
+    computeMeanQuality(readableQuals) < MINIMUM_CLEAN_MEAN_QUALITY
+  ) {
     const reason = `Noisy or poorly resolved peaks, with ${countText} in the best stretch.`;
     return { kind: 'weak', reason };
   }
@@ -91,16 +91,6 @@ function endsCleanly(trace: MeasuredTrace, end: number): boolean {
     return false;
   }
   if (end + END_WINDOW_LENGTH > trace.calls.length) return true;
-  return (
-    computeMedianHeight(trace, end) <=
-    MAXIMUM_HEIGHT_RATIO_AFTER_PRODUCT * computeMedianHeight(trace, start)
-  );
-}
-
-/** The median ignores the tall non-templated A that ends a PCR product. */
-function computeMedianHeight({ peakHeights }: MeasuredTrace, start: number): number {
-  const heights = Array.from({ length: END_WINDOW_LENGTH }, (_, offset) =>
-    Math.max(...BASES.map(base => peakHeights[base][start + offset])),
-  );
-  return computeQuantile(heights, 0.5);
+  const heightAfter = computeMedianHeight(trace, { start: end, end: end + END_WINDOW_LENGTH });
+  return heightAfter < BASELINE_HEIGHT_RATIO * computeMedianHeight(trace, { start, end });
 }

@@ -2,11 +2,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { SPACING } from '../../../components/theme/tokens';
-import {
-  ORIENTATION_BY_ROLE,
-  ROLE_LABELS,
-  type ReadRole,
-} from '../../../domain/consensus/consensus';
+import { ORIENTATION_BY_ROLE, type ReadRole } from '../../../domain/consensus/consensus';
 import {
   sliceColumnWindow,
   type ReadPositions,
@@ -19,6 +15,7 @@ import { TraceExcerpt } from '../../shared/TraceExcerpt';
 
 const COLUMN_RADIUS = 8;
 const EXCERPT_HEIGHT = 112;
+const READ_CAPTIONS = { forward: 'Forward', reverse: 'Reverse, complemented' };
 
 interface ReadPeaksProps {
   readRole: ReadRole;
@@ -49,7 +46,7 @@ export function ReadPeaks(props: ReadPeaksProps) {
   const position = highlightedCount > 0 ? columns[COLUMN_RADIUS] : null;
   const focus = columnPositions[readRole].slice(columnRange.start).find(other => other !== null);
   const caption = [
-    ROLE_LABELS[readRole],
+    READ_CAPTIONS[readRole],
     position ? `base ${formatReadPosition(position)}` : 'no base',
     qualityText,
   ].filter(Boolean);
@@ -66,7 +63,7 @@ export function ReadPeaks(props: ReadPeaksProps) {
           {caption.join(' · ')}
         </Text>
         <Text variant="captionStrong" color="accent">
-          Open in trace
+          Open
         </Text>
       </View>
       <TraceExcerpt
