@@ -47,3 +47,8 @@ body,
   font-weight: 700;
   src: url('../assets/fonts/JetBrainsMono-Bold.ttf');
 }
+
+/* react-native-web ignores a Switch's thumbColor while it is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

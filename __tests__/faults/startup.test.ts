@@ -61,7 +61,7 @@ describe.each([
 
   test('is only read', async () => {
     const { driver } = await failToStart();
-    expect(driver.execute.mock.calls).toEqual([['PRAGMA user_version']]);
+    expect(driver.execute.mock.calls.map(([sql]) => sql)).toEqual(['PRAGMA user_version']);
   });
 
   test('causes no file to be swept', async () => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, type TextProps } from './Text';
 
-const TAIL_LENGTH = 8;
+const MAXIMUM_TAIL_LENGTH = 14;
 const MAXIMUM_UNSPLIT_LENGTH = 16;
 
 interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -14,10 +14,7 @@ interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
  */
 export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps) {
   const characters = [...name];
-  const splitIndex =
-    characters.length > MAXIMUM_UNSPLIT_LENGTH
-      ? characters.length - TAIL_LENGTH
-      : characters.length;
+  const splitIndex = getSplitIndex(characters.length);
   // An ordinary space at the split would collapse.
   const head = characters.slice(0, splitIndex).join('').replace(/ $/, '\u00a0');
   const tail = characters.slice(splitIndex).join('').replace(/^ /, '\u00a0');
@@ -27,7 +24,13 @@ export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps)
         {head}
       </Text>
       {tail !== '' && (
-        <Text variant={variant} color={color} numberOfLines={1} style={styles.tail}>
+        <Text
+          variant={variant}
+          color={color}
+          numberOfLines={1}
+          ellipsizeMode="head"
+          style={styles.tail}
+        >
           {tail}
         </Text>
       )}
@@ -35,8 +38,13 @@ export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps)
   );
 }
 
+function getSplitIndex(characterCount: number): number {
+  if (characterCount <= MAXIMUM_UNSPLIT_LENGTH) return characterCount;
+  return Math.max(characterCount - MAXIMUM_TAIL_LENGTH, Math.ceil(characterCount / 2));
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
   head: { flexShrink: 1 },
-  tail: { flexShrink: 0 },
+  tail: { flexShrink: 0, maxWidth: '85%' },
 });
