@@ -13,7 +13,8 @@ interface TouchOptions {
   isFling?: boolean;
 }
 
-const REST_FRAME_COUNT = 8;
+const FRAME_SECONDS = 1 / 60;
+const REST_SECONDS = 0.06;
 
 /** Moves each finger along a straight line, one step a frame, with real touch events. */
 export async function moveFingers(
@@ -22,23 +23,30 @@ export async function moveFingers(
   { moveCount = 12, holdMs = 0, isFling = false }: TouchOptions = {},
 ) {
   const session = await page.context().newCDPSession(page);
-  const sendTouch = (type: 'touchStart' | 'touchMove', progress: number, offsetY = 0) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: paths.map(({ from, to }, id) => ({
-        id,
-        x: from.x + (to.x - from.x) * progress,
-        y: from.y + (to.y - from.y) * progress + offsetY,
-      })),
-    });
+  const listTouchPoints = (progress: number) =>
+    paths.map(({ from, to }, id) => ({
+      id,
+      x: from.x + (to.x - from.x) * progress,
+      y: from.y + (to.y - from.y) * progress,
+    }));
 
-  await sendTouch('touchStart', 0);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: listTouchPoints(0),
+  });
   if (holdMs > 0) await page.waitForTimeout(holdMs);
-  for (let step = 1; step <= moveCount; step++) await sendTouch('touchMove', step / moveCount);
-  // Chromium drops a move to the same point, so a resting finger alternates by one pixel.
-  for (let step = 1; !isFling && step <= REST_FRAME_COUNT; step++)
-    await sendTouch('touchMove', 1, step % 2);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Explicit timestamps make the fingers' velocity independent of the machine's load.
+  let timestamp = Date.now() / 1000;
+  for (let step = 1; step <= moveCount; step++) {
+    timestamp += FRAME_SECONDS;
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: listTouchPoints(step / moveCount),
+      timestamp,
+    });
+  }
+  timestamp += isFling ? 0 : REST_SECONDS;
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
   await session.detach();
 }
 
