@@ -1,8 +1,9 @@
 import { drawInteger, drawSequence, type Random } from '../src/domain/sample/random';
 import { reverseComplement } from '../src/domain/sequence/iupac';
+import type { Read } from '../src/domain/sequence/read';
 import { addAmbiguityCodes, addDifferences, drawItem, spliceBases } from './sequenceMutations';
 
-interface AlignmentCase {
+export interface AlignmentCase {
   read: string;
   reference: string;
 }
@@ -99,3 +100,7 @@ export const ALIGNMENT_CASES: Record<string, (random: Random) => AlignmentCase> 
     return { read, reference: decoy + drawBases(random, 0, 600) + damaged.join('') };
   },
 };
+
+export function buildUniformRead(bases: string, quality = 40): Read {
+  return { bases, quals: new Array(bases.length).fill(quality) };
+}

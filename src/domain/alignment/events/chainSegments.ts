@@ -1,12 +1,14 @@
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
+import { getBaseMask } from '../../sequence/iupac';
 import type { Task } from '../../tasks/task';
 import { shiftPath, type AlignmentPath, type ScoredPath } from '../alignmentPath';
-import { encodeMasks, PAIR_SCORES } from '../baseMasks';
+import { PAIR_SCORES } from '../baseMasks';
 import { wrapIndex } from '../circularRanges';
 import type { PreparedReference } from '../prepareReference';
 import { computeSignificantScore, MATCH_SCORE } from '../scoring';
 import { findSeededPath } from '../search/findBestPath';
-import { joinSegments, type PairScorer } from './joinSegments';
+import { joinSegments } from './joinSegments';
+import { trimWeakEnd, type PairScorer } from './trimWeakEnd';
 
 /** Bounds the work on a read made of many copies of a short repeat. */
 const MAXIMUM_SEARCH_DEPTH = 4;
@@ -22,6 +24,7 @@ export interface SegmentChain {
 interface Region {
   strandBases: string;
   reference: PreparedReference;
+  scorePair: PairScorer;
   readRange: IndexRange;
   referenceRange: IndexRange;
   depth: number;
@@ -38,27 +41,38 @@ export function chainSegments(
     ? { start: path.referenceEnd - length, end: path.referenceStart + length }
     : { start: 0, end: length };
   const readRange = { start: 0, end: strandBases.length };
-  return chainAround(path, { strandBases, reference, readRange, referenceRange, depth: 0 });
+  const scorePair = createPairScorer(strandBases, reference);
+  return chainAround(path, {
+    strandBases,
+    reference,
+    scorePair,
+    readRange,
+    referenceRange,
+    depth: 0,
+  });
 }
 
-/** Each side's region includes the reference bases of `path`, which a duplication covers again. */
+/**
+ * Each side's region includes the weak end of `path`, which may belong to that side, and the
+ * reference bases of `path`, which a duplication covers again.
+ */
 function* chainAround(path: ScoredPath, region: Region): Task<SegmentChain> {
-  const { readRange, referenceRange } = region;
+  const { readRange, referenceRange, scorePair } = region;
   const before = yield* searchRegion({
     ...region,
-    readRange: { start: readRange.start, end: path.readStart },
+    readRange: { start: readRange.start, end: trimWeakEnd(path, 'start', scorePair).readStart },
     referenceRange: { start: referenceRange.start, end: path.referenceEnd },
   });
   const after = yield* searchRegion({
     ...region,
-    readRange: { start: path.readEnd, end: readRange.end },
+    readRange: { start: trimWeakEnd(path, 'end', scorePair).readEnd, end: readRange.end },
     referenceRange: { start: path.referenceStart, end: referenceRange.end },
   });
 
   let chain: SegmentChain = { segments: [path], totalScore: path.score };
-  if (before) chain = joinChains(before, chain, region) ?? chain;
+  if (before) chain = joinChains(before, chain, scorePair) ?? chain;
   yield 1;
-  if (after) chain = joinChains(chain, after, region) ?? chain;
+  if (after) chain = joinChains(chain, after, scorePair) ?? chain;
   return chain;
 }
 
@@ -80,10 +94,10 @@ function* searchRegion(region: Region): Task<SegmentChain | null> {
 function joinChains(
   first: SegmentChain,
   second: SegmentChain,
-  region: Region,
+  scorePair: PairScorer,
 ): SegmentChain | null {
   const left = first.segments[first.segments.length - 1];
-  const junction = joinSegments({ left, right: second.segments[0] }, createPairScorer(region));
+  const junction = joinSegments({ left, right: second.segments[0] }, scorePair);
   if (!junction) return null;
   return {
     segments: [
@@ -96,11 +110,12 @@ function joinChains(
   };
 }
 
-function createPairScorer({ strandBases, reference }: Region): PairScorer {
-  const readMasks = encodeMasks(strandBases);
+function createPairScorer(strandBases: string, reference: PreparedReference): PairScorer {
   const { masks } = reference.wordIndex;
   return (readIndex, referenceIndex) =>
-    PAIR_SCORES[readMasks[readIndex]][masks[toIndexedPosition(reference, referenceIndex)]];
+    PAIR_SCORES[getBaseMask(strandBases[readIndex])][
+      masks[toIndexedPosition(reference, referenceIndex)]
+    ];
 }
 
 function toIndexedPosition(

@@ -1,14 +1,13 @@
 import type { AlignmentPath } from '../alignmentPath';
-import { MATCH_SCORE, MISMATCH_SCORE, scoreGap, SIGNIFICANT_EXTENSION_SCORE } from '../scoring';
-import { cropPath, extendEnd, extendStart, locateRuns } from './pathEditing';
+import { MATCH_SCORE, MISMATCH_SCORE } from '../scoring';
+import { cropPath, extendEnd, extendStart } from './pathEditing';
+import { trimWeakEnd, type PairScorer } from './trimWeakEnd';
 
 /** Up to two mismatches beside a gap are differences of their own; more make it a replacement. */
 const MAXIMUM_JUNCTION_LOSS = 2 * (MATCH_SCORE - MISMATCH_SCORE);
 
-export type PairScorer = (readIndex: number, referenceIndex: number) => number;
-
 /** Two segments that follow each other on the read. */
-export interface Junction {
+interface Junction {
   left: AlignmentPath;
   right: AlignmentPath;
 }
@@ -20,40 +19,13 @@ export interface Junction {
 export function joinSegments(segments: Junction, scorePair: PairScorer): Junction | null {
   const left = trimWeakEnd(segments.left, 'end', scorePair);
   const right = trimWeakEnd(segments.right, 'start', scorePair);
-  const junction = left && right && removeReferenceOverlap({ left, right });
+  const junction = left.readEnd <= right.readStart && removeReferenceOverlap({ left, right });
   if (!junction) return null;
   const joined = joinByGap(junction, scorePair) ?? joinByReplacement(junction, scorePair);
   const isEmpty =
     joined.left.readEnd === joined.right.readStart &&
     joined.left.referenceEnd === joined.right.referenceStart;
   return isEmpty ? null : joined;
-}
-
-/** A local alignment runs past a breakpoint by chance. Removes as much as chance could have added. */
-function trimWeakEnd(
-  path: AlignmentPath,
-  side: 'start' | 'end',
-  scorePair: PairScorer,
-): AlignmentPath | null {
-  const runs = side === 'start' ? locateRuns(path) : locateRuns(path).reverse();
-  let outerScore = 0;
-  let keptReferenceIndex = 0;
-  for (const { operation, length, readStart, referenceStart } of runs) {
-    if (operation !== 'pair') {
-      outerScore += scoreGap(length);
-      continue;
-    }
-    for (let count = 0; count < length; count++) {
-      const offset = side === 'start' ? count : length - 1 - count;
-      if (outerScore <= SIGNIFICANT_EXTENSION_SCORE) keptReferenceIndex = referenceStart + offset;
-      outerScore += scorePair(readStart + offset, referenceStart + offset);
-      if (outerScore > 2 * SIGNIFICANT_EXTENSION_SCORE) break;
-    }
-    if (outerScore > 2 * SIGNIFICANT_EXTENSION_SCORE) break;
-  }
-  return side === 'start'
-    ? cropPath(path, keptReferenceIndex, path.referenceEnd)
-    : cropPath(path, path.referenceStart, keptReferenceIndex + 1);
 }
 
 /** Where both segments cover the same reference bases, the first copy becomes inserted bases. */

@@ -27,7 +27,7 @@ function resizeRun(runs: readonly PathRun[], runIndex: number, count: number): P
 }
 
 /** A run with the number of bases of each sequence before it. */
-export interface LocatedRun extends PathRun {
+interface LocatedRun extends PathRun {
   readStart: number;
   referenceStart: number;
 }

@@ -1,7 +1,7 @@
 import { scaleProgress, type Task } from '../../tasks/task';
 import type { ScoredPath } from '../alignmentPath';
 import { MATCH_SCORE } from '../scoring';
-import { widenDiagonals, type BandProblem, type MatrixCell } from './bandProblem';
+import { widenDiagonal, type BandProblem, type MatrixCell } from './bandProblem';
 import { fillRows } from './fillRows';
 import {
   createScoreRows,
@@ -106,8 +106,7 @@ function cropSnapshot(snapshot: RowSnapshot, problem: BandProblem): RowSnapshot 
 
 /** Keeps only the diagonals from which a path can arrive at `cell` with its score. */
 function narrowToCell(problem: BandProblem, { row, column, score }: MatrixCell): BandProblem {
-  const diagonal = column - row;
-  const reach = widenDiagonals({ start: diagonal, end: diagonal + 1 }, row * MATCH_SCORE - score);
+  const reach = widenDiagonal(column - row, row * MATCH_SCORE - score);
   return {
     ...problem,
     diagonals: {

@@ -27,8 +27,8 @@ export interface MatrixCell {
   score: number;
 }
 
-/** Widens `diagonals` by the longest gap that costs at most `spareScore`. */
-export function widenDiagonals(diagonals: IndexRange, spareScore: number): IndexRange {
+/** Returns the band that gaps costing at most `spareScore` can reach from `diagonal`. */
+export function widenDiagonal(diagonal: number, spareScore: number): IndexRange {
   const gapLength = Math.max(0, Math.floor((spareScore + GAP_OPEN_SCORE) / -GAP_EXTEND_SCORE));
-  return { start: diagonals.start - gapLength, end: diagonals.end + gapLength };
+  return { start: diagonal - gapLength, end: diagonal + gapLength + 1 };
 }

@@ -1,10 +1,12 @@
+import { mergeRanges } from '../../reference/referenceRanges';
 import type { IndexRange } from '../../sequence/indexRange';
 import type { Task } from '../../tasks/task';
-import { widenDiagonals } from '../matrix/bandProblem';
+import { widenDiagonal } from '../matrix/bandProblem';
+import { MATCH_SCORE } from '../scoring';
 import { scanAnchors } from './scanAnchors';
 import type { SearchTarget } from './searchTarget';
 import type { SeededStrand } from './seeds';
-import { computeScoreBound } from './upperBounds';
+import { computeScoreBound, MISSED_SEED_LOSS } from './upperBounds';
 
 /** Returns disjoint bands of diagonals. Each path that scores `minimumScore` lies within one. */
 export function* findBands(
@@ -12,23 +14,44 @@ export function* findBands(
   target: SearchTarget,
   minimumScore: number,
 ): Task<IndexRange[]> {
-  const spareScore = strand.perfectScore - minimumScore;
-  if (spareScore < 0) return [];
-
-  const needsSeedHit = computeScoreBound(strand, target.index, strand.seeds.length) < minimumScore;
-  const diagonals = needsSeedHit
-    ? new Set(strand.seeds.flatMap(seed => seed.hitDiagonals))
-    : yield* scanAnchors(strand, target, minimumScore);
-  if (!diagonals) {
-    return [{ start: target.range.start - strand.masks.length, end: target.range.end + 1 }];
-  }
+  const { masks, perfectScore } = strand;
+  const { start, end } = target.range;
+  if (perfectScore < minimumScore) return [];
+  const diagonals =
+    selectHitDiagonals(strand, target, minimumScore) ??
+    (yield* scanAnchors(strand, target, minimumScore));
+  if (!diagonals) return [{ start: start - masks.length, end: end + 1 }];
 
   const bands: IndexRange[] = [];
-  for (const diagonal of [...diagonals].sort((first, second) => first - second)) {
-    const band = widenDiagonals({ start: diagonal, end: diagonal + 1 }, spareScore);
-    const previousBand = bands[bands.length - 1];
-    if (previousBand && band.start <= previousBand.end) previousBand.end = band.end;
-    else bands.push(band);
+  for (const diagonal of diagonals) {
+    // A path that touches a diagonal has no more pairs than that diagonal has.
+    const pairCount = Math.min(masks.length, end - diagonal) - Math.max(0, start - diagonal);
+    const spareScore = Math.min(perfectScore, pairCount * MATCH_SCORE) - minimumScore;
+    if (spareScore >= 0) bands.push(widenDiagonal(diagonal, spareScore));
   }
-  return bands;
+  return mergeRanges(bands);
+}
+
+/**
+ * Returns diagonals such that every path that scores `minimumScore` has a seed hit on one of them,
+ * or null when such a path needs no hit at all.
+ */
+function selectHitDiagonals(
+  strand: SeededStrand,
+  { index }: SearchTarget,
+  minimumScore: number,
+): number[] | null {
+  const scoreWithoutHits = computeScoreBound(strand, index, strand.seeds.length);
+  const requiredHitCount = Math.ceil((minimumScore - scoreWithoutHits) / MISSED_SEED_LOSS);
+  if (requiredHitCount <= 0) return null;
+
+  // The smallest groups are left out for as long as they cannot supply that many hits together.
+  let remainingHitCount = strand.hitGroups.reduce((sum, group) => sum + group.readStarts.length, 0);
+  const diagonals: number[] = [];
+  for (const { diagonal, readStarts } of strand.hitGroups) {
+    if (remainingHitCount < requiredHitCount) break;
+    diagonals.push(diagonal);
+    remainingHitCount -= readStarts.length;
+  }
+  return diagonals;
 }

@@ -9,8 +9,8 @@ const SCORE_SCALE = 1024;
 const OPEN_SCORE = scoreGap(1) * SCORE_SCALE;
 const EXTEND_SCORE = GAP_EXTEND_SCORE * SCORE_SCALE;
 
-/** An anchor is worth this many matches in a row, which is rare by chance even in 100 kb. */
-const ANCHOR_MATCH_COUNT = 18;
+/** An anchor is worth this many more matches than the longest run that chance gives. */
+const ANCHOR_EXTRA_LENGTH = 4;
 
 /**
  * Sparse columns of a score matrix in which every unambiguous read base pays a fixed cost. Only
@@ -28,20 +28,22 @@ export interface NetScoreColumns {
   rows: Int32Array;
   scores: Int32Array;
   deletionScores: Int32Array;
-  /** The rows that reached `anchorScore`. The caller empties it. */
-  anchorRows: number[];
+  /** True when a cell of the column computed last reached `anchorScore`. */
+  hasAnchor: boolean;
 }
 
 /** Slot 0 holds the column before any reference base, where a path may start on every row. */
 export function createNetScoreColumns(
   { masks, perfectScore }: SeededStrand,
+  referenceLength: number,
   minimumScore: number,
   slotCount: number,
 ): NetScoreColumns {
   const baseCount = perfectScore / MATCH_SCORE;
-  const spareScore = minimumScore - ANCHOR_MATCH_COUNT * MATCH_SCORE;
+  const anchorLength = Math.ceil(Math.log2(baseCount * referenceLength) / 2) + ANCHOR_EXTRA_LENGTH;
+  const spareScore = minimumScore - anchorLength * MATCH_SCORE;
   // The extra base keeps the cost under a match's score when only a perfect path will do.
-  const scoreRate = spareScore > 0 ? spareScore / (baseCount - ANCHOR_MATCH_COUNT + 1) : 0;
+  const scoreRate = spareScore > 0 ? spareScore / (baseCount - anchorLength + 1) : 0;
   const baseCost = Math.floor(scoreRate * SCORE_SCALE);
   const baseScoreByMask = BEST_SCORE_BY_MASK.map(bestScore => (bestScore > 0 ? -baseCost : 0));
 
@@ -64,7 +66,7 @@ export function createNetScoreColumns(
     rows,
     scores: new Int32Array(rows.length),
     deletionScores: new Int32Array(rows.length),
-    anchorRows: [],
+    hasAnchor: false,
   };
 }
 
@@ -86,44 +88,56 @@ export function advanceColumn(
 ): number {
   const { rows, scores, deletionScores, baseScores, anchorScore, slotSize } = columns;
   const pairScores = columns.pairScores[symbol];
+  const openScore = OPEN_SCORE;
+  const extendScore = EXTEND_SCORE;
   let source = sourceSlot * slotSize;
   const sourceEnd = source + columns.cellCounts[sourceSlot];
   const targetStart = targetSlot * slotSize;
   let target = targetStart;
+  columns.hasAnchor = false;
 
-  // The scores with which a pair and an insertion arrive at `row`.
-  let row = 0;
-  let pairScore = 0;
-  let insertionScore = 0;
-  for (; ; row++) {
-    let score = pairScore > insertionScore ? pairScore : insertionScore;
-    let hasSourceCell = source < sourceEnd;
-    if (score > 0) hasSourceCell = hasSourceCell && rows[source] === row;
-    else if (hasSourceCell) row = rows[source];
-    else break;
-
-    let deletionScore = 0;
-    pairScore = 0;
-    if (hasSourceCell) {
-      const sourceScore = scores[source];
-      pairScore = sourceScore + pairScores[row];
-      deletionScore = deletionScores[source++] + EXTEND_SCORE;
-      if (sourceScore + OPEN_SCORE > deletionScore) deletionScore = sourceScore + OPEN_SCORE;
-      if (deletionScore > score) score = deletionScore;
+  while (source < sourceEnd) {
+    // One stretch of consecutive rows, which lasts while a pair or an insertion reaches the next.
+    let row = rows[source];
+    let hasSourceCell = true;
+    let score = 0;
+    let insertionScore = 0;
+    for (;;) {
+      let pairScore = 0;
+      let deletionScore = 0;
+      if (hasSourceCell) {
+        const sourceScore = scores[source];
+        pairScore = sourceScore + pairScores[row];
+        // A deletion's score is at most its cell's, so a low cell has none to extend.
+        if (sourceScore + extendScore > 0) {
+          deletionScore = deletionScores[source] + extendScore;
+          if (sourceScore + openScore > deletionScore) deletionScore = sourceScore + openScore;
+          if (deletionScore > score) score = deletionScore;
+        }
+        source++;
+      }
+      if (score > 0) {
+        if (score >= anchorScore) columns.hasAnchor = true;
+        rows[target] = row;
+        scores[target] = score;
+        deletionScores[target++] = deletionScore;
+        insertionScore += extendScore;
+        if (score + openScore > insertionScore) insertionScore = score + openScore;
+        if (insertionScore > 0) insertionScore += baseScores[row];
+      }
+      score = pairScore > insertionScore ? pairScore : insertionScore;
+      if (score <= 0) break;
+      row++;
+      hasSourceCell = source < sourceEnd && rows[source] === row;
     }
-    if (score <= 0) continue;
-    if (score >= anchorScore) {
-      columns.anchorRows.push(row);
-      insertionScore = 0;
-      continue;
-    }
-    rows[target] = row;
-    scores[target] = score;
-    deletionScores[target++] = deletionScore;
-    insertionScore += EXTEND_SCORE;
-    if (score + OPEN_SCORE > insertionScore) insertionScore = score + OPEN_SCORE;
-    if (insertionScore > 0) insertionScore += baseScores[row];
   }
   columns.cellCounts[targetSlot] = target - targetStart;
   return target - targetStart;
+}
+
+export function listColumnRows(
+  { rows, cellCounts, slotSize }: NetScoreColumns,
+  slot: number,
+): Int32Array {
+  return rows.subarray(slot * slotSize, slot * slotSize + cellCounts[slot]);
 }

@@ -1,7 +1,12 @@
 import { getRangeLength } from '../../sequence/indexRange';
 import type { Task } from '../../tasks/task';
 import { MATCH_SCORE } from '../scoring';
-import { advanceColumn, createNetScoreColumns, type NetScoreColumns } from './netScoreColumns';
+import {
+  advanceColumn,
+  createNetScoreColumns,
+  listColumnRows,
+  type NetScoreColumns,
+} from './netScoreColumns';
 import type { SearchTarget } from './searchTarget';
 import type { SeededStrand } from './seeds';
 import { SYMBOL_BY_MASK, SYMBOL_COUNT } from './wordIndex';
@@ -43,7 +48,7 @@ export function* scanAnchors(
 
   const scan: Scan = {
     target,
-    columns: createNetScoreColumns(strand, minimumScore, wordLength + 3),
+    columns: createNetScoreColumns(strand, positions.length, minimumScore, wordLength + 3),
     word: 0,
     depth: 1,
     wordCounts: Array.from(
@@ -100,8 +105,7 @@ function visitNode(scan: Scan): void {
 
 /** Continues from a leaf's column along the reference, in two spare slots, until no cell is left. */
 function followOccurrence(scan: Scan): void {
-  const { columns } = scan;
-  const { anchorRows } = columns;
+  const { columns, anchorDiagonals } = scan;
   const { index, range } = scan.target;
   const { masks, wordLength } = index;
   const position = index.positions[scan.entry++];
@@ -113,10 +117,13 @@ function followOccurrence(scan: Scan): void {
     visitedCellCount += cellCount;
     cellCount = advanceColumn(columns, slot, nextSlot, SYMBOL_BY_MASK[masks[column - 1]]);
     slot = nextSlot;
-    if (anchorRows.length > 0) {
-      for (const row of anchorRows) scan.anchorDiagonals.add(column - row);
-      anchorRows.length = 0;
+    if (columns.hasAnchor) {
+      // Stopping abandons the other cells, so their diagonals must be reported too.
+      for (const row of listColumnRows(columns, slot)) anchorDiagonals.add(column - row);
+      break;
     }
+    if (cellCount === 1 && anchorDiagonals.has(column - columns.rows[slot * columns.slotSize]))
+      break;
   }
   scan.visitedCellCount += visitedCellCount;
 }

@@ -1,22 +1,30 @@
 import type { Task } from '../../tasks/task';
+import { encodeMasks } from '../baseMasks';
 import { MATCH_SCORE } from '../scoring';
 import type { SearchTarget } from './searchTarget';
 import { SYMBOL_BY_MASK, SYMBOL_COUNT } from './wordIndex';
-import { encodeMasks } from '../baseMasks';
 
-export const SEED_LENGTH = 11;
-const SEED_PATTERN = new RegExp(`[ACGT]{${SEED_LENGTH}}`, 'g');
+/** Shorter seeds cost more look-ups, but give the tighter bounds that a partial overlap needs. */
+const MINIMUM_SEED_LENGTH_BY_MODE = { local: 11, overlap: 7 };
+/** A seed is at least this much longer than a word of the index, so that few hits are by chance. */
+const SEED_EXTRA_LENGTH = 3;
 
 /** A piece of a repeat says little about where the read belongs, so it is not used as a seed. */
 const MAXIMUM_BUCKET_SIZE = 256;
 const MAXIMUM_HIT_COUNT = 16;
 const SEEDS_PER_STEP = 50;
 
-/** SEED_LENGTH unambiguous bases of the read. */
+/** A stretch of unambiguous bases of the read. */
 export interface Seed {
   readStart: number;
   /** The diagonal of each exact occurrence in the reference. */
   hitDiagonals: number[];
+}
+
+/** The hits that share a diagonal. */
+interface HitGroup {
+  diagonal: number;
+  readStarts: number[];
 }
 
 /** One strand of a read, cut into seeds that do not overlap. */
@@ -24,25 +32,38 @@ export interface SeededStrand {
   masks: Uint8Array;
   /** The score if every unambiguous base matched. */
   perfectScore: number;
+  seedLength: number;
   seeds: Seed[];
+  /** Largest first. */
+  hitGroups: HitGroup[];
 }
 
 export function* seedStrand(bases: string, target: SearchTarget): Task<SeededStrand> {
   const masks = encodeMasks(bases);
+  const seedLength = Math.max(
+    MINIMUM_SEED_LENGTH_BY_MODE[target.mode],
+    target.index.wordLength + SEED_EXTRA_LENGTH,
+  );
   const seeds: Seed[] = [];
   let pieceCount = 0;
-  for (const { index: readStart } of bases.matchAll(SEED_PATTERN)) {
-    const hitDiagonals = findHitDiagonals(masks, readStart, target);
-    if (hitDiagonals) seeds.push({ readStart, hitDiagonals });
-    if (++pieceCount % SEEDS_PER_STEP === 0) yield readStart / masks.length;
+  let perfectScore = 0;
+  for (const run of bases.matchAll(/[ACGT]+/g)) {
+    perfectScore += run[0].length * MATCH_SCORE;
+    const lastStart = run.index + run[0].length - seedLength;
+    for (let readStart = run.index; readStart <= lastStart; readStart += seedLength) {
+      const hitDiagonals = findHitDiagonals(masks, readStart, seedLength, target);
+      if (hitDiagonals) seeds.push({ readStart, hitDiagonals });
+      if (++pieceCount % SEEDS_PER_STEP === 0) yield readStart / masks.length;
+    }
   }
-  return { masks, seeds, perfectScore: bases.replace(/[^ACGT]+/g, '').length * MATCH_SCORE };
+  return { masks, perfectScore, seedLength, seeds, hitGroups: groupHits(seeds) };
 }
 
 /** Returns null for a piece that occurs too often. */
 function findHitDiagonals(
   readMasks: Uint8Array,
   readStart: number,
+  seedLength: number,
   { index, range }: SearchTarget,
 ): number[] | null {
   const { masks, wordLength, bucketStarts, positions } = index;
@@ -56,12 +77,26 @@ function findHitDiagonals(
   const diagonals: number[] = [];
   for (let entry = bucketStarts[word]; entry < bucketEnd; entry++) {
     const position = positions[entry];
-    if (position < range.start || position + SEED_LENGTH > range.end) continue;
+    if (position < range.start || position + seedLength > range.end) continue;
     let offset = wordLength;
-    while (offset < SEED_LENGTH && masks[position + offset] === readMasks[readStart + offset]) {
+    while (offset < seedLength && masks[position + offset] === readMasks[readStart + offset]) {
       offset++;
     }
-    if (offset === SEED_LENGTH) diagonals.push(position - readStart);
+    if (offset === seedLength) diagonals.push(position - readStart);
   }
   return diagonals.length > MAXIMUM_HIT_COUNT ? null : diagonals;
+}
+
+function groupHits(seeds: readonly Seed[]): HitGroup[] {
+  const groupByDiagonal = new Map<number, HitGroup>();
+  for (const { readStart, hitDiagonals } of seeds) {
+    for (const diagonal of hitDiagonals) {
+      const group = groupByDiagonal.get(diagonal);
+      if (group) group.readStarts.push(readStart);
+      else groupByDiagonal.set(diagonal, { diagonal, readStarts: [readStart] });
+    }
+  }
+  return [...groupByDiagonal.values()].sort(
+    (first, second) => second.readStarts.length - first.readStarts.length,
+  );
 }

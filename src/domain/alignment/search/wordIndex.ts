@@ -5,7 +5,7 @@ import { encodeMasks } from '../baseMasks';
 /** The index's alphabet as masks: the four bases, and N standing for every ambiguity code. */
 export const SYMBOL_MASKS = [...BASES, 'N'].map(getBaseMask);
 export const SYMBOL_COUNT = SYMBOL_MASKS.length;
-export const AMBIGUOUS_SYMBOL = SYMBOL_COUNT - 1;
+const AMBIGUOUS_SYMBOL = SYMBOL_COUNT - 1;
 export const SYMBOL_BY_MASK = Array.from({ length: 16 }, (_, mask) =>
   SYMBOL_MASKS.includes(mask) ? SYMBOL_MASKS.indexOf(mask) : AMBIGUOUS_SYMBOL,
 );
@@ -19,7 +19,7 @@ const ITEMS_PER_STEP = 20_000;
  */
 export interface WordIndex {
   masks: Uint8Array;
-  hasAmbiguityCodes: boolean;
+  ambiguityCodeCount: number;
   wordLength: number;
   /** A word's entries in `positions` run from `bucketStarts[word]` to `bucketStarts[word + 1]`. */
   bucketStarts: Int32Array;
@@ -66,8 +66,8 @@ export function* buildWordIndex(sequence: string): Task<WordIndex> {
   yield* scaleProgress(runInSteps(length, countWords), 0, 0.4);
   yield* scaleProgress(runInSteps(wordCount, sumCounts), 0.4, 0.8);
   yield* scaleProgress(runInSteps(length, sortPositions), 0.8, 1);
-  const hasAmbiguityCodes = bucketStarts[AMBIGUOUS_SYMBOL * firstDigitValue] < length;
-  return { masks, hasAmbiguityCodes, wordLength, bucketStarts, positions };
+  const ambiguityCodeCount = length - bucketStarts[AMBIGUOUS_SYMBOL * firstDigitValue];
+  return { masks, ambiguityCodeCount, wordLength, bucketStarts, positions };
 }
 
 function* runInSteps(itemCount: number, runStep: (start: number, end: number) => void): Task<void> {
