@@ -46,7 +46,7 @@ export function drawIndelMixture(random: Random, source: CalledSignal, cleanRang
     signal,
     reference: isDeletion ? longer : shorter,
     expected: isDeletion
-      ? { shift: -length, refPos: gapStart + 1, share }
-      : { shift: length, refPos: gapStart, share },
+      ? { shift: -length, refPos: gapStart + 1 }
+      : { shift: length, refPos: gapStart },
   };
 }

@@ -13,6 +13,9 @@ const MINIMUM_PURITY_DROP = 0.23;
 const MINIMUM_HEIGHT_RATIO = 0.6;
 const MINIMUM_SHARPNESS_RATIO = 0.6;
 const MINIMUM_SHARPNESS = 0.33;
+/** A single base is impure when its purity has fallen by this fraction of the step. */
+const IMPURE_DROP_FRACTION = 0.6;
+const RECOVERED_DROP_FRACTION = 0.25;
 /** Longer than an insertion that leaves one allele alone at the end of a PCR product. */
 const RECOVERY_LENGTH = 60;
 /**
@@ -46,9 +49,10 @@ export function findMixedStretch(trace: MeasuredTrace, channels: Channels): Inde
   );
   if (!step) return null;
 
-  const isImpure = (index: number) => purities[index] < step.cleanPurity - 0.75 * step.drop;
+  const isImpure = (index: number) =>
+    purities[index] < step.cleanPurity - IMPURE_DROP_FRACTION * step.drop;
   const start = findChangePoint(step.index, -1, isImpure);
-  const recoveredPurity = step.cleanPurity - step.drop / 4;
+  const recoveredPurity = step.cleanPurity - RECOVERED_DROP_FRACTION * step.drop;
   for (let end = start + WINDOW_LENGTH; end + RECOVERY_LENGTH <= purities.length; end++) {
     if (getMeanPurity(end, end + RECOVERY_LENGTH) >= recoveredPurity) {
       return { start, end: findChangePoint(end, 1, isImpure) + 1 };

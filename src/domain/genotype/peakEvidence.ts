@@ -10,6 +10,8 @@ const CALIBRATION_LENGTH = 60;
 const BACKGROUND_QUANTILE = 0.9;
 /** The median of the minor peaks, given that a quarter of the mixed bases have none. */
 const MINOR_PEAK_QUANTILE = 0.6;
+/** Keeps the threshold above the faint one-base shadow that an impure primer gives every peak. */
+const MINIMUM_MINOR_SHARE = 0.25;
 /** The bounds of the threshold, relative to a typical minor peak. */
 const THRESHOLD_RATIO = { minimum: 0.25, maximum: 0.5 };
 const SCORE_SLOPE = 3;
@@ -58,7 +60,10 @@ function computePeakThreshold(secondShares: readonly number[], mixedIndex: numbe
   const cleanShares = secondShares.slice(Math.max(0, mixedIndex - CALIBRATION_LENGTH), mixedIndex);
   const mixedShares = secondShares.slice(mixedIndex, mixedIndex + CALIBRATION_LENGTH);
   const backgroundShare = computeQuantile(cleanShares, BACKGROUND_QUANTILE);
-  const minorShare = computeQuantile(mixedShares, MINOR_PEAK_QUANTILE) || 1;
+  const minorShare = Math.max(
+    computeQuantile(mixedShares, MINOR_PEAK_QUANTILE),
+    MINIMUM_MINOR_SHARE,
+  );
   const ratio = Math.sqrt(backgroundShare / minorShare);
   return minorShare * Math.min(Math.max(ratio, THRESHOLD_RATIO.minimum), THRESHOLD_RATIO.maximum);
 }
