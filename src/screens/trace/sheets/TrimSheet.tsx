@@ -62,7 +62,6 @@ export function TrimSheet({ control, trace }: TrimSheetProps) {
       title="Trim settings"
       footer={
         <>
-          {' '}
           <ErrorNotice error={operation.error} />
           <Button
             label="Apply trim"
