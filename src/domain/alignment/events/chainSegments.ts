@@ -13,7 +13,13 @@ import { trimWeakEnd, type PairScorer } from './trimWeakEnd';
 /** Bounds the work on a read made of many copies of a short repeat. */
 const MAXIMUM_SEARCH_DEPTH = 4;
 
-export interface SegmentChain {
+/**
+ * On a circle, a read across a long duplication also fits the deletion of everything else. That
+ * reading is refused when it leaves under half of the circle and fewer bases than any plasmid has.
+ */
+const MINIMUM_PLASMID_LENGTH = 1000;
+
+interface SegmentChain {
   /** See `PlacedRead.segments`. */
   segments: AlignmentPath[];
   /** The sum of the segments' local scores. */
@@ -70,9 +76,9 @@ function* chainAround(path: ScoredPath, region: Region): Task<SegmentChain> {
   });
 
   let chain: SegmentChain = { segments: [path], totalScore: path.score };
-  if (before) chain = joinChains(before, chain, scorePair) ?? chain;
+  if (before) chain = joinChains(before, chain, region) ?? chain;
   yield 1;
-  if (after) chain = joinChains(chain, after, scorePair) ?? chain;
+  if (after) chain = joinChains(chain, after, region) ?? chain;
   return chain;
 }
 
@@ -94,11 +100,15 @@ function* searchRegion(region: Region): Task<SegmentChain | null> {
 function joinChains(
   first: SegmentChain,
   second: SegmentChain,
-  scorePair: PairScorer,
+  { reference, scorePair }: Region,
 ): SegmentChain | null {
   const left = first.segments[first.segments.length - 1];
   const junction = joinSegments({ left, right: second.segments[0] }, scorePair);
   if (!junction) return null;
+
+  const { length } = reference.sequence;
+  const keptLength = length - (junction.right.referenceStart - junction.left.referenceEnd);
+  if (reference.circular && keptLength < Math.min(length / 2, MINIMUM_PLASMID_LENGTH)) return null;
   return {
     segments: [
       ...first.segments.slice(0, -1),

@@ -1,7 +1,6 @@
 import { scaleProgress, type Task } from '../../tasks/task';
 import type { ScoredPath } from '../alignmentPath';
-import { MATCH_SCORE } from '../scoring';
-import { widenDiagonal, type BandProblem, type MatrixCell } from './bandProblem';
+import { narrowToCell, type BandProblem, type MatrixCell } from './bandProblem';
 import { fillRows } from './fillRows';
 import {
   createScoreRows,
@@ -101,17 +100,5 @@ function cropSnapshot(snapshot: RowSnapshot, problem: BandProblem): RowSnapshot 
     liveStart: liveStart + start,
     scores: snapshot.scores.subarray(start, end),
     insertionScores: snapshot.insertionScores.subarray(start, end),
-  };
-}
-
-/** Keeps only the diagonals from which a path can arrive at `cell` with its score. */
-function narrowToCell(problem: BandProblem, { row, column, score }: MatrixCell): BandProblem {
-  const reach = widenDiagonal(column - row, row * MATCH_SCORE - score);
-  return {
-    ...problem,
-    diagonals: {
-      start: Math.max(reach.start, problem.diagonals.start),
-      end: Math.min(reach.end, problem.diagonals.end),
-    },
   };
 }

@@ -1,5 +1,5 @@
 import type { IndexRange } from '../../sequence/indexRange';
-import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE } from '../scoring';
+import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE, MATCH_SCORE } from '../scoring';
 
 /** 'overlap' starts on the first row or column and ends on the last row or column. */
 export type AlignmentMode = 'local' | 'overlap';
@@ -27,8 +27,28 @@ export interface MatrixCell {
   score: number;
 }
 
+/** Returns the length of the longest gap that costs at most `spareScore`. */
+export function getLongestGap(spareScore: number): number {
+  return Math.max(0, Math.floor((spareScore + GAP_OPEN_SCORE) / -GAP_EXTEND_SCORE));
+}
+
 /** Returns the band that gaps costing at most `spareScore` can reach from `diagonal`. */
 export function widenDiagonal(diagonal: number, spareScore: number): IndexRange {
-  const gapLength = Math.max(0, Math.floor((spareScore + GAP_OPEN_SCORE) / -GAP_EXTEND_SCORE));
+  const gapLength = getLongestGap(spareScore);
   return { start: diagonal - gapLength, end: diagonal + gapLength + 1 };
+}
+
+/** Keeps only the diagonals from which a path can arrive at `cell` with its score. */
+export function narrowToCell(
+  problem: BandProblem,
+  { row, column, score }: MatrixCell,
+): BandProblem {
+  const reach = widenDiagonal(column - row, row * MATCH_SCORE - score);
+  return {
+    ...problem,
+    diagonals: {
+      start: Math.max(reach.start, problem.diagonals.start),
+      end: Math.min(reach.end, problem.diagonals.end),
+    },
+  };
 }

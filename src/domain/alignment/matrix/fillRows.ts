@@ -1,6 +1,6 @@
 import { getRangeLength } from '../../sequence/indexRange';
 import { PAIR_SCORES } from '../baseMasks';
-import { GAP_EXTEND_SCORE, GAP_OPEN_SCORE, MATCH_SCORE } from '../scoring';
+import { GAP_EXTEND_SCORE, MATCH_SCORE, scoreGap } from '../scoring';
 import type { BandProblem, MatrixCell } from './bandProblem';
 import { getFillLimit, reserveRow, UNREACHABLE_SCORE, type ScoreRows } from './scoreRows';
 
@@ -32,7 +32,9 @@ export function fillRows(
   const restartScore = isLocal ? 0 : unreachable;
   const matchScore = MATCH_SCORE;
   const extendScore = GAP_EXTEND_SCORE;
-  const openScore = GAP_OPEN_SCORE + GAP_EXTEND_SCORE;
+  const openScore = scoreGap(1);
+  // What a cell in column 0 needs if the rest of the reference matches. Each column adds a match.
+  const columnLiveScore = minimumScore - lastColumn * matchScore;
 
   let row = rows.lastRow;
   let offset = offsets[row];
@@ -84,8 +86,9 @@ export function fillRows(
     }
 
     // Beyond the row above, only a deletion reaches a cell.
-    const liveScore = minimumScore - remainingBounds[row];
-    for (; end < columnLimit && deletionScore >= liveScore; end++) {
+    const rowLiveScore = minimumScore - remainingBounds[row];
+    for (; end < columnLimit; end++) {
+      if (deletionScore < rowLiveScore || deletionScore < columnLiveScore + end * matchScore) break;
       scores[offset + end] = deletionScore > restartScore ? deletionScore : restartScore;
       insertionScores[end] = unreachable;
       deletionScore += extendScore;
@@ -97,11 +100,14 @@ export function fillRows(
     }
     if (rowBestScore >= minimumScore) updateBestEnd(bestEnd, row, rowBestColumn, rowBestScore);
 
-    // Drop dead cells from both ends. On the right, the end of the reference also limits the gain.
-    while (start < end && scores[offset + start] < liveScore) start++;
+    // Drop the dead cells at both ends.
+    for (; start < end; start++) {
+      const score = scores[offset + start];
+      if (score >= rowLiveScore && score >= columnLiveScore + start * matchScore) break;
+    }
     for (; end > start; end--) {
       const score = scores[offset + end - 1];
-      if (score >= liveScore && score + (lastColumn - end + 1) * matchScore >= minimumScore) break;
+      if (score >= rowLiveScore && score >= columnLiveScore + (end - 1) * matchScore) break;
     }
     offsets[row] = offset;
     liveStarts[row] = start;

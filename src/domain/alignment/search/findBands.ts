@@ -2,11 +2,17 @@ import { mergeRanges } from '../../reference/referenceRanges';
 import type { IndexRange } from '../../sequence/indexRange';
 import type { Task } from '../../tasks/task';
 import { widenDiagonal } from '../matrix/bandProblem';
-import { MATCH_SCORE } from '../scoring';
+import { MATCH_SCORE, scoreGap } from '../scoring';
 import { scanAnchors } from './scanAnchors';
 import type { SearchTarget } from './searchTarget';
 import type { SeededStrand } from './seeds';
 import { computeScoreBound, MISSED_SEED_LOSS } from './upperBounds';
+
+/** A diagonal that some paths touch, and how far from it they can stray. */
+interface Anchor {
+  diagonal: number;
+  maximumShift: number;
+}
 
 /** Returns disjoint bands of diagonals. Each path that scores `minimumScore` lies within one. */
 export function* findBands(
@@ -17,41 +23,45 @@ export function* findBands(
   const { masks, perfectScore } = strand;
   const { start, end } = target.range;
   if (perfectScore < minimumScore) return [];
-  const diagonals =
-    selectHitDiagonals(strand, target, minimumScore) ??
-    (yield* scanAnchors(strand, target, minimumScore));
-  if (!diagonals) return [{ start: start - masks.length, end: end + 1 }];
+
+  let anchors = selectSeedAnchors(strand, target, minimumScore);
+  if (!anchors) {
+    const diagonals = yield* scanAnchors(strand, target, minimumScore);
+    if (!diagonals) return [{ start: start - masks.length, end: end + 1 }];
+    anchors = Array.from(diagonals, diagonal => ({ diagonal, maximumShift: Infinity }));
+  }
 
   const bands: IndexRange[] = [];
-  for (const diagonal of diagonals) {
+  for (const { diagonal, maximumShift } of anchors) {
     // A path that touches a diagonal has no more pairs than that diagonal has.
     const pairCount = Math.min(masks.length, end - diagonal) - Math.max(0, start - diagonal);
     const spareScore = Math.min(perfectScore, pairCount * MATCH_SCORE) - minimumScore;
-    if (spareScore >= 0) bands.push(widenDiagonal(diagonal, spareScore));
+    if (spareScore >= 0)
+      bands.push(widenDiagonal(diagonal, Math.min(spareScore, -scoreGap(maximumShift))));
   }
   return mergeRanges(bands);
 }
 
 /**
- * Returns diagonals such that every path that scores `minimumScore` has a seed hit on one of them,
- * or null when such a path needs no hit at all.
+ * Assigns each path that scores `minimumScore` to the largest group in which it has a seed hit.
+ * Returns null when such a path needs no hit at all.
  */
-function selectHitDiagonals(
+function selectSeedAnchors(
   strand: SeededStrand,
   { index }: SearchTarget,
   minimumScore: number,
-): number[] | null {
+): Anchor[] | null {
   const scoreWithoutHits = computeScoreBound(strand, index, strand.seeds.length);
-  const requiredHitCount = Math.ceil((minimumScore - scoreWithoutHits) / MISSED_SEED_LOSS);
-  if (requiredHitCount <= 0) return null;
+  if (scoreWithoutHits >= minimumScore) return null;
 
-  // The smallest groups are left out for as long as they cannot supply that many hits together.
   let remainingHitCount = strand.hitGroups.reduce((sum, group) => sum + group.readStarts.length, 0);
-  const diagonals: number[] = [];
+  const anchors: Anchor[] = [];
   for (const { diagonal, readStarts } of strand.hitGroups) {
-    if (remainingHitCount < requiredHitCount) break;
-    diagonals.push(diagonal);
+    const surplus = scoreWithoutHits + remainingHitCount * MISSED_SEED_LOSS - minimumScore;
+    if (surplus < 0) break;
+    // Each base of a gap costs at least one point beyond the loss of the seeds that the gap breaks.
+    anchors.push({ diagonal, maximumShift: surplus });
     remainingHitCount -= readStarts.length;
   }
-  return diagonals;
+  return anchors;
 }

@@ -1,13 +1,11 @@
 import { scaleProgress, type Task } from '../../tasks/task';
 import type { ScoredPath } from '../alignmentPath';
-import { alignBand } from '../matrix/alignBand';
-import { findBands } from './findBands';
 import { findLowerBound } from './lowerBound';
+import { searchStrand } from './searchStrand';
 import type { SearchTarget } from './searchTarget';
 import { seedStrand, type SeededStrand } from './seeds';
-import { computeRemainingBounds, computeScoreBound, listMissedSeeds } from './upperBounds';
 
-export interface StrandPath extends ScoredPath {
+interface StrandPath extends ScoredPath {
   strandIndex: number;
 }
 
@@ -52,46 +50,4 @@ export function* findSeededPath(
   const strand = yield* scaleProgress(seedStrand(bases, target), 0, 0);
   const lowerBound = yield* findLowerBound([strand], target);
   return lowerBound < minimumScore ? null : yield* searchStrand(strand, target, lowerBound);
-}
-
-function* searchStrand(
-  strand: SeededStrand,
-  target: SearchTarget,
-  minimumScore: number,
-): Task<ScoredPath | null> {
-  const { mode, index, range } = target;
-  const bands = yield* scaleProgress(findBands(strand, target, minimumScore), 0, 0.5);
-  const getProgress = (bandIndex: number) => 0.5 + bandIndex / bands.length / 2;
-
-  let requiredScore = minimumScore;
-  let bestPath: ScoredPath | null = null;
-  for (const [bandIndex, diagonals] of bands.entries()) {
-    yield getProgress(bandIndex);
-    const missedSeeds = listMissedSeeds(strand, diagonals);
-    if (computeScoreBound(strand, index, missedSeeds.length) < requiredScore) continue;
-    const task = alignBand({
-      mode,
-      readMasks: strand.masks,
-      referenceMasks: index.masks,
-      referenceRange: range,
-      diagonals,
-      minimumScore: requiredScore,
-      remainingBounds: computeRemainingBounds(strand, index, missedSeeds),
-    });
-    const path = yield* scaleProgress(task, getProgress(bandIndex), getProgress(bandIndex + 1));
-    if (path && (!bestPath || comparePaths(path, bestPath) < 0)) {
-      bestPath = path;
-      requiredScore = path.score;
-    }
-  }
-  return bestPath;
-}
-
-/** Orders the preferred path first. */
-function comparePaths(first: ScoredPath, second: ScoredPath): number {
-  return (
-    second.score - first.score ||
-    first.referenceEnd - second.referenceEnd ||
-    first.readEnd - second.readEnd
-  );
 }

@@ -12,6 +12,8 @@ import type { SeededStrand } from './seeds';
 import { SYMBOL_BY_MASK, SYMBOL_COUNT } from './wordIndex';
 
 const CELLS_PER_STEP = 5000;
+/** More anchors than this could not be merged into bands within one step. */
+const MAXIMUM_ANCHOR_COUNT = 4000;
 
 /** The scan's budget as shares of the whole matrix: one from the start, one that progress earns. */
 const INITIAL_BUDGET_SHARE = 1 / 64;
@@ -29,6 +31,9 @@ interface Scan {
   /** The index entries of the current leaf that are still to follow. */
   entry: number;
   entryEnd: number;
+  /** How far the current entry has been followed past its word, and the slot of that column. */
+  followedLength: number;
+  slot: number;
   visitedCellCount: number;
   anchorDiagonals: Set<number>;
 }
@@ -57,6 +62,8 @@ export function* scanAnchors(
     ),
     entry: 0,
     entryEnd: 0,
+    followedLength: 0,
+    slot: wordLength,
     visitedCellCount: 0,
     anchorDiagonals: new Set(),
   };
@@ -65,6 +72,7 @@ export function* scanAnchors(
     const fraction = (bucketStarts[scan.word] - (scan.entryEnd - scan.entry)) / positions.length;
     const budgetShare = INITIAL_BUDGET_SHARE + EARNED_BUDGET_SHARE * fraction;
     if (scan.visitedCellCount > matrixCellCount * budgetShare) return null;
+    if (scan.anchorDiagonals.size > MAXIMUM_ANCHOR_COUNT) return null;
     yield fraction;
   }
   return scan.anchorDiagonals;
@@ -103,27 +111,35 @@ function visitNode(scan: Scan): void {
   while (scan.depth > 1 && nextWord % wordCounts[scan.depth - 1] === 0) scan.depth--;
 }
 
-/** Continues from a leaf's column along the reference, in two spare slots, until no cell is left. */
+/** Continues from a leaf's column along the reference, in two spare slots, for at most one step. */
 function followOccurrence(scan: Scan): void {
   const { columns, anchorDiagonals } = scan;
   const { index, range } = scan.target;
   const { masks, wordLength } = index;
-  const position = index.positions[scan.entry++];
-  let visitedCellCount = 1;
-  let slot = wordLength;
+  const position = index.positions[scan.entry];
+  let { slot } = scan;
+  let column = position + wordLength + scan.followedLength;
   let cellCount = position >= range.start ? columns.cellCounts[slot] : 0;
-  for (let column = position + wordLength + 1; cellCount > 0 && column <= range.end; column++) {
+  let visitedCellCount = 1;
+
+  while (cellCount > 0 && column < range.end && visitedCellCount < CELLS_PER_STEP) {
     const nextSlot = slot === wordLength + 1 ? wordLength + 2 : wordLength + 1;
     visitedCellCount += cellCount;
-    cellCount = advanceColumn(columns, slot, nextSlot, SYMBOL_BY_MASK[masks[column - 1]]);
+    cellCount = advanceColumn(columns, slot, nextSlot, SYMBOL_BY_MASK[masks[column++]]);
     slot = nextSlot;
     if (columns.hasAnchor) {
       // Stopping abandons the other cells, so their diagonals must be reported too.
       for (const row of listColumnRows(columns, slot)) anchorDiagonals.add(column - row);
-      break;
+      cellCount = 0;
+    } else if (cellCount === 1) {
+      const row = columns.rows[slot * columns.slotSize];
+      if (anchorDiagonals.has(column - row)) cellCount = 0;
     }
-    if (cellCount === 1 && anchorDiagonals.has(column - columns.rows[slot * columns.slotSize]))
-      break;
   }
+
+  const isComplete = cellCount === 0 || column >= range.end;
+  if (isComplete) scan.entry++;
+  scan.followedLength = isComplete ? 0 : column - position - wordLength;
+  scan.slot = isComplete ? wordLength : slot;
   scan.visitedCellCount += visitedCellCount;
 }

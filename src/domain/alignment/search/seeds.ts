@@ -4,10 +4,9 @@ import { MATCH_SCORE } from '../scoring';
 import type { SearchTarget } from './searchTarget';
 import { SYMBOL_BY_MASK, SYMBOL_COUNT } from './wordIndex';
 
-/** Shorter seeds cost more look-ups, but give the tighter bounds that a partial overlap needs. */
-const MINIMUM_SEED_LENGTH_BY_MODE = { local: 11, overlap: 7 };
-/** A seed is at least this much longer than a word of the index, so that few hits are by chance. */
-const SEED_EXTRA_LENGTH = 3;
+const LOCAL_SEED_LENGTH = 11;
+/** A partial overlap needs tighter bounds, so its seeds are only this much longer than a word. */
+const OVERLAP_SEED_EXTRA_LENGTH = 2;
 
 /** A piece of a repeat says little about where the read belongs, so it is not used as a seed. */
 const MAXIMUM_BUCKET_SIZE = 256;
@@ -40,10 +39,10 @@ export interface SeededStrand {
 
 export function* seedStrand(bases: string, target: SearchTarget): Task<SeededStrand> {
   const masks = encodeMasks(bases);
-  const seedLength = Math.max(
-    MINIMUM_SEED_LENGTH_BY_MODE[target.mode],
-    target.index.wordLength + SEED_EXTRA_LENGTH,
-  );
+  const seedLength =
+    target.mode === 'local'
+      ? LOCAL_SEED_LENGTH
+      : target.index.wordLength + OVERLAP_SEED_EXTRA_LENGTH;
   const seeds: Seed[] = [];
   let pieceCount = 0;
   let perfectScore = 0;
