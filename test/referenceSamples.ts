@@ -30,7 +30,7 @@ ORIGIN
 `;
 
 /** The features of SAMPLE_GENBANK, as SnapGene stores them. */
-const SAMPLE_FEATURES_XML = `<?xml version="1.0"?><Features>
+export const SAMPLE_FEATURES_XML = `<?xml version="1.0"?><Features>
 <Feature name="reporter" type="CDS" directionality="1"><Segment range="1-30"/><Q name="transl_table"><V int="11"/></Q></Feature>
 <Feature name="spliced" type="CDS" directionality="2"><Segment range="37-42"/><Segment range="43-45" type="gap"/><Segment range="46-52"/><Q name="codon_start"><V int="2"/></Q></Feature>
 <Feature name="origin promoter" type="promoter"><Segment range="91-5"/></Feature>

@@ -4,6 +4,9 @@ import { toVariant } from '../annotation/variant';
 import { sumRangeLengths } from '../reference/referenceRanges';
 import { getRangeLength, type IndexRange } from '../sequence/indexRange';
 
+/** An alignment can run this many bases into foreign sequence by chance. */
+export const CHANCE_MATCH_LENGTH = 10;
+
 /** The reference from the alignment's first column to its last. `end` counts on past the origin. */
 export function getAlignedSpan({ referenceRanges }: Alignment): IndexRange {
   const { start } = referenceRanges[0];
@@ -23,4 +26,14 @@ export function listReadRanges(alignment: Alignment): IndexRange[] {
   }
   ranges.push({ start, end: span.end });
   return ranges.flatMap(range => splitAtOrigin(range, alignment.referenceLength));
+}
+
+/** Returns the read's unaligned ends that face reference bases, each with its side of the span. */
+export function listMismatchedEnds({ coverage, orientation }: Alignment) {
+  return coverage.unalignedEnds
+    .filter(end => end.kind !== 'pastReferenceEnd')
+    .map(({ readRange }) => {
+      const isLeft = (readRange.start === 0) === (orientation === 'fwd');
+      return { readRange, side: isLeft ? 'left' : 'right' } as const;
+    });
 }

@@ -13,12 +13,18 @@ import type { TraceRecord } from '../trace/traceRecord';
 import { assembleSequence } from './assembleSequence';
 import { getCheckedRange } from './checkedRange';
 import type { AnnotatedMixedSite, CheckedRead, CloneCheck } from './cloneCheck';
+import { findDivergences } from './findDivergences';
 import { findStandingFlags } from './findStandingFlags';
 import { findUncoveredRanges } from './findUncoveredRanges';
+import { fitsElsewhere } from './fitsElsewhere';
 import { mergeDifferences } from './mergeDifferences';
 import { collectEvidence, type ReadEvidence } from './readEvidence';
 
 const ALIGNMENT_PROGRESS_SHARE = 0.9;
+
+interface Placement extends Omit<CheckedRead, 'divergenceIndexes'> {
+  evidence: ReadEvidence | null;
+}
 
 /** Aligns each of `traces` to `reference` and combines what they show. */
 export function* checkClone(
@@ -28,19 +34,17 @@ export function* checkClone(
 ): Task<CloneCheck> {
   const prepared = yield* scaleProgress(prepareReference(reference), 0, 0);
   const progressStep = ALIGNMENT_PROGRESS_SHARE / traces.length;
-  const reads: CheckedRead[] = [];
-  const alignedReads: ReadEvidence[] = [];
+  const placements: Placement[] = [];
   for (const [index, trace] of traces.entries()) {
-    const task = checkRead(trace, prepared, mixedPeakShare);
-    const { checkedRead, evidence } = yield* scaleProgress(
-      task,
-      index * progressStep,
-      (index + 1) * progressStep,
-    );
-    reads.push(checkedRead);
-    if (evidence) alignedReads.push(evidence);
+    const task = placeRead(trace, prepared, mixedPeakShare);
+    placements.push(yield* scaleProgress(task, index * progressStep, (index + 1) * progressStep));
     yield (index + 1) * progressStep;
   }
+  const alignedReads = placements.flatMap(({ evidence }) => evidence ?? []);
+  const reads = placements.map(({ evidence, ...fields }) => ({
+    ...fields,
+    divergenceIndexes: evidence ? findDivergences(evidence, alignedReads) : [],
+  }));
 
   const differences = yield* scaleProgress(
     mergeDifferences(alignedReads, reference),
@@ -72,26 +76,26 @@ export function* checkClone(
   };
 }
 
-function* checkRead(
+function* placeRead(
   trace: TraceRecord,
   reference: PreparedReference,
   mixedPeakShare: number,
-): Task<{ checkedRead: CheckedRead; evidence: ReadEvidence | null }> {
+): Task<Placement> {
   const range = getCheckedRange(trace);
   const read = buildTraceRead(trace, range, findMixedPeaks(trace, mixedPeakShare));
   const alignment = yield* scaleProgress(alignReadTask(read, reference), 0, 0.8);
   const genotype = yield* scaleProgress(callGenotype(trace, reference, mixedPeakShare), 0.8, 1);
+  const isRepeated = alignment !== null && fitsElsewhere(alignment, reference.sequence);
   return {
-    checkedRead: {
-      traceId: trace.id,
-      hasQualities: trace.hasQualities,
-      baseCount: read.bases.length,
-      reliableBaseCount: countReliableBases(read.effectiveQuals),
-      editCount: trace.edits.filter(edit => containsIndex(range, edit.baseIndex)).length,
-      alignment,
-      genotype,
-    },
-    evidence: alignment && collectEvidence({ trace, read, alignment }),
+    traceId: trace.id,
+    hasQualities: trace.hasQualities,
+    baseCount: read.bases.length,
+    reliableBaseCount: countReliableBases(read.effectiveQuals),
+    editCount: trace.edits.filter(edit => containsIndex(range, edit.baseIndex)).length,
+    alignment,
+    fitsElsewhere: isRepeated,
+    genotype,
+    evidence: alignment && !isRepeated ? collectEvidence({ trace, read, alignment }) : null,
   };
 }
 

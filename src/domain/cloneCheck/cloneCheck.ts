@@ -18,6 +18,10 @@ export interface CheckedRead {
   editCount: number;
   /** Null when the read does not align. */
   alignment: Alignment | null;
+  /** True when it aligns equally well to another copy of a repeat. It is then no evidence. */
+  fitsElsewhere: boolean;
+  /** See `findDivergences`. */
+  divergenceIndexes: number[];
   /** Null unless the read turns mixed. */
   genotype: Genotype | null;
 }

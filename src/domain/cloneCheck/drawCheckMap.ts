@@ -12,11 +12,13 @@ import { listReadRanges } from './alignedSpan';
 import type { MergedDifference } from './cloneCheck';
 import type { JudgedCheck } from './judgedCheck';
 
-const COVERAGE_ROW_HEIGHT_PX = 6;
+const MARKER_HEIGHT_PX = 10;
+const COVERAGE_ROW_HEIGHT_PX = 5;
 const READ_HEIGHT_PX = 7;
 const READ_LANE_HEIGHT_PX = 10;
 const MAXIMUM_READ_LANE_COUNT = 16;
 const TRACK_GAP_PX = 8;
+const UNCOVERED_OPACITY = 0.55;
 const VIEW_MARGIN_SHARE = 0.15;
 const ORIENTATIONS = ['fwd', 'rev'] as const;
 
@@ -25,7 +27,7 @@ export const MAP_LEGEND = {
   rev: { label: 'Reverse', color: 'qualityBar' },
   established: { label: 'Differs', color: 'danger' },
   doubtful: { label: 'Needs a look', color: 'mixedPeak' },
-  uncovered: { label: 'Not covered', color: 'warningSoft' },
+  uncovered: { label: 'Not covered', color: 'line' },
 } satisfies Record<string, { label: string; color: ShapeColor }>;
 
 /** The whole reference, or the chosen feature with a margin. */
@@ -42,24 +44,31 @@ export function getMapViewRange({
   };
 }
 
-/** Draws, from the top: the ruler, the features, coverage by strand and an arrow for each read. */
+/** Draws, from the top: the ruler, features, findings, coverage by strand and an arrow for each read. */
 export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
   const { reads, differences, standingFlagIndexes, uncoveredRanges } = check.record.body;
   const scale = { viewRange: getMapViewRange(check), widthPx };
   const alignments = reads.flatMap(read => read.alignment ?? []);
   const featureMap = drawLinearMap(check.reference.features, scale);
-  const coverageTopPx = featureMap.heightPx + TRACK_GAP_PX;
+  const coverageTopPx = featureMap.heightPx + MARKER_HEIGHT_PX + TRACK_GAP_PX / 2;
   const arrows = drawReadArrows(
     alignments,
     scale,
     coverageTopPx + 2 * COVERAGE_ROW_HEIGHT_PX + TRACK_GAP_PX,
   );
 
-  const drawBands = (id: keyof typeof MAP_LEGEND, ranges: readonly IndexRange[]) =>
+  const trackHeightPx = arrows.heightPx - featureMap.heightPx;
+  const drawBands = (
+    id: keyof typeof MAP_LEGEND,
+    ranges: readonly IndexRange[],
+    heightPx = MARKER_HEIGHT_PX,
+    opacity = 1,
+  ) =>
     createFill(
       id,
       MAP_LEGEND[id].color,
-      buildBars(ranges, scale, featureMap.heightPx, arrows.heightPx - featureMap.heightPx),
+      buildBars(ranges, scale, featureMap.heightPx, heightPx),
+      opacity,
     );
   const listDifferenceRanges = (status: MergedDifference['status']) =>
     differences
@@ -73,7 +82,7 @@ export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
   const flagRanges = standingFlagIndexes.map(index => ({ start: index, end: index + 1 }));
   return {
     shapes: [
-      drawBands('uncovered', uncoveredRanges),
+      drawBands('uncovered', uncoveredRanges, trackHeightPx, UNCOVERED_OPACITY),
       ...featureMap.shapes,
       ...drawCoverage(alignments, scale, coverageTopPx),
       ...arrows.shapes,

@@ -44,10 +44,10 @@ function measureAgainstIndel(
   for (let windowStart = variant.start - 1; windowStart < variant.end; windowStart++) {
     let quality = Infinity;
     for (let offset = 0; offset < windowLength && quality > bestQuality; offset++) {
-      quality = Math.min(
-        quality,
-        getDefiniteQuality(getObservation(evidence, windowStart + offset)),
-      );
+      const observation = getObservation(evidence, windowStart + offset);
+      quality = observation?.mayBeChanceMatch
+        ? NO_EVIDENCE
+        : Math.min(quality, getDefiniteQuality(observation));
     }
     bestQuality = Math.max(bestQuality, quality);
   }

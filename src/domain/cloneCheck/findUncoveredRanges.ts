@@ -3,15 +3,12 @@ import type { Reference } from '../reference/reference';
 import type { IndexRange } from '../sequence/indexRange';
 import { areCodesCompatible, isBase } from '../sequence/iupac';
 import { RELIABLE_QUALITY } from '../sequence/read';
-import { getAlignedSpan } from './alignedSpan';
+import { CHANCE_MATCH_LENGTH, getAlignedSpan } from './alignedSpan';
 import type { MergedDifference } from './cloneCheck';
-import type { ReadEvidence } from './readEvidence';
+import { getObservation, type ReadEvidence } from './readEvidence';
 
 /** One call at Q20 gives a base this much support, and any other call gives 1. */
 const REQUIRED_SUPPORT = 2;
-
-/** An alignment can run this many bases into foreign sequence by chance. */
-const JUNCTION_MARGIN = 10;
 
 /**
  * Returns the bases whose reference call is neither read at Q20 nor agreed by two reads, without
@@ -29,8 +26,7 @@ export function findUncoveredRanges(
     );
   const getFlanks = (nextIndex: number) => ({ start: nextIndex - 1, end: nextIndex + 1 });
 
-  for (const index of findUnbridgedJunctions(reads, support, reference.circular))
-    setSupport(getFlanks(index), 0);
+  for (const index of findUnbridgedJunctions(reads, reference)) setSupport(getFlanks(index), 0);
   for (const { start, end, status } of differences) {
     if (status === 'unresolved') setSupport(start === end ? getFlanks(start) : { start, end }, 0);
   }
@@ -60,19 +56,19 @@ function sumSupport(reads: readonly ReadEvidence[], sequence: string): Uint16Arr
  */
 function findUnbridgedJunctions(
   reads: readonly ReadEvidence[],
-  support: Uint16Array,
-  isCircular: boolean,
+  { sequence, circular }: Reference,
 ): number[] {
-  const baseCount = support.length;
+  const baseCount = sequence.length;
+  const isRead = (index: number) => reads.some(evidence => getObservation(evidence, index));
   const isBridged = (index: number) =>
     reads.some(({ start, alignment }) => {
-      const distance = wrapIndex(index - JUNCTION_MARGIN - start, baseCount);
-      return start + distance + 2 * JUNCTION_MARGIN <= getAlignedSpan(alignment).end;
+      const distance = wrapIndex(index - CHANCE_MATCH_LENGTH - start, baseCount);
+      return start + distance + CHANCE_MATCH_LENGTH < getAlignedSpan(alignment).end;
     });
   return reads
     .map(({ alignment }) => getAlignedSpan(alignment).end)
-    .filter(end => isCircular || wrapIndex(end - 1, baseCount) + 1 + JUNCTION_MARGIN < baseCount)
-    .filter(end => support[(end + JUNCTION_MARGIN) % baseCount] > 0 && !isBridged(end));
+    .filter(end => circular || wrapIndex(end - 1, baseCount) + 1 + CHANCE_MATCH_LENGTH < baseCount)
+    .filter(end => isRead(end) && isRead(end + CHANCE_MATCH_LENGTH) && !isBridged(end));
 }
 
 function listUnsupportedRanges(support: Uint16Array): IndexRange[] {

@@ -1,9 +1,11 @@
 import type { Alignment } from '../alignment/alignment';
 import { splitAtOrigin } from '../alignment/circularRanges';
+import { listChanges } from '../alignment/listChanges';
 import { locateVariant } from '../annotation/featureCoordinates';
 import type { Feature, Reference } from '../reference/reference';
 import { intersectRanges, mergeRanges } from '../reference/referenceRanges';
 import { containsIndex, type IndexRange } from '../sequence/indexRange';
+import { RELIABLE_QUALITY } from '../sequence/read';
 import { getAlignedSpan } from './alignedSpan';
 import type { CheckedRead, CloneCheck } from './cloneCheck';
 
@@ -34,7 +36,7 @@ export function judgeClone(
   const baseCount = reference.sequence.length;
   const feature = featureIndex === null ? null : reference.features[featureIndex];
   const scopeRanges = feature ? mergeRanges(feature.parts) : [{ start: 0, end: baseCount }];
-  const isInScope = (index: number) => scopeRanges.some(range => containsIndex(range, index));
+  const isInScope = (index: number) => isInRanges(scopeRanges, index);
   const findings = {
     differences: check.differences.filter(
       difference => !feature || locateVariant(feature, difference, baseCount),
@@ -47,6 +49,10 @@ export function judgeClone(
   return { ...findings, verdict: decideVerdict(findings), feature, scopeRanges };
 }
 
+function isInRanges(ranges: readonly IndexRange[], index: number): boolean {
+  return ranges.some(range => containsIndex(range, index));
+}
+
 function decideVerdict(
   findings: Omit<Judgement, 'verdict' | 'feature' | 'scopeRanges'>,
 ): CloneVerdict {
@@ -57,11 +63,17 @@ function decideVerdict(
   return uncoveredRanges.length > 0 ? 'notCovered' : 'confirmed';
 }
 
-/** A mixture or a foreign read concerns the sample itself, so it counts for every feature. */
+/** A problem without a known position, such as a mixture, counts for every feature. */
 function isSuspect(read: CheckedRead, scopeRanges: readonly IndexRange[]): boolean {
   if (read.genotype) return true;
   if (!read.alignment) return read.reliableBaseCount >= MINIMUM_FOREIGN_BASE_COUNT;
-  if (read.alignment.coverage.status !== 'partial') return false;
+  const isPartial = read.alignment.coverage.status === 'partial';
+  if (read.fitsElsewhere) {
+    return (
+      isPartial || listChanges(read.alignment).some(change => change.effectiveQ >= RELIABLE_QUALITY)
+    );
+  }
+  if (!isPartial) return read.divergenceIndexes.some(index => isInRanges(scopeRanges, index));
   return intersectRanges(projectWholeRead(read.alignment), scopeRanges).length > 0;
 }
 

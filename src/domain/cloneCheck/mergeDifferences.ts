@@ -8,6 +8,9 @@ import type { MergedDifference, ReadCall } from './cloneCheck';
 import { findContradictions } from './findContradictions';
 import type { ReadEvidence } from './readEvidence';
 
+/** From this length on, insertions of one size at one position are equal despite a miscall in one. */
+const LONG_INSERTION_LENGTH = 10;
+
 type JudgedDifference = Omit<MergedDifference, 'annotation'>;
 
 /** Merges equal differences across `reads`, and weighs each against the reads that lack it. */
@@ -40,8 +43,11 @@ function groupVariants(reads: readonly ReadEvidence[]) {
     for (const change of listChanges(alignment)) {
       if (change.type === 'amb') continue;
       const variant = toVariant(change);
-      const key = `${variant.start} ${variant.end} ${variant.bases}`;
+      const content =
+        variant.bases.length < LONG_INSERTION_LENGTH ? variant.bases : variant.bases.length;
+      const key = `${variant.start} ${variant.end} ${content}`;
       const group = groupsByKey.get(key) ?? { variant, calls: [] };
+      if (group.calls.every(call => call.quality < change.effectiveQ)) group.variant = variant;
       group.calls.push({ traceId: trace.id, quality: change.effectiveQ });
       groupsByKey.set(key, group);
     }

@@ -1,8 +1,10 @@
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
 import { wrapIndex } from '../alignment/circularRanges';
 import type { AlignedTrace } from '../genotype/mixedSites';
+import { containsIndex } from '../sequence/indexRange';
 import { isBase } from '../sequence/iupac';
 import type { TraceRead } from '../trace/traceRead';
+import { CHANCE_MATCH_LENGTH, listMismatchedEnds } from './alignedSpan';
 
 /** What one read shows at one reference base. */
 export interface Observation {
@@ -11,6 +13,8 @@ export interface Observation {
   /** From `effectiveQuals`. A gap has the lower of its two neighbours'. */
   quality: number;
   isFlagged: boolean;
+  /** True beside an unaligned end, where the read may have left the reference already. */
+  mayBeChanceMatch: boolean;
 }
 
 export interface ReadEvidence extends AlignedTrace {
@@ -24,6 +28,11 @@ export function collectEvidence(aligned: AlignedTrace): ReadEvidence {
   const { read, alignment } = aligned;
   const readStep = alignment.orientation === 'fwd' ? 1 : -1;
   const observations: Observation[] = [];
+  const mismatchedSides = listMismatchedEnds(alignment).map(end => end.side);
+  const anchoredColumns = {
+    start: mismatchedSides.includes('left') ? CHANCE_MATCH_LENGTH : 0,
+    end: alignment.readRow.length - (mismatchedSides.includes('right') ? CHANCE_MATCH_LENGTH : 0),
+  };
   let previousReadIndex = 0;
   listAlignmentColumns(alignment).forEach(({ referenceIndex, readIndex }, column) => {
     previousReadIndex = readIndex ?? previousReadIndex;
@@ -33,6 +42,7 @@ export function collectEvidence(aligned: AlignedTrace): ReadEvidence {
       code: alignment.readRow[column],
       quality: Math.min(read.effectiveQuals[previousReadIndex], read.effectiveQuals[nextReadIndex]),
       isFlagged: readIndex !== null && hasOpenFlag(read, readIndex),
+      mayBeChanceMatch: !containsIndex(anchoredColumns, column),
     });
   });
   return {

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { createThemedStyles, useTheme } from '../../components/theme/theme';
+import { useTheme } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
 import { drawCheckMap, getMapViewRange, MAP_LEGEND } from '../../domain/cloneCheck/drawCheckMap';
 import { snapToFinding } from '../../domain/cloneCheck/findingIndexes';
@@ -18,7 +18,6 @@ import { ScopeRow } from './ScopeRow';
 const SNAP_WIDTH_SHARE = 0.04;
 
 export function CheckMap({ check }: { check: JudgedCheck }) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const viewRange = getMapViewRange(check);
@@ -58,9 +57,9 @@ export function CheckMap({ check }: { check: JudgedCheck }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   map: { padding: SPACING.md, gap: SPACING.sm },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: 10, height: 10, borderRadius: 3, borderWidth: 1, borderColor: colors.line },
-}));
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+});

@@ -53,7 +53,7 @@ export function CloneCheckScreen({ navigation, route }: StackScreenProps<'CloneC
   return (
     <Screen
       title={check?.record.name ?? 'Clone check'}
-      subtitle={check && `Clone check on ${check.reference.name}`}
+      subtitle={check && `On ${check.reference.name}`}
       layout="fill"
       onBack={navigation.goBack}
       actions={actions}

@@ -9,11 +9,12 @@ import type {
   CheckedRead,
   MergedDifference,
 } from '../../domain/cloneCheck/cloneCheck';
+import type { Judgement } from '../../domain/cloneCheck/judgeClone';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { ESTIMATED_QUALITY_NOTE } from '../../domain/cloneCheck/text/describeRead';
 import type { IndexRange } from '../../domain/sequence/indexRange';
 import { formatCount } from '../../domain/text/formatNumbers';
-import { DifferenceRow, MixedSiteRow, ReadRow, UncoveredRow } from './findingRows';
+import { DifferenceRow, FlagRow, MixedSiteRow, ReadRow, UncoveredRow } from './findingRows';
 
 const TABS = [
   { value: 'differences', label: 'Differences' },
@@ -30,24 +31,38 @@ const EMPTY_TITLES: Record<Tab, string> = {
   reads: 'No reads',
 };
 
-type Finding = MergedDifference | AnnotatedMixedSite | IndexRange | CheckedRead;
+/** A number is the reference index of a flag that is no mixed site. */
+type Finding = number | MergedDifference | AnnotatedMixedSite | IndexRange | CheckedRead;
+
+/** Returns the table that explains the verdict. */
+function getDecidingTab({ verdict, differences, suspectReads }: Judgement): Tab {
+  if (verdict === 'confirmed') return 'reads';
+  if (verdict === 'notCovered') return 'uncovered';
+  if (verdict === 'differs' || differences.some(({ status }) => status === 'disputed'))
+    return 'differences';
+  return suspectReads.length > 0 ? 'reads' : 'mixed';
+}
 
 /** The check's tables, scrolling below `children`. */
 export function FindingList({ check, children }: { check: JudgedCheck; children: ReactNode }) {
-  const [tab, setTab] = useState<Tab>('differences');
+  const [chosenTab, setChosenTab] = useState<Tab>();
+  const tab = chosenTab ?? getDecidingTab(check.judgement);
   const [areMiscallsShown, setAreMiscallsShown] = useState(false);
-  const { differences, mixedSites, uncoveredRanges } = check.judgement;
+  const { differences, mixedSites, standingFlagIndexes, uncoveredRanges } = check.judgement;
   const { reads } = check.record.body;
   const credibleDifferences = differences.filter(({ status }) => status !== 'overruled');
   const miscallCount = differences.length - credibleDifferences.length;
+  const siteIndexes = new Set(mixedSites.map(site => site.referenceIndex));
+  const loneFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
   const findingsByTab: Record<Tab, readonly Finding[]> = {
     differences: areMiscallsShown ? differences : credibleDifferences,
-    mixed: mixedSites,
+    mixed: [...loneFlagIndexes, ...mixedSites],
     uncovered: uncoveredRanges,
     reads,
   };
 
   function renderFinding(finding: Finding) {
+    if (typeof finding === 'number') return <FlagRow check={check} referenceIndex={finding} />;
     if ('supporting' in finding) return <DifferenceRow check={check} difference={finding} />;
     if ('otherStrand' in finding) return <MixedSiteRow check={check} site={finding} />;
     if ('traceId' in finding) return <ReadRow check={check} traceId={finding.traceId} />;
@@ -62,7 +77,7 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
       header={
         <>
           {children}
-          <SegmentedControl label="Show" options={TABS} value={tab} onChange={setTab} />
+          <SegmentedControl label="Show" options={TABS} value={tab} onChange={setChosenTab} />
         </>
       }
       empty={<Notice tone="neutral" title={EMPTY_TITLES[tab]} />}

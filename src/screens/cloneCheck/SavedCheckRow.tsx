@@ -17,7 +17,8 @@ export function SavedCheckRow({ check }: { check: SavedCheck }) {
       title={check.name}
       badge={getVerdictBadge(verdict, check)}
       captions={[
-        `${scopeName} · ${formatCount(check.sources.length, 'read')} · ${formatDate(check.createdAt)}`,
+        scopeName,
+        `${formatCount(check.sources.length, 'read')} · ${formatDate(check.createdAt)}`,
       ]}
       onPress={() => navigation.navigate('CloneCheck', { checkId: check.id })}
     >

@@ -118,6 +118,20 @@ export function MixedSiteRow({ check, site }: { check: JudgedCheck; site: Annota
   );
 }
 
+export function FlagRow({ check, referenceIndex }: { check: JudgedCheck; referenceIndex: number }) {
+  const openStack = useOpenStack(check);
+  const position = formatInteger(referenceIndex + 1);
+  return (
+    <BadgeRow
+      title={position}
+      badge={{ label: 'Another peak is taller', tone: 'warning' }}
+      onPress={() => openStack(referenceIndex)}
+    >
+      <Text variant="mono">{position}</Text>
+    </BadgeRow>
+  );
+}
+
 export function UncoveredRow({ check, range }: { check: JudgedCheck; range: IndexRange }) {
   const openStack = useOpenStack(check);
   return (

@@ -39,7 +39,7 @@ import { formatVerdictTitle, listCheckStats, listVerdictReasons } from '../text/
 const MAP_WIDTH_PX = 680;
 const MAP_CAPTION =
   'Below the features: coverage by forward reads (purple) and reverse reads (grey), then each read. ' +
-  'Red lines differ, orange lines need a look, and shaded ranges are not covered.';
+  'Red marks differ, orange marks need a look, and shaded ranges are not covered.';
 
 /** Returns the HTML of the PDF, for the check's chosen feature or its whole reference. */
 export function renderCheckReport(check: JudgedCheck, exportedAt: number): string {

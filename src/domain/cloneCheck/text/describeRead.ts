@@ -1,6 +1,6 @@
 import { describeGenotype } from '../../genotype/describeGenotype';
 import { formatRanges } from '../../reference/describeReference';
-import { formatCount, formatPercent } from '../../text/formatNumbers';
+import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { CheckedRead } from '../cloneCheck';
 
 export const ESTIMATED_QUALITY_NOTE =
@@ -27,14 +27,18 @@ export function describePlacement({
 }
 
 /** Returns null for a read that aligns cleanly. */
-export function describeReadProblem({
-  alignment,
-  baseCount,
-  genotype,
-}: CheckedRead): string | null {
+export function describeReadProblem(read: CheckedRead): string | null {
+  const { alignment, baseCount, fitsElsewhere, divergenceIndexes, genotype } = read;
   const problems: string[] = [];
   if (!alignment) problems.push(baseCount === 0 ? 'No usable sequence' : 'Does not align');
-  if (alignment?.coverage.status === 'partial') problems.push('Matches only in part');
+  if (alignment?.coverage.status === 'partial') {
+    problems.push('Matches only in part');
+  } else if (divergenceIndexes.length > 0) {
+    problems.push(
+      `Stops matching at ${divergenceIndexes.map(index => formatInteger(index + 1)).join(' and ')}`,
+    );
+  }
+  if (fitsElsewhere) problems.push('Fits more than one place');
   if (genotype) problems.push(describeGenotype(genotype).title);
   return problems.length > 0 ? problems.join('. ') : null;
 }

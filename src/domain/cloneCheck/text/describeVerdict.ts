@@ -1,6 +1,7 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { formatRanges } from '../../reference/describeReference';
-import { sumRangeLengths } from '../../reference/referenceRanges';
+import { mergeRanges, sumRangeLengths } from '../../reference/referenceRanges';
+import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatList } from '../../text/formatList';
 import { formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
@@ -10,6 +11,8 @@ import { describeWithPosition } from './describeDifference';
 import { describeReadProblem } from './describeRead';
 
 const MAXIMUM_LISTED_COUNT = 3;
+/** More findings of one kind than this are counted instead. */
+const MAXIMUM_SPELLED_COUNT = 2;
 
 export const CLONE_VERDICT_LABELS: Record<CloneVerdict, string> = {
   differs: 'Differs',
@@ -35,13 +38,8 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
     );
   }
   reasons.push(...describeReads(suspectReads, check));
-  if (standingFlagIndexes.length > 0) {
-    const positions = standingFlagIndexes.map(index => formatInteger(index + 1));
-    const subject = positions.length === 1 ? 'A mixed peak' : 'Mixed peaks';
-    reasons.push(`${subject} at ${formatList(positions, MAXIMUM_LISTED_COUNT)}.`);
-  }
-  if (uncoveredRanges.length > 0)
-    reasons.push(`Not covered: ${formatRanges(uncoveredRanges, MAXIMUM_LISTED_COUNT)}.`);
+  if (standingFlagIndexes.length > 0) reasons.push(describeFlags(standingFlagIndexes));
+  if (uncoveredRanges.length > 0) reasons.push(describeUncovered(uncoveredRanges));
   const failedReads = check.record.body.reads.filter(
     read => !read.alignment && !suspectReads.includes(read),
   );
@@ -56,19 +54,43 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
 function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck): string[] {
   const established = judgement.differences.filter(({ status }) => status === 'established');
   const disputed = judgement.differences.filter(({ status }) => status === 'disputed');
-  const describeAll = (differences: readonly MergedDifference[]) =>
-    formatList(
-      differences.map(difference => describeWithPosition(difference, sequence)),
-      MAXIMUM_LISTED_COUNT,
-    );
+  const listAll = (differences: readonly MergedDifference[]) =>
+    differences.map(difference => describeWithPosition(difference, sequence)).join(' and ');
 
   const sentences: string[] = [];
-  if (established.length > 0) {
+  if (established.length > MAXIMUM_SPELLED_COUNT) {
+    sentences.push(
+      `${formatInteger(established.length)} differences. The first is ${listAll([established[0]])}.`,
+    );
+  } else if (established.length > 0) {
     const meaning = established.length === 1 ? describeAnnotation(established[0].annotation) : '';
-    sentences.push(`${describeAll(established)}${meaning && ` in ${meaning}`}.`);
+    sentences.push(`${listAll(established)}${meaning && ` in ${meaning}`}.`);
   }
-  if (disputed.length > 0) sentences.push(`Good reads disagree on ${describeAll(disputed)}.`);
+  if (disputed.length > 0) {
+    const subject =
+      disputed.length > MAXIMUM_SPELLED_COUNT
+        ? `${formatInteger(disputed.length)} positions`
+        : listAll(disputed);
+    sentences.push(`Good reads disagree on ${subject}.`);
+  }
   return sentences;
+}
+
+function describeFlags(referenceIndexes: readonly number[]): string {
+  if (referenceIndexes.length > MAXIMUM_SPELLED_COUNT) {
+    return `${formatInteger(referenceIndexes.length)} mixed peaks that no other read clears.`;
+  }
+  const positions = referenceIndexes.map(index => formatInteger(index + 1));
+  return `A mixed peak at ${positions.join(' and at ')}.`;
+}
+
+function describeUncovered(ranges: readonly IndexRange[]): string {
+  if (ranges.length <= MAXIMUM_LISTED_COUNT) return `Not covered: ${formatRanges(ranges)}.`;
+  const longestRanges = [...ranges]
+    .sort((first, second) => getRangeLength(second) - getRangeLength(first))
+    .slice(0, MAXIMUM_SPELLED_COUNT);
+  const omittedCount = formatInteger(ranges.length - longestRanges.length);
+  return `Not covered: ${formatRanges(mergeRanges(longestRanges))} and ${omittedCount} more.`;
 }
 
 /** Names the reads under each distinct problem. */
