@@ -7,44 +7,10 @@ import { saveConsensus } from '../../../src/actions/consensus/saveConsensus';
 import { settleConflict, undoSettlement } from '../../../src/actions/consensus/settleConflict';
 import { deleteTraces } from '../../../src/actions/library/deleteTraces';
 import { applyTrim } from '../../../src/actions/trace/applyTrim';
-import { editBase } from '../../../src/actions/trace/editBases';
 import { TaskCancelledError } from '../../../src/domain/tasks/task';
-import { readsPicked, selectLastConsensusRun } from '../../../src/state/consensusSlice';
-import { insertTestTrace } from '../../../test/insertTestTrace';
-import { buildPairOptions, LEFT_FLANK, RIGHT_FLANK, SITE_INDEX } from '../../../test/readPairs';
-import { startTestApp } from '../../../test/testDevice';
-
-const SITE = { baseIndex: SITE_INDEX, insertionOffset: 0 };
-
-/** Starts the app with a picked pair that disagrees at one site. */
-async function startWithPair(forwardSite = { call: 'A' }, reverseSite = { call: 'C' }) {
-  const app = await startTestApp();
-  const options = buildPairOptions(forwardSite, reverseSite);
-  const { id: forwardId } = await insertTestTrace(app.device, options.forward);
-  const { id: reverseId } = await insertTestTrace(app.device, options.reverse);
-  app.dispatch(readsPicked({ forward: forwardId, reverse: reverseId }));
-  const getLastRun = () => selectLastConsensusRun(app.store.getState());
-  return {
-    ...app,
-    forwardId,
-    getLastRun,
-    async mergePair() {
-      await app.dispatch(runConsensus());
-      return getLastRun().outcome.draft;
-    },
-    editForwardSite: base =>
-      app.dispatch(editBase(forwardId, { position: SITE, base, orientation: 'fwd' })),
-    listLogDetails: async () => (await app.listLogEntries()).map(entry => entry.detail),
-  };
-}
-
-async function startWithRecord() {
-  const app = await startWithPair();
-  const draft = await app.mergePair();
-  await app.dispatch(saveConsensus(draft));
-  const getRecord = () => app.readStores(stores => stores.consensuses.get(draft.id));
-  return { ...app, draft, getRecord };
-}
+import { readsPicked } from '../../../src/state/consensusSlice';
+import { startWithPair, startWithRecord } from '../../../test/consensusFixtures';
+import { LEFT_FLANK, RIGHT_FLANK, SITE_INDEX } from '../../../test/readPairs';
 
 describe('runConsensus', () => {
   test('logs the result under the name of the sample', async () => {

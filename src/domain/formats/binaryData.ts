@@ -42,6 +42,9 @@ export function decodeLatin1(bytes: Uint8Array): string {
 
 /** Neither format declares an encoding: current instruments write UTF-8 and older ones Latin-1. */
 export function decodeMetadataText(bytes: Uint8Array): string {
-  const text = new TextDecoder().decode(bytes);
-  return text.includes('\uFFFD') ? decodeLatin1(bytes) : text;
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return decodeLatin1(bytes);
+  }
 }

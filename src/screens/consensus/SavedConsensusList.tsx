@@ -29,6 +29,7 @@ export function SavedConsensusList({ header, onOpen }: SavedConsensusListProps) 
           title={record.name}
           isName
           subtitle={describeRecord(record)}
+          badge={isOutOfDate(record) ? { label: 'Out of date', tone: 'warning' } : undefined}
           onPress={() => onOpen(record.id)}
         />
       )}
@@ -58,7 +59,6 @@ export function SavedConsensusList({ header, onOpen }: SavedConsensusListProps) 
 
 function describeRecord(record: ResultListItem<ConsensusSummary>): string {
   const notes = [formatDate(record.createdAt)];
-  if (isOutOfDate(record)) notes.push('out of date');
   if (record.sources.some(source => source.status === 'deleted')) notes.push('read deleted');
   if (record.summary.isForced) notes.push('merged anyway');
   return `${describeConsensusSummary(record.summary)}\n${notes.join(' · ')}`;
