@@ -1,6 +1,7 @@
 import { memo, useSyncExternalStore } from 'react';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { getPxPerUnit } from '../../domain/chromatogram/camera';
+import type { Span } from '../../domain/chromatogram/chromatogramLayout';
 import { drawOverview, type OverviewContent } from '../../domain/chromatogram/drawOverview';
 import { createThemedStyles } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
@@ -23,7 +24,7 @@ export const OverviewStrip = memo(function OverviewStrip({
   ...content
 }: OverviewStripProps) {
   const { bounds, drawnCamera } = viewport;
-  const { startX, endX } = bounds.extent;
+  const { startX, endX } = content.layout.extent;
   const percent = useSyncExternalStore(drawnCamera.subscribe, () => {
     const fraction = clamp((drawnCamera.getSnapshot().centerX - startX) / (endX - startX), 0, 1);
     return Math.round((fraction * 100) / ANNOUNCED_STEP) * ANNOUNCED_STEP;
@@ -51,7 +52,12 @@ export const OverviewStrip = memo(function OverviewStrip({
       renderTrack={({ widthPx, isPressed }) => (
         <>
           <OverviewDrawing {...content} widthPx={widthPx} />
-          <VisibleWindow viewport={viewport} trackWidth={widthPx} isPressed={isPressed} />
+          <VisibleWindow
+            viewport={viewport}
+            extent={content.layout.extent}
+            trackWidth={widthPx}
+            isPressed={isPressed}
+          />
         </>
       )}
     />
@@ -68,14 +74,15 @@ const OverviewDrawing = memo(function OverviewDrawing({
 
 interface VisibleWindowProps {
   viewport: Viewport;
+  extent: Span;
   trackWidth: number;
   isPressed: boolean;
 }
 
-function VisibleWindow({ viewport, trackWidth, isPressed }: VisibleWindowProps) {
+function VisibleWindow({ viewport, extent, trackWidth, isPressed }: VisibleWindowProps) {
   const styles = useStyles();
   const { camera } = viewport;
-  const { extent, widthPx } = viewport.bounds;
+  const { widthPx } = viewport.bounds;
   const windowStyle = useAnimatedStyle(() => {
     const { centerX, zoom } = camera.get();
     const trackPxPerUnit = trackWidth / (extent.endX - extent.startX);

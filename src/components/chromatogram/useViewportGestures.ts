@@ -40,7 +40,6 @@ export function useViewportGestures(
   const selectionAnchorX = useSharedValue(0);
 
   const pan = usePanGesture({
-    testID: 'chromatogram-pan',
     minDistance: TOUCH_SLOP_PX,
     averageTouches: true,
     onBegin: () => {
@@ -92,7 +91,6 @@ export function useViewportGestures(
   });
 
   const tap = useTapGesture({
-    testID: 'chromatogram-tap',
     maxDistance: TOUCH_SLOP_PX,
     onActivate: event => {
       if (!hasStoppedFling.get())

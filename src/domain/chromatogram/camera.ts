@@ -6,7 +6,7 @@ export const MINIMUM_ZOOM = 0.25;
 export const MAXIMUM_ZOOM = 8;
 
 /** The width of one layout unit at zoom 1. */
-export const BASE_PX_PER_UNIT = 20;
+const BASE_PX_PER_UNIT = 20;
 
 /** Keeps the first and last bases, and their trim handles, clear of the screen's edges. */
 const END_MARGIN_PX = 32;

@@ -85,7 +85,14 @@ function reverseLayout({
   return {
     orientation: 'rev',
     letters: letters
-      .map(letter => ({ ...letter, code: complementCode(letter.code), x: -letter.x }))
+      .map(letter => ({
+        baseIndex: letter.baseIndex,
+        insertionOffset: letter.insertionOffset,
+        code: complementCode(letter.code),
+        quality: letter.quality,
+        edit: letter.edit,
+        x: -letter.x,
+      }))
       .reverse(),
     samplesPerUnit: -samplesPerUnit,
     extent: { startX: -extent.endX, endX: -extent.startX },

@@ -12,7 +12,7 @@ import { PATH_UNITS_PER_PX, type Shape } from './shapes';
 
 /** Half the width of the widest mark, a ruler label. Adjacent tiles each draw their part of it. */
 const OVERHANG_PX = 22;
-const MINIMUM_POINT_DISTANCE_PX = 1.2;
+const MINIMUM_POINT_DISTANCE_PX = 1.5;
 
 /** Everything that a drawing shows, independent of its horizontal range and zoom. */
 export interface ChromatogramScene {

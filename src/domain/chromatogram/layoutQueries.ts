@@ -88,3 +88,15 @@ export function getSpanOfCalls(layout: ChromatogramLayout, callRange: IndexRange
 export function getLetterPosition({ baseIndex, insertionOffset }: Letter): ReadPosition {
   return { baseIndex, insertionOffset };
 }
+
+/** Covers the letters and the whole signal, which in a failed run continues far past the last call. */
+export function getScrollableExtent(
+  { extent, samplesPerUnit }: ChromatogramLayout,
+  sampleCount: number,
+): Span {
+  const signalEndX = sampleCount / samplesPerUnit;
+  return {
+    startX: Math.min(extent.startX, 0, signalEndX),
+    endX: Math.max(extent.endX, 0, signalEndX),
+  };
+}

@@ -113,7 +113,6 @@ function drawTrimShade(kept: Edges, widthPx: number, heightPx: number): Shape {
     { leftPx: 0, topPx: 0, widthPx: kept.leftPx, heightPx },
     { leftPx: kept.rightPx, topPx: 0, widthPx: widthPx - kept.rightPx, heightPx },
   ]
-    .filter(rectangle => rectangle.widthPx >= 1)
     .map(rectangle => buildRectanglePath(rectangle))
     .join('');
   return { id: 'trim-shade', kind: 'fill', color: 'muted', opacity: 0.18, path };

@@ -63,13 +63,15 @@ interface Rectangle {
   heightPx: number;
 }
 
+/** Returns an empty path for a rectangle without area. */
 export function buildRectanglePath(rectangle: Rectangle, radiusPx = 0): string {
   const left = toPathUnits(rectangle.leftPx);
   const top = toPathUnits(rectangle.topPx);
   const width = toPathUnits(rectangle.widthPx);
   const height = toPathUnits(rectangle.heightPx);
+  if (width <= 0 || height <= 0) return '';
+  if (radiusPx === 0) return `M${left} ${top}h${width}v${height}h${-width}z`;
   const radius = Math.min(toPathUnits(radiusPx), width >> 1, height >> 1);
-  if (radius <= 0) return `M${left} ${top}h${width}v${height}h${-width}z`;
   const innerWidth = width - 2 * radius;
   return (
     `M${left} ${top + radius}q0 -${radius} ${radius} -${radius}h${innerWidth}` +

@@ -6,10 +6,10 @@ import type { MeasuredTrace } from '../trace/measuredTrace';
 const TYPICAL_QUANTILE = 0.75;
 const MINIMUM_RELIABLE_PEAK_COUNT = 20;
 /** Bounds the cost of sorting on a long read. */
-const MAXIMUM_PEAK_COUNT = 500;
+const MAXIMUM_PEAK_COUNT = 250;
 const LOCAL_RADIUS = 20;
 
-/** Returns the signal height that sets the vertical scale. Reliable calls decide when enough exist. */
+/** Returns the signal height that sets the vertical scale. It is always positive. */
 export function computeTypicalPeakHeight(
   trace: MeasuredTrace,
   callRange: IndexRange = { start: 0, end: trace.calls.length },
@@ -24,8 +24,14 @@ export function computeTypicalPeakHeight(
     allHeights.push(height);
     if (trace.effectiveQuals[index] >= RELIABLE_QUALITY) reliableHeights.push(height);
   }
-  const heights =
-    reliableHeights.length >= MINIMUM_RELIABLE_PEAK_COUNT ? reliableHeights : allHeights;
+  const overallHeight = findQuantile(allHeights);
+  // A long, faint tail of noise would otherwise push the readable peaks off the scale.
+  return reliableHeights.length >= MINIMUM_RELIABLE_PEAK_COUNT
+    ? Math.max(overallHeight, findQuantile(reliableHeights))
+    : overallHeight;
+}
+
+function findQuantile(heights: number[]): number {
   heights.sort((first, second) => first - second);
   return heights[Math.floor(heights.length * TYPICAL_QUANTILE)] ?? 1;
 }

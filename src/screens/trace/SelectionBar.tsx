@@ -92,11 +92,11 @@ function Bar({ title, detail, onClear, children }: BarProps) {
   return (
     <View style={styles.bar}>
       <View accessible style={styles.labels}>
-        <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.25}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.25}>
             {detail}
           </Text>
         )}

@@ -6,6 +6,7 @@ import { getChromatogramLayout } from '../../domain/chromatogram/chromatogramLay
 import { getInitialCamera } from '../../domain/chromatogram/initialCamera';
 import { indexFlagCodes } from '../../domain/chromatogram/layers/drawFlags';
 import { locateCodons } from '../../domain/chromatogram/layers/drawTranslation';
+import { getScrollableExtent } from '../../domain/chromatogram/layoutQueries';
 import { translateRead, type TranslationSettings } from '../../domain/proofreading/translateRead';
 import type { Base } from '../../domain/sequence/iupac';
 import type { Channels } from '../../domain/trace/decodedTrace';
@@ -32,9 +33,10 @@ export function useTraceView(trace: TraceRecord, channels: Channels, params: Sta
 
   const layout = getChromatogramLayout(trace, orientation);
   const insets = useSafeAreaInsets();
-  const widthPx = useWindowDimensions().width - insets.left - insets.right;
-  const viewport = useViewport(layout.extent, widthPx, () =>
-    getInitialCamera(layout, trace.keptRange, widthPx, params.focus),
+  const { width, height: heightPx } = useWindowDimensions();
+  const widthPx = width - insets.left - insets.right;
+  const viewport = useViewport(getScrollableExtent(layout, channels.A.length), widthPx, () =>
+    getInitialCamera(layout, trace.keptRange, { widthPx, heightPx }, params.focus),
   );
 
   const flags = useAppSelector(state => selectFlags(state, trace.id));
