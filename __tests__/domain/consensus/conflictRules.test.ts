@@ -134,6 +134,7 @@ test.each([
   [{ call: '' }, { call: 'T' }, 'Reverse read’s extra base kept', ['T', '-']],
   [{ call: 'N', quality: 5 }, { call: '' }, 'Forward read’s extra base dropped', ['N', '-']],
   [{ call: 'Y' }, { call: 'T', secondary: 'C' }, 'Both reads show two peaks', ['C', 'T', 'Y']],
+  [{ call: 'Y' }, { call: 'Y' }, 'Both reads show two peaks', ['C', 'T']],
 ])(
   'presents %j against %j as "%s" with the choices %j',
   (forwardSite, reverseSite, title, choices) => {

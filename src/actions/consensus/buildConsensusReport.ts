@@ -1,7 +1,5 @@
-import {
-  renderConsensusReport,
-  type ConsensusPeaks,
-} from '../../domain/consensus/renderConsensusReport';
+import { renderConsensusReport } from '../../domain/consensus/renderConsensusReport';
+import type { ConsensusPeaks } from '../../domain/consensus/renderPeaksSection';
 import type { Html } from '../../domain/reports/html';
 import type { ConsensusRecord } from '../../domain/results/consensusRecord';
 import { selectSettings } from '../../state/settingsSlice';

@@ -10,7 +10,10 @@ export function listSettlementChoices({ f, r, result }: Conflict): string[] {
   const bases = calledCodes.flatMap(expandCode);
   const ambiguousCode = bases.length > 0 ? bases.reduce<string>(mergeCodes, GAP) : 'N';
   const hasGap = f === GAP || r === GAP;
-  return [...new Set([...bases, ambiguousCode, ...(hasGap ? [GAP] : [])])];
+  const choices = new Set([...bases, ambiguousCode, ...(hasGap ? [GAP] : [])]);
+  // Choosing the code that both reads already have would change nothing.
+  if (f === result && r === result) choices.delete(result);
+  return [...choices];
 }
 
 /** Returns the edit that gives each read `code` in the conflict's column, or null for no edit. */

@@ -1,15 +1,11 @@
-import { drawColumnExcerpt } from '../chromatogram/drawExcerpts';
-import { serializeShapes } from '../chromatogram/serializeShapes';
 import { describeBaseChange } from '../edits/describeEdit';
 import { describeKeptRange, describeTrim } from '../edits/describeTrim';
 import type { Html, HtmlContent } from '../reports/html';
 import { renderReport } from '../reports/renderReport';
 import {
   renderCallout,
-  renderCaption,
   renderCode,
   renderFacts,
-  renderFigure,
   renderParagraph,
   renderSection,
   renderSequenceBlock,
@@ -22,39 +18,16 @@ import {
   type ConsensusRecord,
 } from '../results/consensusRecord';
 import { isOutOfDate } from '../results/savedResult';
-import type { Settings } from '../settings/settings';
 import { formatDateTime } from '../text/formatDates';
 import { formatRange } from '../text/formatNumbers';
-import type { Channels } from '../trace/decodedTrace';
 import { formatReadPosition } from '../trace/readPosition';
-import type { TraceRecord } from '../trace/traceRecord';
-import {
-  ORIENTATION_BY_ROLE,
-  READ_ROLES,
-  ROLE_LABELS,
-  type ByRole,
-  type Conflict,
-  type ReadRole,
-} from './consensus';
-import { listColumnPositions, sliceColumnWindow, type ReadPositions } from './consensusPositions';
-import {
-  describeConflict,
-  formatCode,
-  formatConflictPosition,
-  getConflictCall,
-} from './describeConflict';
+import { READ_ROLES, ROLE_LABELS, type Conflict, type ReadRole } from './consensus';
+import { listColumnPositions, type ReadPositions } from './consensusPositions';
+import { describeConflict, formatConflictPosition, getConflictCall } from './describeConflict';
 import { listConsensusStats, listConsensusWarnings } from './describeConsensus';
-
-const MAXIMUM_FIGURE_COUNT = 30;
-const FIGURE_COLUMN_RADIUS = 17;
-const FIGURE_SIZE = { widthPx: 700, heightPx: 78 };
+import { renderPeaksSection, type ConsensusPeaks } from './renderPeaksSection';
 
 const SOURCE_STATUS_NOTES = { current: '', changed: ' (changed since)', deleted: ' (deleted)' };
-
-export interface ConsensusPeaks {
-  signals: ByRole<{ trace: TraceRecord; channels: Channels }>;
-  channelPalette: Settings['channelPalette'];
-}
 
 /** Returns the PDF's HTML. `peaks` is null unless both traces still are as they were merged. */
 export function renderConsensusReport(
@@ -83,8 +56,7 @@ export function renderConsensusReport(
       READ_ROLES.map(role => renderReadSection(record, role)),
       renderSection('Sequence', renderSequenceBlock(body.sequence)),
       renderSection('Conflicts', renderConflictTable(body, columnPositions)),
-      body.conflicts.length > 0 &&
-        renderSection('Peaks', renderConflictFigures(body.conflicts, columnPositions, peaks)),
+      body.conflicts.length > 0 && renderPeaksSection(body.conflicts, columnPositions, peaks),
       alignmentSection,
     ],
   });
@@ -124,37 +96,4 @@ function renderConflictTable(body: ConsensusBody, columnPositions: ReadPositions
     describeConflict(conflict),
   ]);
   return renderTable(['Position', 'Forward', 'Reverse, complemented', 'Result', 'Reason'], rows);
-}
-
-function renderConflictFigures(
-  conflicts: readonly Conflict[],
-  columnPositions: ReadPositions,
-  peaks: ConsensusPeaks | null,
-): HtmlContent {
-  if (!peaks) return renderParagraph('Not shown, because a trace has been changed or deleted.');
-  const limitNote =
-    conflicts.length > MAXIMUM_FIGURE_COUNT &&
-    ` Only the first ${MAXIMUM_FIGURE_COUNT} conflicts are drawn.`;
-  return [
-    renderCaption(['The forward read is above the complemented reverse read.', limitNote]),
-    conflicts
-      .slice(0, MAXIMUM_FIGURE_COUNT)
-      .map(conflict => renderConflictFigure(conflict, columnPositions, peaks)),
-  ];
-}
-
-function renderConflictFigure(
-  conflict: Conflict,
-  columnPositions: ReadPositions,
-  { signals, channelPalette }: ConsensusPeaks,
-): Html {
-  const columns = sliceColumnWindow(columnPositions, conflict.columnIndex, FIGURE_COLUMN_RADIUS);
-  const highlightedColumns = { start: FIGURE_COLUMN_RADIUS, end: FIGURE_COLUMN_RADIUS + 1 };
-  const drawings = READ_ROLES.map(role => {
-    const frame = { ...signals[role], ...FIGURE_SIZE, orientation: ORIENTATION_BY_ROLE[role] };
-    const shapes = drawColumnExcerpt(frame, { columns: columns[role], highlightedColumns });
-    return serializeShapes(shapes, { title: ROLE_LABELS[role], ...FIGURE_SIZE, channelPalette });
-  });
-  const outcome = `${formatConflictPosition(conflict)}: ${formatCode(conflict.result)}`;
-  return renderFigure(drawings.join(''), `Position ${outcome}. ${describeConflict(conflict)}.`);
 }
