@@ -23,9 +23,10 @@ export const INITIAL_SCHEMA = [
     summary_json TEXT NOT NULL,
     UNIQUE (sha256, file_name)
   )`,
-  'CREATE INDEX traces_by_date ON traces (imported_at DESC, sort_key)',
-  'CREATE INDEX traces_by_name ON traces (sort_key)',
-  'CREATE INDEX traces_by_quality ON traces (q20_count DESC, sort_key)',
+  // Each sort index ends in search_key, so that a search scans the index and not the rows.
+  'CREATE INDEX traces_by_date ON traces (imported_at DESC, sort_key, search_key)',
+  'CREATE INDEX traces_by_name ON traces (sort_key, search_key)',
+  'CREATE INDEX traces_by_quality ON traces (q20_count DESC, sort_key, search_key)',
   'CREATE INDEX traces_by_batch ON traces (batch_id)',
 
   `CREATE TABLE trace_calls (
