@@ -33,6 +33,8 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
   const { trace, channels, layout, viewport, flagCodes, codons, heightScale, hiddenChannels } =
     view;
   const [heightPx, setHeightPx] = useState<number | null>(null);
+  // Computed once, so that moving a trim handle does not rescale the peaks.
+  const [typicalPeakHeight] = useState(() => computeTypicalPeakHeight(trace));
   const gesture = useViewportGestures(viewport, {
     onTap: selection.activateBaseAt,
     onDragSelect: selection.selectBetween,
@@ -40,7 +42,7 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
 
   const scene = useMemo(() => {
     if (heightPx === null) return null;
-    const referenceHeight = computeTypicalPeakHeight(trace) / heightScale;
+    const referenceHeight = typicalPeakHeight / heightScale;
     const rows = computeRows(Math.max(heightPx, MINIMUM_DRAWING_HEIGHT), {
       hasRuler: true,
       hasTranslation: codons !== undefined,
@@ -53,7 +55,17 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
       flagCodes,
       codons,
     };
-  }, [channels, codons, flagCodes, heightPx, heightScale, hiddenChannels, layout, trace]);
+  }, [
+    channels,
+    codons,
+    flagCodes,
+    heightPx,
+    heightScale,
+    hiddenChannels,
+    layout,
+    trace.hasQualities,
+    typicalPeakHeight,
+  ]);
 
   return (
     <View style={styles.canvas}>
