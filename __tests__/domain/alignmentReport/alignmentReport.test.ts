@@ -130,7 +130,7 @@ describe('reports', () => {
 
   test('list a mixed site with both bases, the share and the evidence', () => {
     expect(formatAlignmentReport(buildRecord(buildHeterozygousForwardTrace()))).toMatch(
-      /^101 +C +C\/T +T 60% +One strand read +orf: missense A34V/m,
+      /^101 +C +C\/T +T 60% +Other strand not read +orf: missense A34V/m,
     );
   });
 

@@ -58,7 +58,7 @@ export function listViewFigures({ alignment, allele, positions }: AlignmentView)
   const share = allele
     ? { label: 'Of the signal', value: formatPercent(allele.share) }
     : {
-        label: positions ? 'Of kept read' : 'Of consensus',
+        label: positions ? 'Of kept read' : 'Aligned',
         value: formatPercent(alignment.coverage.alignedShare),
       };
   return [

@@ -1,4 +1,4 @@
-import { buildHtml, type Html } from '../reports/html';
+import type { Html } from '../reports/html';
 import {
   renderCallout,
   renderCaption,
@@ -18,7 +18,7 @@ export function renderAlignmentSection(record: AlignmentRecord): Html {
 function renderPart(part: ReportPart): Html {
   switch (part.kind) {
     case 'heading':
-      return buildHtml`<h3>${part.text}</h3>`;
+      return renderSection(part.text);
     case 'note':
       return renderCaption(part.text);
     case 'preformatted':

@@ -7,7 +7,7 @@ export interface GenotypeHeadline {
 }
 
 export const PHASE_NOTE =
-  'Variants away from the indel are not assigned to an allele: both carry their IUPAC code.';
+  'Heterozygous sites away from the indel are not assigned to an allele: both carry their IUPAC code.';
 
 export function describeGenotype({ mixedStart, split, slippage }: Genotype): GenotypeHeadline {
   const baseNumber = formatInteger(mixedStart + 1);

@@ -46,7 +46,7 @@ export const OTHER_STRAND_LABELS: Record<MixedSite['otherStrand'], string> = {
   mixed: 'Both strands',
   clean: 'Likely noise',
   unclear: 'Other strand unclear',
-  notRead: 'One strand read',
+  notRead: 'Other strand not read',
 };
 
 /** A base of an aligned read that faces a reference base. */

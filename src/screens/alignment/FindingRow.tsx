@@ -1,4 +1,6 @@
-import { Pressable } from 'react-native';
+import type { ComponentProps } from 'react';
+import { Pressable, View } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { BaseText } from '../../components/BaseText';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/theme';
@@ -25,24 +27,26 @@ export interface FindingRowControls {
 interface FindingRowProps extends FindingRowControls {
   refPos: number;
   label: string;
-  isMuted?: boolean;
+  badge?: ComponentProps<typeof Badge>;
   referenceBases: string;
   readBases: string;
-  figure: { name: string; value: string } | null;
+  quality: number | null;
+  /** The words of the accessible name before the position and after the bases. */
+  spoken: { subject: string; figure: string };
   annotation: Annotation;
   locations: readonly PeakLocation[];
 }
 
 /** A difference or a mixed site, which opens onto its peaks. */
 export function FindingRow(props: FindingRowProps) {
-  const { refPos, label, isMuted = false, referenceBases, readBases, figure, isExpanded } = props;
+  const { refPos, label, badge, referenceBases, readBases, quality, spoken, isExpanded } = props;
   const styles = useStyles();
   const meaning = describeAnnotation(props.annotation);
   const baseCount = Math.max(referenceBases.length, readBases.length);
   const accessibleName = [
-    `${label} at ${formatInteger(refPos)}`,
+    `${spoken.subject} at ${formatInteger(refPos)}`,
     `${describeBases(referenceBases)} to ${describeBases(readBases)}`,
-    figure && `${figure.name} ${figure.value}`,
+    spoken.figure,
     meaning,
   ];
   const change = baseCount <= MAXIMUM_LISTED_BASE_COUNT && (
@@ -63,11 +67,16 @@ export function FindingRow(props: FindingRowProps) {
       >
         <TableCells>
           <Text variant="mono">{formatInteger(refPos)}</Text>
-          <Text color={isMuted ? 'muted' : 'text'}>{label}</Text>
+          <Text>{label}</Text>
           {fitsCell ? change : <Text>{formatCount(baseCount, 'base')}</Text>}
-          <Text variant="mono">{figure?.value}</Text>
+          <Text variant="mono">{quality}</Text>
         </TableCells>
         {!fitsCell && change}
+        {badge && (
+          <View style={styles.badge}>
+            <Badge {...badge} />
+          </View>
+        )}
         {meaning !== '' && (
           <Text variant="caption" color="muted">
             {meaning}
@@ -97,5 +106,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  badge: { alignItems: 'flex-start', paddingVertical: 2 },
   highlighted: { backgroundColor: colors.background },
 }));

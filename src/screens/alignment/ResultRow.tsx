@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
-import { CHANGE_TYPE_LABELS, formatSiteBases } from '../../domain/alignmentReport/findingTables';
+import {
+  CHANGE_TYPE_LABELS,
+  formatSecondPeak,
+  formatSiteBases,
+} from '../../domain/alignmentReport/findingTables';
 import { OTHER_STRAND_LABELS } from '../../domain/genotype/mixedSites';
 import { formatPercent } from '../../domain/text/formatNumbers';
 import { AlignmentBlockRow } from './AlignmentBlockRow';
@@ -39,7 +43,11 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
           label={CHANGE_TYPE_LABELS[type]}
           referenceBases={ref}
           readBases={read}
-          figure={item.hasQuality ? { name: 'quality', value: String(q) } : null}
+          quality={item.hasQuality ? q : null}
+          spoken={{
+            subject: CHANGE_TYPE_LABELS[type],
+            figure: item.hasQuality ? `quality ${q}` : '',
+          }}
           annotation={annotation}
           locations={locations}
         />
@@ -47,15 +55,17 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
     }
     case 'mixedSite': {
       const { site } = item;
+      const evidence = OTHER_STRAND_LABELS[site.otherStrand];
       return (
         <FindingRow
           {...controls}
           refPos={site.referenceIndex + 1}
-          label={OTHER_STRAND_LABELS[site.otherStrand]}
-          isMuted={site.otherStrand === 'clean'}
+          label={formatSecondPeak(site)}
+          badge={{ label: evidence, tone: site.otherStrand === 'mixed' ? 'accent' : 'neutral' }}
           referenceBases={site.referenceBase}
           readBases={formatSiteBases(site)}
-          figure={{ name: 'second peak', value: formatPercent(site.ratio) }}
+          quality={null}
+          spoken={{ subject: evidence, figure: `second peak ${formatPercent(site.ratio)}` }}
           annotation={site.annotation}
           locations={site.observations}
         />

@@ -1,10 +1,11 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../components/theme/tokens';
 
 /** Minimum widths, so that the columns line up at the usual text size and wrap at a large one. */
 const COLUMN_STYLES = [
-  { minWidth: '21%' },
-  { minWidth: '38%' },
+  { minWidth: '20%' },
+  { minWidth: '35%' },
   { minWidth: '26%' },
   { flexGrow: 1, alignItems: 'flex-end' },
 ] as const;
@@ -21,6 +22,6 @@ export function TableCells({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   cell: { maxWidth: '100%' },
 });

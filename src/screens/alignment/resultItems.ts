@@ -69,7 +69,7 @@ function listDifferenceItems({ differences, hasQualities }: AlignmentView): Resu
 }
 
 function listMixedSiteItems(sites: readonly MixedSiteFinding[]): ResultItem[] {
-  const labels = ['Position', 'Evidence', 'Ref → read', 'Share'];
+  const labels = ['Position', 'Second peak', 'Ref → read'];
   return [
     { key: 'headings', kind: 'columnHeadings', labels },
     ...sites.map((site): ResultItem => ({
