@@ -1,20 +1,14 @@
 import { createHash } from 'node:crypto';
-import { runAlignment } from '../../../src/actions/alignment/runAlignment';
-import { exportRead } from '../../../src/actions/exports/exportRead';
 import { shareOriginalFile } from '../../../src/actions/exports/shareOriginalFile';
 import { deleteBase, editBase, insertBase } from '../../../src/actions/trace/editBases';
 import { undo } from '../../../src/actions/trace/undoRedo';
-import { createRandom, drawSequence } from '../../../src/domain/sample/random';
+import { alignToTemplate, exportFile, TEMPLATE } from '../../../test/exportFixtures';
 import { createPosition, startWithTrace } from '../../../test/startWithTrace';
 
-const SEQUENCE = drawSequence(createRandom(1), 120);
 const TEXT_FORMATS = ['fasta', 'fastq', 'qualityCsv'];
 
-async function exportFile({ dispatch, device, traceId }, format, options = {}) {
-  await dispatch(
-    exportRead({ kind: 'trace', id: traceId }, { format, orientation: 'fwd', ...options }),
-  );
-  return device.sharedFiles.at(-1);
+function exportTrace(app, format, options?) {
+  return exportFile(app, { kind: 'trace', id: app.traceId }, format, options);
 }
 
 /** Keeps bases 2 to 6, which read CNTAC after the edits. */
@@ -46,14 +40,14 @@ describe('a trimmed and edited trace', () => {
       '@read bases 2-6, 3 edits, reverse complement\nGTANG\n+\nM?K!I\n',
     ],
   ])('exports as %s, %s', async (format, orientation, name, text) => {
-    expect(await exportFile(await startWithEditedTrace(), format, { orientation })).toMatchObject({
+    expect(await exportTrace(await startWithEditedTrace(), format, { orientation })).toMatchObject({
       name,
       text,
     });
   });
 
   test('has only its kept bases in the quality CSV', async () => {
-    const { text } = await exportFile(await startWithEditedTrace(), 'qualityCsv');
+    const { text } = await exportTrace(await startWithEditedTrace(), 'qualityCsv');
     expect(text.trimEnd().split('\r\n')).toEqual([
       'index,base,Q,trimmed,edited,flagged',
       '2,C,40,false,false,true',
@@ -65,7 +59,7 @@ describe('a trimmed and edited trace', () => {
   });
 
   test('adds its trimmed ends to the quality CSV on request', async () => {
-    const { text } = await exportFile(await startWithEditedTrace(), 'qualityCsv', {
+    const { text } = await exportTrace(await startWithEditedTrace(), 'qualityCsv', {
       includeTrimmedEnds: true,
     });
     const lines = text.trimEnd().split('\r\n');
@@ -73,7 +67,7 @@ describe('a trimmed and edited trace', () => {
   });
 
   test('keeps its base numbers in a reversed quality CSV', async () => {
-    const { text } = await exportFile(await startWithEditedTrace(), 'qualityCsv', {
+    const { text } = await exportTrace(await startWithEditedTrace(), 'qualityCsv', {
       orientation: 'rev',
     });
     expect(text.match(/^[\d+]+,./gm)).toEqual(['6,G', '4+1,T', '4,A', '3,N', '2,G']);
@@ -91,7 +85,7 @@ describe('a trimmed and edited trace', () => {
 
   test('has its checksum, trim, edits, flags, sequence and the notice in the PDF', async () => {
     const app = await startWithEditedTrace();
-    const visibleText = (await exportFile(app, 'pdf')).text.replace(/(<[^>]+>\s*)+/g, ' ');
+    const visibleText = (await exportTrace(app, 'pdf')).text.replace(/(<[^>]+>\s*)+/g, ' ');
     for (const expected of [
       app.trace.sha256,
       'Kept range 2–6 Trim Mott, limit 0.05',
@@ -107,38 +101,38 @@ describe('a trimmed and edited trace', () => {
   });
 
   test('says in a reversed PDF that it is reversed', async () => {
-    const { text } = await exportFile(await startWithEditedTrace(), 'pdf', { orientation: 'rev' });
+    const { text } = await exportTrace(await startWithEditedTrace(), 'pdf', { orientation: 'rev' });
     expect(text).toMatch(/Reverse complement\..*<\/header>.*GTANG/s);
   });
 });
 
 describe('the log', () => {
   test('names the format and the orientation', async () => {
-    const app = await startWithTrace({ calls: SEQUENCE });
-    await exportFile(app, 'fastq', { orientation: 'rev' });
+    const app = await startWithTrace({ calls: TEMPLATE });
+    await exportTrace(app, 'fastq', { orientation: 'rev' });
     expect(await app.listLogEntries()).toMatchObject([
       { action: 'export', targetId: app.traceId, detail: 'read: FASTQ, reverse complement' },
     ]);
   });
 
   test('has no entry for a cancelled share', async () => {
-    const app = await startWithTrace({ calls: SEQUENCE });
+    const app = await startWithTrace({ calls: TEMPLATE });
     app.device.shareOutcome = 'cancelled';
-    await exportFile(app, 'fasta');
+    await exportTrace(app, 'fasta');
     expect(await app.listLogEntries()).toEqual([]);
   });
 });
 
 describe('a trace without quality values', () => {
-  const SIGNAL = { calls: SEQUENCE, quals: 0 };
+  const SIGNAL = { calls: TEMPLATE, quals: 0 };
 
   test('has Q0 in FASTQ, not the estimate, and says why', async () => {
-    const { text } = await exportFile(await startWithTrace(SIGNAL), 'fastq');
+    const { text } = await exportTrace(await startWithTrace(SIGNAL), 'fastq');
     expect(text).toMatch(/^@read .*no quality values\n[ACGT]+\n\+\n!+\n$/);
   });
 
   test('has Q0 in the quality CSV', async () => {
-    const { text } = await exportFile(await startWithTrace(SIGNAL), 'qualityCsv');
+    const { text } = await exportTrace(await startWithTrace(SIGNAL), 'qualityCsv');
     const qualityColumn = text
       .trimEnd()
       .split('\r\n')
@@ -147,69 +141,67 @@ describe('a trace without quality values', () => {
   });
 
   test('has the warning in place of a mean Q in the PDF', async () => {
-    const { text } = await exportFile(await startWithTrace(SIGNAL), 'pdf');
+    const { text } = await exportTrace(await startWithTrace(SIGNAL), 'pdf');
     expect(text).toContain('This file has no quality values');
     expect(text).toContain('<dt>Mean Q</dt><dd>No quality values</dd>');
   });
 });
 
 describe('a trace without usable sequence', () => {
-  const SIGNAL = { calls: SEQUENCE, quals: 3 };
+  const SIGNAL = { calls: TEMPLATE, quals: 3 };
 
   test.each(TEXT_FORMATS)('gives a message instead of an empty %s file', async format => {
-    await expect(exportFile(await startWithTrace(SIGNAL), format)).rejects.toThrow(
+    await expect(exportTrace(await startWithTrace(SIGNAL), format)).rejects.toThrow(
       'No usable sequence',
     );
   });
 
   test('has a PDF that says so', async () => {
-    const { text } = await exportFile(await startWithTrace(SIGNAL), 'pdf');
+    const { text } = await exportTrace(await startWithTrace(SIGNAL), 'pdf');
     expect(text).toContain('<strong>No usable sequence</strong>');
   });
 });
 
 describe('an aligned trace', () => {
-  function alignTo({ dispatch, traceId }, name) {
-    const sequence = name === 'pFirst' ? SEQUENCE : `${SEQUENCE}ACGT`;
-    const reference = { name, sequence, circular: false, features: [] };
-    return dispatch(runAlignment({ kind: 'trace', id: traceId }, { reference, shouldSave: false }));
+  function alignTo(app, referenceName, tail?) {
+    return alignToTemplate(app, { kind: 'trace', id: app.traceId }, referenceName, tail);
   }
 
   async function startWithOutOfDateAlignment() {
-    const app = await startWithTrace({ calls: SEQUENCE });
+    const app = await startWithTrace({ calls: TEMPLATE });
     await alignTo(app, 'pFirst');
     await app.dispatch(deleteBase(app.traceId, createPosition(60)));
     return app;
   }
 
   test.each(['alignmentReport', 'pdf'])('has its alignment in the %s', async format => {
-    const app = await startWithTrace({ calls: SEQUENCE });
+    const app = await startWithTrace({ calls: TEMPLATE });
     await alignTo(app, 'pFirst');
-    expect((await exportFile(app, format)).text).toContain('pFirst');
+    expect((await exportTrace(app, format)).text).toContain('pFirst');
   });
 
   test('exports the alignment that is asked for', async () => {
-    const app = await startWithTrace({ calls: SEQUENCE });
+    const app = await startWithTrace({ calls: TEMPLATE });
     const alignmentId = await alignTo(app, 'pFirst');
-    await alignTo(app, 'pSecond');
-    expect((await exportFile(app, 'alignmentReport', { alignmentId })).text).toContain('pFirst');
+    await alignTo(app, 'pSecond', 'ACGT');
+    expect((await exportTrace(app, 'alignmentReport', { alignmentId })).text).toContain('pFirst');
   });
 
   test('refuses the report of an out-of-date alignment', async () => {
     const app = await startWithOutOfDateAlignment();
-    await expect(exportFile(app, 'alignmentReport')).rejects.toThrow('No up-to-date alignment');
+    await expect(exportTrace(app, 'alignmentReport')).rejects.toThrow('No up-to-date alignment');
   });
 
   test('omits an out-of-date alignment from the PDF', async () => {
-    expect((await exportFile(await startWithOutOfDateAlignment(), 'pdf')).text).not.toContain(
+    expect((await exportTrace(await startWithOutOfDateAlignment(), 'pdf')).text).not.toContain(
       'pFirst',
     );
   });
 
   test('prefers an up-to-date alignment to a newer one', async () => {
     const app = await startWithOutOfDateAlignment();
-    await alignTo(app, 'pSecond');
+    await alignTo(app, 'pSecond', 'ACGT');
     await app.dispatch(undo(app.traceId));
-    expect((await exportFile(app, 'alignmentReport')).text).toContain('pFirst');
+    expect((await exportTrace(app, 'alignmentReport')).text).toContain('pFirst');
   });
 });

@@ -1,6 +1,4 @@
-import { formatCsv } from './formatCsv';
-
-const COLUMNS = ['index', 'base', 'Q', 'trimmed', 'edited', 'flagged'];
+const HEADER = 'index,base,Q,trimmed,edited,flagged\r\n';
 
 export interface QualityRow {
   /** 1-based and without a thousands separator. A string, such as "100+1", for an inserted base. */
@@ -12,16 +10,12 @@ export interface QualityRow {
   isFlagged: boolean;
 }
 
+/** No cell can need quoting, so this skips `formatCsv`, which inspects every cell. */
 export function formatQualityCsv(rows: readonly QualityRow[]): string {
-  return formatCsv(
-    COLUMNS,
-    rows.map(row => [
-      row.position,
-      row.base,
-      row.quality,
-      row.isTrimmed,
-      row.isEdited,
-      row.isFlagged,
-    ]),
-  );
+  return HEADER + rows.map(formatRow).join('');
+}
+
+function formatRow(row: QualityRow): string {
+  const { position, base, quality, isTrimmed, isEdited, isFlagged } = row;
+  return `${position},${base},${quality},${isTrimmed},${isEdited},${isFlagged}\r\n`;
 }
