@@ -1,7 +1,7 @@
 // Runs the steps of a release build that need neither Xcode nor the Android SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { basename, join, resolve } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import packageJson from '../package.json';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -92,7 +92,7 @@ function buildBundle(platform: Platform, metroArguments: string[]): void {
 function getHermescPath(): string {
   const relativePath = HERMESC_PATH_BY_HOST[process.platform];
   if (!relativePath) throw new Error(`hermes-compiler has no binary for ${process.platform}`);
-  return join(MODULES_DIRECTORY, 'hermes-compiler/hermesc', relativePath);
+  return join(dirname(require.resolve('hermes-compiler/package.json')), 'hermesc', relativePath);
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

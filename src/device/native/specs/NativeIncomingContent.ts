@@ -6,7 +6,10 @@ type IncomingContent = {
   texts: string[];
 };
 
-/** Implemented on Android only, by IncomingContentModule.kt. Codegen requires the name `Spec`. */
+/**
+ * Implemented on Android only, by IncomingContentModule.kt.
+ * @public Codegen reads this interface and requires the name `Spec`.
+ */
 export interface Spec extends TurboModule {
   /** Removes and returns everything that other apps have sent since the previous call. */
   takePendingContent(): Promise<IncomingContent>;
