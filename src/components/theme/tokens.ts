@@ -25,7 +25,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
-  mono: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 21, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: FONTS.mono, fontSize: 14, lineHeight: 21 },
   monoStrong: { fontFamily: FONTS.monoBold, fontSize: 14, lineHeight: 21 },
 } satisfies Record<string, TextStyle>;
 
