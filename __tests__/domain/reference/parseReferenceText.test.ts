@@ -56,3 +56,7 @@ test('refuses 100,001 bases', () => {
 test('refuses 501 records', () => {
   expectRefusal('>name\nACGT\n'.repeat(501), { reason: 'tooManyRecords' });
 });
+
+test('refuses 200,001 lines', () => {
+  expectRefusal(`ACGT${'\n'.repeat(200_000)}`, { reason: 'tooManyLines' });
+});

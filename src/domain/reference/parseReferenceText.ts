@@ -1,7 +1,7 @@
 import { cleanName } from './cleanName';
 import { LOCUS_LINE, parseGenBankRecord } from './parseGenBankRecord';
 import { parseSequenceLines } from './parseSequenceLines';
-import { MAXIMUM_RECORD_COUNT, type Reference } from './reference';
+import { MAXIMUM_LINE_COUNT, MAXIMUM_RECORD_COUNT, type Reference } from './reference';
 import { ReferenceFormatError } from './referenceErrors';
 
 const FASTA_HEADER_LINE = /^\s*>/;
@@ -17,7 +17,10 @@ interface RecordText {
  * ReferenceFormatError. A record without a name of its own gets `fallbackName`.
  */
 export function parseReferenceText(text: string, fallbackName = 'Pasted sequence'): Reference[] {
-  const lines = text.replace(OTHER_LINE_BREAKS, '\n').split('\n');
+  const lines = text.replace(OTHER_LINE_BREAKS, '\n').split('\n', MAXIMUM_LINE_COUNT + 1);
+  if (lines.length > MAXIMUM_LINE_COUNT) {
+    throw new ReferenceFormatError('tooManyLines', 'Use only the region around your reads.');
+  }
   if (lines.some(line => LOCUS_LINE.test(line))) {
     return splitRecords(lines, LOCUS_LINE)
       .filter(record => LOCUS_LINE.test(record.lines[0]))

@@ -4,6 +4,7 @@ export const MAXIMUM_REFERENCE_LENGTH = 100_000;
 export const MAXIMUM_REFERENCE_MEGABYTES = 20;
 /** For one file or one pasted text. */
 export const MAXIMUM_RECORD_COUNT = 500;
+export const MAXIMUM_LINE_COUNT = 200_000;
 /** For all the features of one reference together. */
 export const MAXIMUM_FEATURE_PART_COUNT = 5_000;
 

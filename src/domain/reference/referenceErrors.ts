@@ -2,6 +2,7 @@ import { formatInteger } from '../text/formatNumbers';
 import { UserError } from '../userError';
 import {
   MAXIMUM_FEATURE_PART_COUNT,
+  MAXIMUM_LINE_COUNT,
   MAXIMUM_RECORD_COUNT,
   MAXIMUM_REFERENCE_LENGTH,
   MAXIMUM_REFERENCE_MEGABYTES,
@@ -11,6 +12,7 @@ const MESSAGE_BY_REASON = {
   empty: 'The reference is empty',
   tooLong: `The reference is over ${formatInteger(MAXIMUM_REFERENCE_LENGTH)} bases`,
   tooLarge: `The reference file is over ${MAXIMUM_REFERENCE_MEGABYTES} MB`,
+  tooManyLines: `The reference text is over ${formatInteger(MAXIMUM_LINE_COUNT)} lines`,
   tooManyRecords: `There are over ${MAXIMUM_RECORD_COUNT} records`,
   tooManyFeatures: `The map has over ${formatInteger(MAXIMUM_FEATURE_PART_COUNT)} feature segments`,
   invalidCharacter: 'The reference has a character that is not an IUPAC letter',
