@@ -1,12 +1,24 @@
 import { drawInteger, drawSequence, type Random } from '../src/domain/sample/random';
 import type { IndexRange } from '../src/domain/sequence/indexRange';
 import { reverseComplement } from '../src/domain/sequence/iupac';
+import { RELIABLE_QUALITY } from '../src/domain/sequence/read';
 import type { CalledSignal } from '../src/domain/trace/measureTrace';
 import { listIndexesWithout, mixAlleles } from './mixAlleles';
+import { drawItem } from './sequenceMutations';
 
 const CLEAN_LENGTH_BEFORE = 50;
 const CLEAN_LENGTH_AFTER = 80;
 const FLANK_LENGTH = 500;
+const JUNCTION_RADIUS = 2;
+
+/** A second peak of the source's own at a junction would leave the true position undefined. */
+function listCleanStarts({ quals }: CalledSignal, cleanRange: IndexRange, length: number) {
+  const isReliable = (index: number) =>
+    Math.min(...quals.slice(index - JUNCTION_RADIUS, index + JUNCTION_RADIUS)) >= RELIABLE_QUALITY;
+  return [...quals.keys()]
+    .slice(cleanRange.start + CLEAN_LENGTH_BEFORE, cleanRange.end - CLEAN_LENGTH_AFTER - length)
+    .filter(start => isReliable(start) && isReliable(start + length));
+}
 
 /**
  * Draws a heterozygous insertion or deletion of 1 to 50 bases inside `cleanRange` of `source`, with
@@ -15,11 +27,7 @@ const FLANK_LENGTH = 500;
  */
 export function drawIndelMixture(random: Random, source: CalledSignal, cleanRange: IndexRange) {
   const length = drawInteger(random, 1, 50);
-  const start = drawInteger(
-    random,
-    cleanRange.start + CLEAN_LENGTH_BEFORE,
-    cleanRange.end - CLEAN_LENGTH_AFTER - length,
-  );
+  const start = drawItem(random, listCleanStarts(source, cleanRange, length));
   const isDeletion = random() < 0.5;
   const isReversed = random() < 0.5;
   const share = 0.3 + 0.4 * random();

@@ -1,10 +1,12 @@
 import { buildAlignmentBody } from '../../src/domain/alignmentReport/buildAlignmentBody';
 import { listHeadlines } from '../../src/domain/alignmentReport/listHeadlines';
-import { mergeCodes } from '../../src/domain/sequence/iupac';
+import { splitAlleles } from '../../src/domain/genotype/splitAlleles';
+import { areCodesCompatible, IUPAC_CODES, mergeCodes } from '../../src/domain/sequence/iupac';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { runTaskSync } from '../../src/domain/tasks/task';
 import { readCorpusJson, readCorpusSequence } from '../../test/corpus';
 import { listReadableCorpusPaths, loadCorpusTrace } from '../../test/corpusTraces';
+import { substituteBase } from '../../test/sequenceMutations';
 
 const WORKFLOWS = readCorpusJson('workflows.json');
 
@@ -38,6 +40,27 @@ test.each([
 ])('%s on %s has a heterozygous %s', (tracePath, referencePath, indel) => {
   const body = alignCorpusTrace(`traces/${tracePath}`, `traces/${referencePath}`);
   expect(listHeadlines(body)[0].title).toBe(`Heterozygous ${indel}`);
+});
+
+test("Indigo's second allele is compatible with the published one", async () => {
+  const { reads, reference, published } = WORKFLOWS.find(workflow => workflow.published?.altRow);
+  const { alleles } = await splitAlleles(
+    loadCorpusTrace(reads[0]).trace,
+    readCorpusSequence(reference),
+  );
+  const codeClasses = [...published.altRow.replaceAll('-', '')].map(
+    base => `[${IUPAC_CODES.filter(code => areCodesCompatible(code, base)).join('')}]`,
+  );
+  expect(alleles[1].sequence).toMatch(new RegExp(codeClasses.join('')));
+});
+
+test('the reference does not hide a substitution in the mixed stretch', async () => {
+  const { trace } = loadCorpusTrace('traces/sangerseqR/heterozygous.ab1');
+  const sequence = readCorpusSequence('traces/sangerseqR/exampleref.fasta');
+  for (let index = 270; index < 590; index += 9) {
+    const { alleles } = await splitAlleles(trace, substituteBase(sequence, index));
+    expect(alleles[0].alignment.diffs.map(({ refPos }) => refPos)).toContain(index + 1);
+  }
 });
 
 describe('BRCA1', () => {

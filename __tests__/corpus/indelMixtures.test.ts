@@ -1,24 +1,27 @@
 import { createRandom } from '../../src/domain/sample/random';
 import { getRangeLength } from '../../src/domain/sequence/indexRange';
 import { keptRange } from '../../src/domain/trimming/keptRange';
-import { listReadableCorpusPaths, loadCorpusTrace } from '../../test/corpusTraces';
+import { readCorpusJson } from '../../test/corpus';
+import { loadCorpusTrace } from '../../test/corpusTraces';
 import { drawIndelMixture } from '../../test/drawIndelMixture';
 import { judgeIndelMixture } from '../../test/judgeIndelMixture';
 import { getRunCount } from '../../test/propertyRuns';
 
 /** The thresholds were chosen on mixtures from these sources, so the figure excludes them. */
 const TUNING_SOURCE_PATTERN = /^traces\/(biopython|editr|sangeranalyseR|staden)\//;
-const ARTIFICIAL_SOURCE_PATTERN = /^traces\/(derived|sanger-viewer)\//;
+/** In these files the signal or the calls are not an instrument's own. */
+const EXCLUDED_TRAITS = ['derived', 'synthetic', 'hand-edited', 'damaged-but-readable'];
 const MINIMUM_CLEAN_LENGTH = 300;
 const MIXTURES_PER_TRACE = getRunCount(30, 300);
-const FIRST_SEED = 900_000_000;
+const FIRST_SEED = 950_000_000;
 const TIMEOUT_MS = 1_800_000;
 
 /** Lists the traces with a long stretch of about Q30 or better. */
 function listCleanSources() {
-  return listReadableCorpusPaths()
-    .filter(path => !TUNING_SOURCE_PATTERN.test(path) && !ARTIFICIAL_SOURCE_PATTERN.test(path))
-    .map(path => ({ path, ...loadCorpusTrace(path) }))
+  return readCorpusJson('manifest.json')
+    .filter(({ file, outcome }) => outcome === 'read' && !TUNING_SOURCE_PATTERN.test(file))
+    .filter(({ traits }) => !traits.some(trait => EXCLUDED_TRAITS.includes(trait)))
+    .map(({ file }) => ({ path: file, ...loadCorpusTrace(file) }))
     .filter(({ trace }) => trace.hasQualities && !trace.mixedStretch)
     .map(({ path, trace, channels }) => ({
       path,

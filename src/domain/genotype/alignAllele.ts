@@ -8,7 +8,9 @@ import type { Task } from '../tasks/task';
 import type { Allele } from './genotype';
 import { getIndelEnd, type AlleleModel } from './readTemplate';
 
-const CONTEXT_LENGTH = 5;
+const AMBIGUITY_RADIUS = 5;
+const DIFFERENCE_RADIUS = 20;
+const MAXIMUM_NEARBY_DIFFERENCE_COUNT = 3;
 
 /**
  * Aligns an allele like any read, so that its indel is placed by the same rules. Returns null
@@ -26,15 +28,26 @@ export function* alignAllele(
   if (readRange.start >= model.breakpoint || readRange.end <= getIndelEnd(model)) return null;
   const indels = model.shift === 0 ? [] : findIndels(listChanges(alignment), model);
   if (!indels) return null;
-  const isPositionCertain = indels.every(indel => hasUnambiguousReference(alignment, indel));
+  const isPositionCertain = indels.every(indel => hasPlainContext(alignment, indel));
   return { sequence, shift: model.shift, indels, isPositionCertain, alignment };
 }
 
-/** An ambiguity code in the reference scores alike on either side of a gap, and so can move it. */
-function hasUnambiguousReference(alignment: Alignment, indel: SequenceChange): boolean {
-  const start = Math.max(0, indel.column - CONTEXT_LENGTH);
-  const end = indel.column + indel.columnCount + CONTEXT_LENGTH;
-  return [...alignment.referenceRow.slice(start, end)].every(code => code === GAP || isBase(code));
+/**
+ * An ambiguity code in the reference scores alike on either side of a gap, and so can move it.
+ * Several differences near a gap suggest two events, which one gap describes only roughly.
+ */
+function hasPlainContext({ referenceRow, diffs }: Alignment, indel: SequenceChange): boolean {
+  const start = indel.column;
+  const end = start + indel.columnCount;
+  const nearbyDifferences = diffs.filter(({ column }) => {
+    const distance = Math.max(start - column, column - end + 1);
+    return distance > 0 && distance <= DIFFERENCE_RADIUS;
+  });
+  const context = referenceRow.slice(Math.max(0, start - AMBIGUITY_RADIUS), end + AMBIGUITY_RADIUS);
+  return (
+    nearbyDifferences.length <= MAXIMUM_NEARBY_DIFFERENCE_COUNT &&
+    [...context].every(code => code === GAP || isBase(code))
+  );
 }
 
 /** Takes gaps in order of distance from the breakpoint until they add up to the shift. */

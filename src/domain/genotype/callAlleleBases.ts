@@ -10,8 +10,8 @@ import {
 import { CHANNEL_COUNT } from './peakStatistics';
 import { getExpectedChannel, getIndelEnd, type ReadTemplate } from './readTemplate';
 
-/** The log odds by which the peaks must favour a base other than the reference's. */
-const SUBSTITUTION_PENALTY = 4;
+/** The log odds needed for a base other than the reference's. A higher value hides real variants. */
+const SUBSTITUTION_PENALTY = 1;
 /** A variant within this many bases after the indel is part of the same event, and so in phase. */
 const PHASED_LENGTH = 10;
 
