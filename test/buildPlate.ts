@@ -1,6 +1,6 @@
 import { formatWell } from '../src/domain/batches/wells';
 import { createRandom, drawSequence } from '../src/domain/sample/random';
-import { reverseComplement } from '../src/domain/sequence/iupac';
+import { complementCode, reverseComplement } from '../src/domain/sequence/iupac';
 import type { TestFile } from './testDevice';
 import { buildAbifBytes } from './traceBuilders';
 
@@ -10,6 +10,11 @@ const READ_LENGTH = 400;
 /** Each `seed` gives an unrelated template. */
 export function drawTemplate(seed: number): string {
   return drawSequence(createRandom(seed), TEMPLATE_LENGTH);
+}
+
+/** Substitutes every 14th base, which resembles the same gene of another species. */
+export function mutateTemplate(template: string): string {
+  return template.replace(/./g, (base, index) => (index % 14 === 7 ? complementCode(base) : base));
 }
 
 /** Returns the calls of two reads that overlap in the middle third of `template`. */

@@ -19,6 +19,8 @@ interface TestZipOptions {
   hasDataDescriptors?: boolean;
   isZip64?: boolean;
   comment?: string;
+  /** Entries with the same `bytes` object point to one copy, which keeps a large archive small. */
+  sharesEqualData?: boolean;
 }
 
 const PLACEHOLDER = 0xffffffff;
@@ -99,11 +101,15 @@ function encodeEndRecords(
 export function buildZip(entries: TestZipEntry[], options: TestZipOptions = {}): Uint8Array {
   const localRecords = [];
   const directoryHeaders = [];
+  const offsetByBytes = new Map<Uint8Array, number>();
   let offset = 0;
   for (const entry of entries) {
-    const { localRecord, directoryHeader } = encodeEntry(entry, offset, options);
-    localRecords.push(localRecord);
+    const sharedOffset = options.sharesEqualData ? offsetByBytes.get(entry.bytes) : undefined;
+    const { localRecord, directoryHeader } = encodeEntry(entry, sharedOffset ?? offset, options);
     directoryHeaders.push(directoryHeader);
+    if (sharedOffset !== undefined) continue;
+    offsetByBytes.set(entry.bytes, offset);
+    localRecords.push(localRecord);
     offset += localRecord.length;
   }
   const directory = Buffer.concat(directoryHeaders);

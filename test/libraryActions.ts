@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildRowPattern } from './buildRowPattern';
+import { buildZip } from './buildZip';
 import { pressButton, pressControl } from './renderApp';
 import type { TestFile } from './testDevice';
 
@@ -30,4 +31,18 @@ export async function selectTraces(names: string[]) {
   await pressButton('More');
   await pressButton(/^Select traces/);
   for (const name of names) await pressControl('checkbox', buildRowPattern(name));
+}
+
+/** Fails unless the list comes to show exactly the traces with `expectedNames`, in that order. */
+export function waitForTraceNames(expectedNames: string[]) {
+  return waitFor(() => {
+    const rows = screen.getAllByRole('button', { name: /, [\d,]+ bases, / });
+    expect(rows.map(row => row.props.accessibilityLabel.split(',')[0])).toEqual(expectedNames);
+  });
+}
+
+/** Imports `files` as plate7.zip and opens its batch. */
+export async function importBatch(device, files: TestFile[]) {
+  await importFiles(device, [{ name: 'plate7.zip', bytes: buildZip(files) }]);
+  await pressButton('Open batch');
 }

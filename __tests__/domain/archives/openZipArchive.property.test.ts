@@ -57,7 +57,8 @@ async function readArchive(bytes) {
   const archive = await openZipArchive({ byteLength: bytes.length, readBytes }, LIMITS).catch(
     recordRefusal,
   );
-  for (const { entry } of planZipImport(archive?.entries ?? []).reads) {
+  const { reads, ignoredEntries } = planZipImport(archive?.entries ?? []);
+  for (const entry of [...reads.map(read => read.entry), ...ignoredEntries]) {
     await archive
       .readEntry(entry)
       .then(content => texts.push(Buffer.from(content).toString()), recordRefusal);

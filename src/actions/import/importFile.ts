@@ -12,7 +12,7 @@ import { importReference } from '../references/importReference';
 import type { ImportContext } from './importContext';
 import { importZip } from './importZip';
 import { storeTrace } from './storeTrace';
-import { withSourceFile } from './withSourceFile';
+import { createSourceFile, withSourceFiles } from './withSourceFiles';
 
 /** Imports a trace, a zip or a reference. The content chooses which. */
 export async function importFile(
@@ -23,7 +23,8 @@ export async function importFile(
   const fileName = file.name;
   checkImportSize(fileName, file.byteLength ?? 0);
 
-  return withSourceFile(context, async sourceFile => {
+  const sourceFile = createSourceFile(context);
+  return withSourceFiles(context, [sourceFile], async () => {
     const { location } = sourceFile;
     await file.copyTo(location).catch(rethrowAsUnreadable);
     const byteLength = await files.getByteLength(location).catch(rethrowAsUnreadable);

@@ -1,5 +1,6 @@
 import type { FileLocation } from '../../device/fileSystem';
 import { openZipArchive, type ZipArchive } from '../../domain/archives/openZipArchive';
+import { BACKUP_MANIFEST_NAME } from '../../domain/backup/backupFormat';
 import type { Batch } from '../../domain/batches/batch';
 import { buildDisplayName } from '../../domain/batches/fileNames';
 import { PLATE_ZIP_LIMITS } from '../../domain/batches/importLimits';
@@ -19,9 +20,8 @@ import { formatInteger } from '../../domain/text/formatNumbers';
 import { describeError, UserError } from '../../domain/userError';
 import { importProgressed } from '../../state/importSlice';
 import type { ImportContext } from './importContext';
-import { importZipRead } from './importZipRead';
-
-const BACKUP_MANIFEST_NAME = 'dyeline-backup.json';
+import { importZipRead, type ZipContext } from './importZipRead';
+import { createSourceFile, withSourceFiles } from './withSourceFiles';
 
 interface ZipFile {
   fileName: string;
@@ -48,7 +48,7 @@ export async function importZip(
     name: buildDisplayName(fileName),
     createdAt: context.importedAt,
   };
-  const report = await importEntries(context, archive, batch);
+  const report = await importEntries({ ...context, archive, batch });
   if (
     report.unprocessedCount === 0 &&
     report.outcomes.every(({ status }) => status === 'skipped')
@@ -71,29 +71,32 @@ export async function importZip(
   }
 }
 
-async function importEntries(
-  context: ImportContext,
-  archive: ZipArchive,
-  batch: Batch,
-): Promise<ImportReport> {
-  const { reads, ignoredEntries } = planZipImport(archive.entries);
+async function importEntries(context: ZipContext): Promise<ImportReport> {
+  const { reads, ignoredEntries } = planZipImport(context.archive.entries);
   const outcomes = ignoredEntries.map(entry => createNonTraceOutcome(entry.name));
   const passCheckpoint = createCheckpoint(context);
+  // One transaction journals every path, which halves the number of commits.
+  const sourceFiles = reads.map(() => createSourceFile(context));
 
-  for (const [index, read] of reads.entries()) {
-    const fraction = index / reads.length;
-    const label = `Importing trace ${formatInteger(index + 1)} of ${formatInteger(reads.length)}`;
-    context.dispatch(importProgressed({ label, fraction }));
-    try {
-      await passCheckpoint(fraction);
-      outcomes.push(...(await importZipRead({ ...context, archive, batch }, read)));
-    } catch (error) {
-      const remainingCount = reads.length - index;
-      if (error instanceof TaskCancelledError) return createReport(outcomes, remainingCount);
-      return createReport([...outcomes, createFailure(read.entry.name, error)], remainingCount - 1);
+  return withSourceFiles(context, sourceFiles, async () => {
+    for (const [index, read] of reads.entries()) {
+      const fraction = index / reads.length;
+      const label = `Importing trace ${formatInteger(index + 1)} of ${formatInteger(reads.length)}`;
+      context.dispatch(importProgressed({ label, fraction }));
+      try {
+        await passCheckpoint(fraction);
+        outcomes.push(...(await importZipRead(context, read, sourceFiles[index])));
+      } catch (error) {
+        const remainingCount = reads.length - index;
+        if (error instanceof TaskCancelledError) return createReport(outcomes, remainingCount);
+        return createReport(
+          [...outcomes, createFailure(read.entry.name, error)],
+          remainingCount - 1,
+        );
+      }
     }
-  }
-  return createReport(outcomes);
+    return createReport(outcomes);
+  });
 }
 
 /** Logs each failure and the counts. Returns the batch, or null when no trace belongs to it. */

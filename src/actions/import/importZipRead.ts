@@ -14,34 +14,48 @@ import { TaskCancelledError } from '../../domain/tasks/task';
 import { StorageFullError, UserError } from '../../domain/userError';
 import type { ImportContext } from './importContext';
 import { storeTrace } from './storeTrace';
-import { withSourceFile } from './withSourceFile';
+import { createSourceFile, withSourceFiles, type SourceFile } from './withSourceFiles';
 
-interface ZipContext extends ImportContext {
+export interface ZipContext extends ImportContext {
   archive: ZipArchive;
   batch: Batch;
 }
 
-/** Returns one outcome for each entry of `read`. Rejects only when the whole import must stop. */
+interface EntryImport {
+  entry: ZipEntry;
+  name: string;
+  /** Already journalled. */
+  sourceFile: SourceFile;
+}
+
+/** Returns one outcome for each entry of a read. Rejects only when the whole import must stop. */
 export async function importZipRead(
   context: ZipContext,
   { entry, scfCopy, name }: PlannedRead,
+  sourceFile: SourceFile,
 ): Promise<ImportOutcome[]> {
-  const outcome = await tryImportEntry(context, entry, name);
+  const outcome = await tryImportEntry(context, { entry, name, sourceFile });
   if (!scfCopy) return [outcome];
-  if (outcome.status === 'failed') return [outcome, await tryImportEntry(context, scfCopy, name)];
-  return [
-    outcome,
-    { status: 'skipped', fileName: scfCopy.name, reason: 'The same read came as ABIF' },
-  ];
+  if (outcome.status !== 'failed') {
+    return [
+      outcome,
+      { status: 'skipped', fileName: scfCopy.name, reason: 'The same read came as ABIF' },
+    ];
+  }
+
+  const scfFile = createSourceFile(context);
+  const importScfCopy = () =>
+    tryImportEntry(context, { entry: scfCopy, name, sourceFile: scfFile });
+  return [outcome, await withSourceFiles(context, [scfFile], importScfCopy)];
 }
 
 async function tryImportEntry(
   context: ZipContext,
-  entry: ZipEntry,
-  name: string,
+  entryImport: EntryImport,
 ): Promise<ImportOutcome> {
+  const { entry } = entryImport;
   try {
-    return { ...(await importEntry(context, entry, name)), fileName: entry.name };
+    return { ...(await importEntry(context, entryImport)), fileName: entry.name };
   } catch (error) {
     if (stopsImport(error)) throw error;
     return isNonTraceEntry(entry, error)
@@ -52,8 +66,7 @@ async function tryImportEntry(
 
 async function importEntry(
   context: ZipContext,
-  entry: ZipEntry,
-  name: string,
+  { entry, name, sourceFile }: EntryImport,
 ): Promise<ImportOutcome> {
   const { archive, batch, files, signal } = context;
   if (/\.zip$/i.test(entry.name)) {
@@ -61,16 +74,9 @@ async function importEntry(
   }
   const bytes = await archive.readEntry(entry, { signal });
   const decoded = decodeTrace(bytes);
-  return withSourceFile(context, async sourceFile => {
-    await files.writeBytes(sourceFile.location, bytes);
-    return storeTrace(context, {
-      decoded,
-      sourceFile,
-      fileName: removeDirectory(entry.name),
-      name,
-      batch,
-    });
-  });
+  await files.writeBytes(sourceFile.location, bytes);
+  const fileName = removeDirectory(entry.name);
+  return storeTrace(context, { decoded, sourceFile, fileName, name, batch });
 }
 
 function stopsImport(error: unknown): boolean {

@@ -6,7 +6,7 @@ import { buildTraceRecord } from '../../domain/trace/buildTraceRecord';
 import { TRACE_FORMAT_LABELS, type DecodedTrace } from '../../domain/trace/decodedTrace';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
 import type { ImportContext } from './importContext';
-import type { SourceFile } from './withSourceFile';
+import type { SourceFile } from './withSourceFiles';
 
 interface NewTrace {
   decoded: DecodedTrace;

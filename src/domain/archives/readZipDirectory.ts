@@ -63,7 +63,8 @@ export async function readZipDirectory(
     headerOffset += headerLength;
   }
   // A damaged count would otherwise drop the remaining files silently.
-  if (headerOffset !== directory.length) throw createDirectoryError();
+  const hasUnlistedData = headerOffset !== directory.length || (entryCount === 0 && offset > 0);
+  if (hasUnlistedData) throw createDirectoryError();
   return entries.filter(entry => entry.byteLength > 0 || !entry.name.endsWith('/'));
 }
 

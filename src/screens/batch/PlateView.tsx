@@ -14,7 +14,7 @@ import {
 } from '../../domain/batches/plateMap';
 import { formatWell, type Well } from '../../domain/batches/wells';
 import type { VerdictKind } from '../../domain/verdicts/readVerdict';
-import { VerdictBadge } from '../library/traceList/VerdictBadge';
+import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
 import { useAppNavigation } from '../routes';
 import { PlateDrawing } from './PlateDrawing';
 import { computePlateGeometry, findNearestWell } from './plateGeometry';
@@ -79,7 +79,7 @@ export function PlateView({ plate, selectedVerdict }: PlateViewProps) {
             title={selectedTrace.name}
             isName
             subtitle={`${formatWell(tappedWell)} · ${selectedTrace.verdict.reason}`}
-            trailing={<VerdictBadge verdict={selectedTrace.verdict.kind} />}
+            badge={getVerdictBadge(selectedTrace.verdict.kind)}
             onPress={() => navigation.navigate('Trace', { traceId: selectedTrace.id })}
           />
         </>

@@ -1,13 +1,21 @@
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../components/theme/theme';
-import { TONES } from '../../components/theme/tones';
+import type { ColorRole } from '../../components/theme/tokens';
 import type { VerdictKind } from '../../domain/verdicts/readVerdict';
-import { TONE_BY_VERDICT } from '../library/traceList/verdictTones';
 import { buildCirclePath, buildSymbolPath, type Circle } from './verdictSymbols';
 
 const SYMBOL_RADIUS_PX = 10;
 const DIMMED_OPACITY = 0.2;
+
+/** Good wells are pale, so that the others stand out. */
+const COLORS_BY_VERDICT: Record<VerdictKind, { well: ColorRole; symbol: ColorRole }> = {
+  good: { well: 'successSoft', symbol: 'success' },
+  short: { well: 'mixedPeak', symbol: 'onMixedPeak' },
+  mixed: { well: 'mixedPeak', symbol: 'onMixedPeak' },
+  weak: { well: 'danger', symbol: 'card' },
+  noSignal: { well: 'danger', symbol: 'card' },
+};
 
 interface VerdictWellsProps {
   verdict: VerdictKind;
@@ -16,23 +24,19 @@ interface VerdictWellsProps {
   isDimmed?: boolean;
 }
 
-/** Draws all wells of one verdict as two paths. Good wells are pale, so that the others stand out. */
+/** Draws all wells of one verdict as two paths. */
 export function VerdictWells({ verdict, circles, isDimmed = false }: VerdictWellsProps) {
   const { colors } = useTheme();
   if (circles.length === 0) return null;
-  const { foreground, background } = TONES[TONE_BY_VERDICT[verdict]];
-  const isGood = verdict === 'good';
+  const { well, symbol } = COLORS_BY_VERDICT[verdict];
   return (
     <G opacity={isDimmed ? DIMMED_OPACITY : 1}>
-      <Path
-        d={circles.map(buildCirclePath).join('')}
-        fill={colors[isGood ? background : foreground]}
-      />
+      <Path d={circles.map(buildCirclePath).join('')} fill={colors[well]} />
       <Path
         d={circles.map(circle => buildSymbolPath(verdict, circle)).join('')}
         fill="none"
-        stroke={colors[isGood ? foreground : 'card']}
-        strokeWidth={circles[0].radius * (isGood ? 0.13 : 0.2)}
+        stroke={colors[symbol]}
+        strokeWidth={circles[0].radius * (verdict === 'good' ? 0.13 : 0.2)}
         strokeLinecap="round"
       />
     </G>

@@ -16,7 +16,7 @@ export function EmptyLibrary({ isImporting, onImport, onGenerateSampleData }: Em
     <EmptyState
       icon={AudioWaveform}
       title="No traces yet"
-      hint="Import .ab1 or .scf files, or the whole zip from your sequencing facility. They stay on this device."
+      hint="Import .ab1 or .scf files, or the whole zip from your sequencing facility."
     >
       <Button label="Import" icon={Plus} isBusy={isImporting} onPress={onImport} />
       <Button

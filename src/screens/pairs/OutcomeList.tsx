@@ -1,4 +1,3 @@
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { ListRow } from '../../components/ListRow';
@@ -24,6 +23,11 @@ const TONE_BY_STATUS: Record<Exclude<SampleStatus, 'merged'>, Tone> = {
   notMerged: 'danger',
   unusable: 'neutral',
 };
+
+function getStatusBadge(status: SampleStatus) {
+  if (status === 'merged') return undefined;
+  return { label: SAMPLE_STATUS_LABELS[status], tone: TONE_BY_STATUS[status] };
+}
 
 interface OutcomeListProps {
   outcomes: readonly SampleOutcome[];
@@ -57,14 +61,7 @@ export function OutcomeList({
           title={outcome.sample}
           isName
           subtitle={outcome.note}
-          trailing={
-            outcome.status !== 'merged' && (
-              <Badge
-                label={SAMPLE_STATUS_LABELS[outcome.status]}
-                tone={TONE_BY_STATUS[outcome.status]}
-              />
-            )
-          }
+          badge={getStatusBadge(outcome.status)}
           onPress={() => onOpen(outcome)}
         />
       )}

@@ -9,7 +9,7 @@ import { describeRefusal } from '../../domain/consensus/describeConsensus';
 import { isReadPair, type ReadPair } from '../../domain/pairing/pairCorrections';
 import type { SampleOutcome } from '../../domain/pairing/sampleOutcome';
 import type { TraceSummary } from '../../domain/trace/traceRecord';
-import { VerdictBadge } from '../library/traceList/VerdictBadge';
+import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
 import { useAppNavigation } from '../routes';
 
 interface OutcomeSheetProps {
@@ -36,7 +36,7 @@ export function OutcomeSheet({ control, onEdit, onMergeAnyway }: OutcomeSheetPro
             title={name}
             isName
             subtitle={verdict.reason}
-            trailing={<VerdictBadge verdict={verdict.kind} />}
+            badge={getVerdictBadge(verdict.kind)}
             onPress={closeThen(() => navigation.navigate('Trace', { traceId: id }))}
           />
         ))}

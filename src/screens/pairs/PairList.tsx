@@ -1,6 +1,5 @@
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import { memo } from 'react';
-import { Badge } from '../../components/Badge';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -42,7 +41,7 @@ export const PairList = memo(function PairList({
         title={item.name}
         isName
         subtitle="Tap to pick its mate"
-        trailing={<Badge label="Unpaired" tone="warning" />}
+        badge={{ label: 'Unpaired', tone: 'warning' }}
         onPress={() => onEdit(item)}
       />
     );

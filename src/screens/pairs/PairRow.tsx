@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Pressable, View } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { NameText } from '../../components/NameText';
 import { createThemedStyles } from '../../components/theme/theme';
@@ -9,7 +10,7 @@ import { SPACING } from '../../components/theme/tokens';
 import { READ_ROLES } from '../../domain/consensus/consensus';
 import type { ReadPair } from '../../domain/pairing/pairCorrections';
 import { VERDICT_LABELS } from '../../domain/verdicts/readVerdict';
-import { VerdictBadge } from '../library/traceList/VerdictBadge';
+import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
 
 const ICON_BY_ROLE = { forward: ArrowRight, reverse: ArrowLeft };
 
@@ -32,7 +33,7 @@ export function PairRow({ pair, onPress }: { pair: ReadPair; onPress: () => void
             <Icon icon={ICON_BY_ROLE[role]} size={14} />
             <NameText name={pair[role].name} variant="caption" color="muted" />
             {pair[role].verdict.kind !== 'good' && (
-              <VerdictBadge verdict={pair[role].verdict.kind} />
+              <Badge {...getVerdictBadge(pair[role].verdict.kind)} />
             )}
           </View>
         ))}

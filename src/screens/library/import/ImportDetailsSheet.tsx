@@ -38,15 +38,15 @@ export function ImportDetailsSheet({ control, report, onOpenRecord }: ImportDeta
   }
 
   function renderRow(outcome: ImportOutcome) {
-    const badge = <Badge {...BADGE_BY_STATUS[outcome.status]} />;
+    const badge = BADGE_BY_STATUS[outcome.status];
     if ('record' in outcome) {
       const { record } = outcome;
       return (
         <ListRow
-          title={outcome.fileName}
+          title={record.name}
           isName
-          subtitle={`In your ${record.kind === 'trace' ? 'library' : 'references'} as ${record.name}`}
-          trailing={badge}
+          subtitle={outcome.fileName}
+          badge={badge}
           onPress={() => openRecord(record)}
         />
       );
@@ -59,7 +59,7 @@ export function ImportDetailsSheet({ control, report, onOpenRecord }: ImportDeta
             {outcome.status === 'failed' ? formatFailure(outcome.error) : outcome.reason}
           </Text>
         </View>
-        {badge}
+        <Badge {...badge} />
       </View>
     );
   }

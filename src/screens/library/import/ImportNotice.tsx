@@ -101,7 +101,7 @@ function describeRefusal(outcome: ImportOutcome | null): Headline | null {
     };
   }
   if (outcome?.status === 'duplicate') {
-    const detail = `${outcome.fileName} was imported before, as ${outcome.record.name}.`;
+    const detail = `${outcome.fileName} was imported before.`;
     return { tone: 'accent', title: 'Already in your library', detail };
   }
   return null;

@@ -22,19 +22,25 @@ interface TraceRowProps {
   onLongPress: () => void;
 }
 
+/** `value` is emphasised. */
 type Figure = [prefix: string, value: string, suffix: string];
 
-function listFigures(trace: TraceSummary): Figure[] {
-  const lengths: Figure[] = [
-    ['', formatInteger(trace.baseCount), trace.baseCount === 1 ? ' base' : ' bases'],
-    ['', formatInteger(trace.keptLength), ' kept'],
-  ];
-  if (!trace.hasQualities) return [...lengths, ['no quality values', '', '']];
-  if (trace.keptLength === 0) return lengths;
+function listFigures({
+  baseCount,
+  keptLength,
+  hasQualities,
+  meanQ,
+  q20Count,
+}: TraceSummary): Figure[] {
+  const length: Figure = ['', formatInteger(baseCount), baseCount === 1 ? ' base' : ' bases'];
+  if (keptLength === 0) return [length, ['', 'no usable sequence', '']];
+  const kept: Figure = ['', formatInteger(keptLength), ' kept'];
+  if (!hasQualities) return [length, kept, ['no quality values', '', '']];
   return [
-    ...lengths,
-    ['mean ', `Q${Math.round(trace.meanQ)}`, ''],
-    ['', formatInteger(trace.q20Count), ' ≥Q20'],
+    length,
+    kept,
+    ['mean ', `Q${Math.round(meanQ)}`, ''],
+    ['', formatInteger(q20Count), ' ≥Q20'],
   ];
 }
 

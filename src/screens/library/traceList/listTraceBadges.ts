@@ -2,8 +2,7 @@ import type { Tone } from '../../../components/theme/tones';
 import { formatCount } from '../../../domain/text/formatNumbers';
 import { formatReadPosition } from '../../../domain/trace/readPosition';
 import type { TraceSummary } from '../../../domain/trace/traceRecord';
-import { VERDICT_LABELS } from '../../../domain/verdicts/readVerdict';
-import { TONE_BY_VERDICT } from './verdictTones';
+import { getVerdictBadge } from './getVerdictBadge';
 
 interface TraceBadge {
   label: string;
@@ -15,10 +14,7 @@ export function listTraceBadges(trace: TraceSummary): TraceBadge[] {
   const { mixedStretch, verdict } = trace;
   const badges: TraceBadge[] = [];
   const isVerdictRedundant = verdict.kind === 'mixed' && mixedStretch !== null;
-  if (verdict.kind !== 'good' && !isVerdictRedundant) {
-    badges.push({ label: VERDICT_LABELS[verdict.kind], tone: TONE_BY_VERDICT[verdict.kind] });
-  }
-  if (trace.keptLength === 0) badges.push({ label: 'No usable sequence', tone: 'neutral' });
+  if (verdict.kind !== 'good' && !isVerdictRedundant) badges.push(getVerdictBadge(verdict.kind));
   if (mixedStretch) {
     const position = formatReadPosition({ baseIndex: mixedStretch.start, insertionOffset: 0 });
     badges.push({ label: `Mixed from ${position}`, tone: 'warning' });
