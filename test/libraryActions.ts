@@ -33,10 +33,16 @@ export async function selectTraces(names: string[]) {
   for (const name of names) await pressControl('checkbox', buildRowPattern(name));
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
+function getListIndex(element): number {
+  return element.props.index ?? getListIndex(element.parent);
+}
+
 /** Fails unless the list comes to show exactly the traces with `expectedNames`, in that order. */
 export function waitForTraceNames(expectedNames: string[]) {
   return waitFor(() => {
     const rows = screen.getAllByRole('button', { name: /, [\d,]+ bases, / });
+    rows.sort((first, second) => getListIndex(first) - getListIndex(second));
     expect(rows.map(row => row.props.accessibilityLabel.split(',')[0])).toEqual(expectedNames);
   });
 }

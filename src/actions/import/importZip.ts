@@ -1,5 +1,5 @@
 import type { FileLocation } from '../../device/fileSystem';
-import { openZipArchive, type ZipArchive } from '../../domain/archives/openZipArchive';
+import { openZipArchive } from '../../domain/archives/openZipArchive';
 import { BACKUP_MANIFEST_NAME } from '../../domain/backup/backupFormat';
 import type { Batch } from '../../domain/batches/batch';
 import { buildDisplayName } from '../../domain/batches/fileNames';

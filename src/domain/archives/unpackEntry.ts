@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as updateCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 import type { Task } from '../tasks/task';
 import { ZipError, type ZipEntry } from './zipFormat';
 
@@ -28,9 +29,9 @@ export function* unpackEntry(
 ): Task<Uint8Array> {
   const decodeChunk: ChunkDecoder =
     entry.compressionMethod === DEFLATE_METHOD ? createInflater() : chunk => chunk;
-  const checksum = createChecksumStream();
   const content = new Uint8Array(entry.byteLength);
   let contentLength = 0;
+  let checksum = 0;
   let bufferedInputLength = 0;
 
   for (let offset = 0; offset < compressedBytes.length; offset += INPUT_CHUNK_LENGTH) {
@@ -45,13 +46,11 @@ export function* unpackEntry(
     if (contentLength + output.length > content.length) throw createEntryError();
     content.set(output, contentLength);
     contentLength += output.length;
-    checksum.push(output);
+    checksum = updateCrc32(output, checksum);
     yield end / compressedBytes.length;
   }
 
-  checksum.push(new Uint8Array(0), true);
-  if (contentLength < content.length || checksum.crc >>> 0 !== entry.crc32)
-    throw createEntryError();
+  if (contentLength < content.length || checksum >>> 0 !== entry.crc32) throw createEntryError();
   return content;
 }
 
@@ -67,11 +66,4 @@ function createInflater(): ChunkDecoder {
     }
     return output;
   };
-}
-
-/** fflate exposes its CRC-32 only as the `crc` of a zip input stream, set by the final push. */
-function createChecksumStream(): ZipPassThrough {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  return stream;
 }

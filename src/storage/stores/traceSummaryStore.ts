@@ -22,6 +22,7 @@ export interface TraceSummaryStore {
   findDuplicate(fileName: string, sha256: string): Promise<TraceSummary | null>;
 }
 
+/** Each order has an index that ends with `search_key`, so a search reads only matching rows. */
 const ORDER_BY_SORT: Record<TraceSort, string> = {
   date: 'imported_at DESC, sort_key',
   name: 'sort_key',
@@ -40,7 +41,7 @@ function buildFilterClause({ searchText, batchId, verdict, ids }: TraceFilter) {
 function buildListClauses(filter: TraceFilter, sort: TraceSort) {
   const where = buildFilterClause(filter);
   return {
-    sql: `${where.sql} ORDER BY ${ORDER_BY_SORT[sort]}, rowid`,
+    sql: `${where.sql} ORDER BY ${ORDER_BY_SORT[sort]}, search_key, rowid`,
     parameters: where.parameters,
   };
 }
