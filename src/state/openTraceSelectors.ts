@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findMixedPeaks } from '../domain/mixedPeaks/findMixedPeaks';
 import { listReviewItems } from '../domain/proofreading/listReviewItems';
-import { buildTraceRead } from '../domain/trace/traceRead';
 import {
   selectMeasuredTrace,
   selectOpenTrace,
@@ -15,12 +14,6 @@ import type { RootState } from './store';
 export const selectFlags = createSelector(
   [selectMeasuredTrace, (state: RootState) => selectSettings(state).mixedPeakShare],
   (measured, share) => (measured ? findMixedPeaks(measured, share) : []),
-);
-
-/** The trimmed and edited read, in the file's orientation. */
-export const selectKeptRead = createSelector(
-  [selectOpenTrace, selectFlags],
-  (trace, flags) => trace && buildTraceRead(trace, trace.keptRange, flags),
 );
 
 export const selectReviewItems = createSelector([selectOpenTrace, selectFlags], (trace, flags) =>

@@ -1,7 +1,7 @@
 import { CHANNEL_PALETTES } from '../chromatogram/channelPalettes';
 import { renderChromatogramSvg } from '../chromatogram/renderChromatogramSvg';
 import type { MixedPeak } from '../mixedPeaks/mixedPeak';
-import { getRangeLength, type IndexRange } from '../sequence/indexRange';
+import { containsIndex, getRangeLength, type IndexRange } from '../sequence/indexRange';
 import { BASES } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import type { Settings } from '../settings/settings';
@@ -56,6 +56,8 @@ function renderRow(content: ChromatogramContent, range: IndexRange): Html {
   const svgMarkup = renderChromatogramSvg({
     ...content,
     range,
+    // A neighbouring base's marker would reach over the row's edge.
+    flags: content.flags.filter(flag => containsIndex(range, flag.position)),
     widthPx: baseCount * BASE_WIDTH_PX,
     heightPx: ROW_HEIGHT_PX,
   });

@@ -34,7 +34,8 @@ h1 { margin-top: 12px; font-size: 22px; line-height: 1.25; }
 h2 { margin: 18px 0 6px; font-size: 14px; break-after: avoid; }
 /* WebKit ignores break-after. This moves a heading that has too little room below it. */
 h2::after { content: ""; display: block; height: 48px; margin-bottom: -48px; }
-p, pre, figure, table, dl, .callout { margin-bottom: 6px; }
+p, figure, table, dl, .callout { margin-bottom: 6px; }
+figcaption { padding-top: 6px; }
 .caption, figcaption, footer { font-size: 10.5px; }
 footer { margin-top: 18px; padding-top: 6px; border-top: 1px solid #E2E5EE; }
 
@@ -46,13 +47,12 @@ footer { margin-top: 18px; padding-top: 6px; border-top: 1px solid #E2E5EE; }
 .stats > div { flex: auto; display: flex; flex-direction: column-reverse; }
 .stats dd { font-size: 17px; font-weight: 600; }
 .facts > div { display: flex; padding: 2px 0; border-bottom: 1px solid #E2E5EE; }
-.facts dt { flex: 0 0 130px; }
-.columns dt { flex-basis: 90px; }
+.facts dt { flex: 0 0 120px; padding-right: 8px; }
 
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 2px 12px 2px 0; border-bottom: 1px solid #E2E5EE; vertical-align: baseline; }
 th { font-size: 10.5px; font-weight: 500; text-align: left; white-space: nowrap; }
-pre { white-space: pre-wrap; }
+pre { margin-bottom: 14px; white-space: pre-wrap; }
 figure svg { display: block; width: 100%; height: auto; }
 .sequence span { display: inline-block; width: 10ch; padding-right: 2ch; text-align: right; }
 `;

@@ -117,13 +117,12 @@ export function orientTraceRead(read: TraceRead, orientation: Orientation): Trac
     hasQualities: read.hasQualities,
     effectiveQuals: read.effectiveQuals.slice().reverse(),
     origins: read.origins
-      .map(origin => (origin.flag ? { ...origin, flag: orientFlag(origin.flag, 'rev') } : origin))
+      .map(origin => (origin.flag ? { ...origin, flag: complementFlag(origin.flag) } : origin))
       .reverse(),
   };
 }
 
-export function orientFlag(flag: MixedPeak, orientation: Orientation): MixedPeak {
-  if (orientation === 'fwd') return flag;
+function complementFlag(flag: MixedPeak): MixedPeak {
   return {
     ...flag,
     primary: complementCode(flag.primary),
