@@ -36,7 +36,7 @@ const EXTENDS_INSERTION = 8;
 
 type Mode = 'local' | 'overlap';
 
-export interface OracleAlignment {
+interface OracleAlignment {
   score: number;
   readStart: number;
   readEnd: number;

@@ -2,7 +2,7 @@ import { GAP } from '../sequence/iupac';
 import type { Alignment } from './alignment';
 
 /** Null stands for a gap. */
-export interface AlignmentColumn {
+interface AlignmentColumn {
   /** In the reference's own coordinates: it returns to 0 at the origin. */
   referenceIndex: number | null;
   /** In the read as given: it counts down when the orientation is 'rev'. */

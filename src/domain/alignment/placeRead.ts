@@ -55,6 +55,7 @@ function* placeOnTopology(
 
   const strandBases = strands[path.strandIndex];
   const chainTask = chainSegments(strandBases, reference, shiftPath(path, 0, rotation));
+  const segments = yield* scaleProgress(chainTask, 1, 1);
   return {
     read,
     orientation: path.strandIndex === 0 ? 'fwd' : 'rev',
@@ -62,6 +63,7 @@ function* placeOnTopology(
     referenceSequence: sequence,
     isCircular: circular,
     score: path.score,
-    ...(yield* scaleProgress(chainTask, 1, 1)),
+    totalScore: segments.reduce((sum, segment) => sum + segment.score, 0),
+    segments,
   };
 }

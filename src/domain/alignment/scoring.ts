@@ -6,8 +6,8 @@ export const AMBIGUOUS_SCORE = 0;
 export const GAP_OPEN_SCORE = -5;
 export const GAP_EXTEND_SCORE = -2;
 
-export const MINIMUM_ALIGNMENT_SCORE = 20;
-export const MAXIMUM_E_VALUE = 1e-6;
+const MINIMUM_ALIGNMENT_SCORE = 20;
+const MAXIMUM_E_VALUE = 1e-6;
 
 /** Eight matches. Unrelated bases add this much to the end of a path less than once in 10,000. */
 export const SIGNIFICANT_EXTENSION_SCORE = 16;

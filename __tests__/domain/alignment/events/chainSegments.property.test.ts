@@ -147,6 +147,20 @@ describe('large events', () => {
     }
   });
 
+  it.each([
+    ['longer', 30],
+    ['shorter', 2050],
+  ])('ignores a piece of the %s flank that recurs in a wrong insert', (_, pieceStart) => {
+    const random = createRandom(0);
+    const reference = drawSequence(random, 3000);
+    const piece = reference.slice(pieceStart, pieceStart + 30);
+    const insert = drawSequence(random, 35) + piece + drawSequence(random, 150);
+    const bases = reference.slice(0, 400) + insert + reference.slice(2000, 2100);
+    expect(listChanges(alignBySeed(bases, reference, 0).alignment)).toMatchObject([
+      { type: 'replacement', refPos: expect.closeTo(401, -1) },
+    ]);
+  });
+
   it('reports two deletions and a substitution between them', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);

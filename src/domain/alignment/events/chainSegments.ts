@@ -1,30 +1,18 @@
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { getBaseMask } from '../../sequence/iupac';
 import type { Task } from '../../tasks/task';
-import { shiftPath, type AlignmentPath, type ScoredPath } from '../alignmentPath';
+import { shiftPath, type ScoredPath } from '../alignmentPath';
 import { PAIR_SCORES } from '../baseMasks';
 import { wrapIndex } from '../circularRanges';
 import type { PreparedReference } from '../prepareReference';
 import { computeSignificantScore, MATCH_SCORE } from '../scoring';
 import { findSeededPath } from '../search/findBestPath';
+import { isPlausibleJunction } from './isPlausibleJunction';
 import { joinSegments } from './joinSegments';
 import { trimWeakEnd, type PairScorer } from './trimWeakEnd';
 
 /** Bounds the work on a read made of many copies of a short repeat. */
 const MAXIMUM_SEARCH_DEPTH = 4;
-
-/**
- * On a circle, a read across a long duplication also fits the deletion of everything else. That
- * reading is refused when it leaves under half of the circle and fewer bases than any plasmid has.
- */
-const MINIMUM_PLASMID_LENGTH = 1000;
-
-interface SegmentChain {
-  /** See `PlacedRead.segments`. */
-  segments: AlignmentPath[];
-  /** The sum of the segments' local scores. */
-  totalScore: number;
-}
 
 /** A rectangle of the score matrix. On a circle `referenceRange` may lie outside the sequence. */
 interface Region {
@@ -41,7 +29,7 @@ export function chainSegments(
   strandBases: string,
   reference: PreparedReference,
   path: ScoredPath,
-): Task<SegmentChain> {
+): Task<ScoredPath[]> {
   const { length } = reference.sequence;
   const referenceRange = reference.circular
     ? { start: path.referenceEnd - length, end: path.referenceStart + length }
@@ -62,7 +50,7 @@ export function chainSegments(
  * Each side's region includes the weak end of `path`, which may belong to that side, and the
  * reference bases of `path`, which a duplication covers again.
  */
-function* chainAround(path: ScoredPath, region: Region): Task<SegmentChain> {
+function* chainAround(path: ScoredPath, region: Region): Task<ScoredPath[]> {
   const { readRange, referenceRange, scorePair } = region;
   const before = yield* searchRegion({
     ...region,
@@ -75,49 +63,50 @@ function* chainAround(path: ScoredPath, region: Region): Task<SegmentChain> {
     referenceRange: { start: path.referenceStart, end: referenceRange.end },
   });
 
-  let chain: SegmentChain = { segments: [path], totalScore: path.score };
-  if (before) chain = joinChains(before, chain, region) ?? chain;
-  yield 1;
-  if (after) chain = joinChains(chain, after, region) ?? chain;
+  // A neighbour that cannot be joined is dropped, and the next one is tried.
+  const chain = [path];
+  for (let index = before.length - 1; index >= 0; index--) {
+    yield 1;
+    const joined = joinPair(before[index], path, region);
+    if (!joined) continue;
+    chain.splice(0, 1, ...before.slice(0, index), ...joined);
+    break;
+  }
+  for (let index = 0; index < after.length; index++) {
+    yield 1;
+    const joined = joinPair(chain[chain.length - 1], after[index], region);
+    if (!joined) continue;
+    chain.splice(-1, 1, ...joined, ...after.slice(index + 1));
+    break;
+  }
   return chain;
 }
 
-function* searchRegion(region: Region): Task<SegmentChain | null> {
+function* searchRegion(region: Region): Task<ScoredPath[]> {
   const { reference, readRange, referenceRange, depth } = region;
   const bases = region.strandBases.slice(readRange.start, readRange.end);
   const minimumScore = computeSignificantScore(bases.length, reference.sequence.length);
-  if (depth === MAXIMUM_SEARCH_DEPTH || bases.length * MATCH_SCORE < minimumScore) return null;
+  if (depth === MAXIMUM_SEARCH_DEPTH || bases.length * MATCH_SCORE < minimumScore) return [];
 
   const start = toIndexedPosition(reference, referenceRange.start);
   const range = { start, end: start + getRangeLength(referenceRange) };
   const target = { mode: 'local', index: reference.wordIndex, range } as const;
   const path = yield* findSeededPath(bases, target, minimumScore);
-  if (!path) return null;
+  if (!path) return [];
   const shiftedPath = shiftPath(path, readRange.start, referenceRange.start - start);
   return yield* chainAround(shiftedPath, { ...region, depth: depth + 1 });
 }
 
-function joinChains(
-  first: SegmentChain,
-  second: SegmentChain,
-  { reference, scorePair }: Region,
-): SegmentChain | null {
-  const left = first.segments[first.segments.length - 1];
-  const junction = joinSegments({ left, right: second.segments[0] }, scorePair);
+/** Each segment keeps the score that it had before its end was adjusted. */
+function joinPair(left: ScoredPath, right: ScoredPath, region: Region): ScoredPath[] | null {
+  const { strandBases, reference, scorePair } = region;
+  if (!isPlausibleJunction({ left, right }, strandBases.length, reference)) return null;
+  const junction = joinSegments({ left, right }, scorePair);
   if (!junction) return null;
-
-  const { length } = reference.sequence;
-  const keptLength = length - (junction.right.referenceStart - junction.left.referenceEnd);
-  if (reference.circular && keptLength < Math.min(length / 2, MINIMUM_PLASMID_LENGTH)) return null;
-  return {
-    segments: [
-      ...first.segments.slice(0, -1),
-      junction.left,
-      junction.right,
-      ...second.segments.slice(1),
-    ],
-    totalScore: first.totalScore + second.totalScore,
-  };
+  return [
+    { ...junction.left, score: left.score },
+    { ...junction.right, score: right.score },
+  ];
 }
 
 function createPairScorer(strandBases: string, reference: PreparedReference): PairScorer {

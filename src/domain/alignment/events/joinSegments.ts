@@ -7,7 +7,7 @@ import { trimWeakEnd, type PairScorer } from './trimWeakEnd';
 const MAXIMUM_JUNCTION_LOSS = 2 * (MATCH_SCORE - MISMATCH_SCORE);
 
 /** Two segments that follow each other on the read. */
-interface Junction {
+export interface Junction {
   left: AlignmentPath;
   right: AlignmentPath;
 }

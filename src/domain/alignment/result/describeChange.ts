@@ -5,7 +5,7 @@ import { wrapIndex } from '../circularRanges';
 import { toReadIndex, toReadRange, type PlacedRead } from './placedRead';
 
 /** A change's first column, and the number of bases of each sequence before it. */
-export interface ChangeStart {
+interface ChangeStart {
   column: number;
   strandIndex: number;
   referenceIndex: number;

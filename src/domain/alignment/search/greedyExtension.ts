@@ -9,7 +9,7 @@ const SHORT_SHIFTS = [1, -1, 2, -2, 3, -3];
 /** When gaps are compared, none counts as worse than this, or a long one would never be taken. */
 const LOWEST_COMPARED_GAP_SCORE = scoreGap(6);
 
-export interface Extension {
+interface Extension {
   readMasks: Uint8Array;
   target: SearchTarget;
   /** Diagonals with seed hits, which the path may move to by a gap of any length. */
