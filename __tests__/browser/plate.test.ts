@@ -13,6 +13,9 @@ import { buildZip } from '../../test/buildZip';
 /** Choosing the file happens outside the page. */
 const FILE_CHOOSER_TAP_COUNT = 1;
 
+/** Chromium sends no click for a tap that closely follows a swipe. */
+const FLING_DURATION_MS = 1000;
+
 const openPage = setUpBrowser();
 
 function importZip(page, files) {
@@ -31,6 +34,7 @@ async function openWithSwipedRow() {
   await row.tap({ trial: true });
   const { x, y, width } = await row.boundingBox();
   await dragHorizontally(page, { x: x + width - 20, y: y + 30 }, -180);
+  await page.waitForTimeout(FLING_DURATION_MS);
   return page;
 }
 

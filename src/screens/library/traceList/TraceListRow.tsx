@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import type { TraceSummary } from '../../../domain/trace/traceRecord';
 import { SwipeableRow } from './SwipeableRow';
 import { TraceRow } from './TraceRow';
@@ -30,21 +30,18 @@ export const TraceListRow = memo(function TraceListRow({
   handlers,
 }: TraceListRowProps) {
   const isSelecting = isSelected !== undefined;
-  // A new callback would make Swipeable rebuild its gestures, even in the middle of a swipe.
-  const revealActions = useCallback(() => handlers.revealActions(trace.id), [handlers, trace.id]);
-  const concealActions = useCallback(() => handlers.concealActions(trace.id), [handlers, trace.id]);
 
   function pressRow() {
     if (isSelecting) handlers.toggleSelection(trace.id);
-    else handlers.openTrace(trace.id);
+    else if (!isRevealed) handlers.openTrace(trace.id);
   }
 
   return (
     <SwipeableRow
       isEnabled={!isSelecting}
       isRevealed={isRevealed}
-      onReveal={revealActions}
-      onConceal={concealActions}
+      onReveal={() => handlers.revealActions(trace.id)}
+      onConceal={() => handlers.concealActions(trace.id)}
       onRename={() => handlers.requestRename(trace)}
       onDelete={() => handlers.requestDelete(trace)}
     >
@@ -53,7 +50,7 @@ export const TraceListRow = memo(function TraceListRow({
         subtitle={subtitle}
         isSelected={isSelected}
         onPress={pressRow}
-        onLongPress={() => handlers.toggleSelection(trace.id)}
+        onLongPress={isRevealed ? undefined : () => handlers.toggleSelection(trace.id)}
       />
     </SwipeableRow>
   );

@@ -19,7 +19,7 @@ interface TraceRowProps {
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onPress: () => void;
-  onLongPress: () => void;
+  onLongPress: (() => void) | undefined;
 }
 
 /** `value` is emphasised. */
