@@ -56,7 +56,9 @@ export function ExportSheet(props: ExportSheetProps) {
       control={control}
       title="Export"
       actions={
-        isRunning && <ActivityIndicator aria-label="Preparing the file" color={colors.accent} />
+        isRunning && (
+          <ActivityIndicator accessibilityLabel="Preparing the file" color={colors.accent} />
+        )
       }
       footer={error && <ErrorNotice error={error} />}
     >
