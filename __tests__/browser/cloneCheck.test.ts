@@ -34,7 +34,7 @@ function openPearlCheck(sampleNumbers, pageOptions = {}) {
 
 async function openPearlStack(pageOptions = {}) {
   const page = await openPearlCheck([1, 6], pageOptions);
-  await tapButton(page, /^T→A at 2,325/);
+  await tapButton(page, /^2,325 T→A/);
   await findControl(page, 'img', 'Peaks of sample_6').locator('svg').first().waitFor();
   return page;
 }
@@ -44,13 +44,13 @@ const readButtonName = (page, name) =>
 
 test('the nine Pearl reads show T→A at 2,325 and their uncovered ranges', async () => {
   const page = await openPearlCheck([1, 2, 3, 4, 5, 6, 7, 8, 9]);
-  expect(await readButtonName(page, /^T→A at 2,325/)).toMatch(
+  expect(await readButtonName(page, /^2,325 T→A/)).toMatch(
     /Differs, Supported by sample_\d, sample_\d/,
   );
   expect(await page.getByRole('alert').filter({ hasText: 'Differs' }).innerText()).toMatch(
     /Not covered: 1–1,\d{3}; 4,\d{3}–6,594/,
   );
-  await tapControl(page, 'radio', 'Coverage');
+  await tapControl(page, 'radio', 'Gaps');
   expect(await readButtonName(page, /not covered$/)).toMatch(/^1–1,\d{3}, /);
 });
 
@@ -100,14 +100,14 @@ test('the stack draws a few tiles, none wider than a small phone', async () => {
 
 test('an edit made from the stack outdates the check until it is run again', async () => {
   const page = await openPearlStack();
-  await tapButton(page, /^Open sample_1 in trace, Forward, base 124/);
+  await tapButton(page, 'sample_1, Forward, base 124, open in trace');
   for (const name of ['Edit base 124', 'Change to T', 'Close']) await tapButton(page, name);
   await waitUntilSheetCloses(page);
   await tapButton(page, 'Back');
   await waitForText(page, /^This read has changed/);
   await tapButton(page, 'Back');
   await tapButton(page, 'Run again');
-  expect(await readButtonName(page, /^T→A at 2,325, Reads disagree/)).toContain(
+  expect(await readButtonName(page, /^2,325 T→A, Reads disagree/)).toContain(
     'Contradicted by sample_1',
   );
 });

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
 import { drawCheckMap, getMapViewRange, MAP_LEGEND } from '../../domain/cloneCheck/drawCheckMap';
-import { snapToFinding } from '../../domain/cloneCheck/findingIndexes';
+import { snapToFinding } from '../../domain/cloneCheck/findingOrder';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { toReferenceIndex } from '../../domain/reference/map/linearScale';
 import { getRangeLength } from '../../domain/sequence/indexRange';

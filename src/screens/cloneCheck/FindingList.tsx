@@ -9,6 +9,7 @@ import type {
   CheckedRead,
   MergedDifference,
 } from '../../domain/cloneCheck/cloneCheck';
+import { sortBySeverity } from '../../domain/cloneCheck/findingOrder';
 import type { Judgement } from '../../domain/cloneCheck/judgeClone';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { ESTIMATED_QUALITY_NOTE } from '../../domain/cloneCheck/text/describeRead';
@@ -19,7 +20,7 @@ import { DifferenceRow, FlagRow, MixedSiteRow, ReadRow, UncoveredRow } from './f
 const TABS = [
   { value: 'differences', label: 'Differences' },
   { value: 'mixed', label: 'Mixed' },
-  { value: 'uncovered', label: 'Coverage' },
+  { value: 'uncovered', label: 'Gaps' },
   { value: 'reads', label: 'Reads' },
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
@@ -55,7 +56,7 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
   const siteIndexes = new Set(mixedSites.map(site => site.referenceIndex));
   const loneFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
   const findingsByTab: Record<Tab, readonly Finding[]> = {
-    differences: areMiscallsShown ? differences : credibleDifferences,
+    differences: sortBySeverity(areMiscallsShown ? differences : credibleDifferences),
     mixed: [...loneFlagIndexes, ...mixedSites],
     uncovered: uncoveredRanges,
     reads,

@@ -5,7 +5,7 @@ import { formatDate } from '../../domain/text/formatDates';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppNavigation } from '../routes';
 import { BadgeRow } from './BadgeRow';
-import { getVerdictBadge } from './verdictTones';
+import { getVerdictBadge } from './verdictBadge';
 
 export type SavedCheck = ResultListItem<CloneCheckSummary>;
 

@@ -12,7 +12,7 @@ import { describeFeature, describeReference } from '../../domain/reference/descr
 import { isOutOfDate } from '../../domain/results/savedResult';
 import { useAppDispatch } from '../../state/hooks';
 import { BadgeRow } from './BadgeRow';
-import { getVerdictBadge } from './verdictTones';
+import { getVerdictBadge } from './verdictBadge';
 
 const WHOLE_REFERENCE_LABEL = 'Whole reference';
 

@@ -10,7 +10,7 @@ import {
 } from '../../domain/cloneCheck/text/describeVerdict';
 import { formatList } from '../../domain/text/formatList';
 import { useAppDispatch } from '../../state/hooks';
-import { VERDICT_TONES } from './verdictTones';
+import { VERDICT_TONES } from './verdictBadge';
 
 const MAXIMUM_NAME_COUNT = 3;
 

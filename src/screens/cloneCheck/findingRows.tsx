@@ -9,7 +9,6 @@ import { getNamedRead, type JudgedCheck } from '../../domain/cloneCheck/judgedCh
 import {
   describeCalls,
   describeVariant,
-  describeWithPosition,
   DIFFERENCE_STATUS_LABELS,
   formatVariantPosition,
   listSiteReadNames,
@@ -62,9 +61,11 @@ export function DifferenceRow({
 }) {
   const openStack = useOpenStack(check);
   const { sequence } = check.reference;
+  const position = formatVariantPosition(difference, sequence);
+  const description = describeVariant(difference, sequence);
   return (
     <BadgeRow
-      title={describeWithPosition(difference, sequence)}
+      title={`${position} ${description}`}
       badge={{
         label: DIFFERENCE_STATUS_LABELS[difference.status],
         tone: DIFFERENCE_TONES[difference.status],
@@ -76,13 +77,13 @@ export function DifferenceRow({
       ]}
       onPress={() => openStack(getAnchorIndex(difference))}
     >
-      <Text variant="mono">{formatVariantPosition(difference, sequence)}</Text>
+      <Text variant="mono">{position}</Text>
       {getVariantType(difference) === 'sub' ? (
         <Text>
           <BaseText bases={sequence[difference.start]} /> → <BaseText bases={difference.bases} />
         </Text>
       ) : (
-        <Text variant="label">{describeVariant(difference, sequence)}</Text>
+        <Text variant="label">{description}</Text>
       )}
     </BadgeRow>
   );
@@ -94,7 +95,7 @@ export function MixedSiteRow({ check, site }: { check: JudgedCheck; site: Annota
   const isStanding = check.judgement.standingFlagIndexes.includes(site.referenceIndex);
   return (
     <BadgeRow
-      title={`${site.bases.join(' and ')} at ${position}`}
+      title={`${position} ${site.referenceBase} → ${site.bases.join(' and ')}`}
       badge={{
         label: OTHER_STRAND_LABELS[site.otherStrand],
         tone: isStanding ? 'warning' : 'neutral',

@@ -19,8 +19,10 @@ import {
   renderTable,
 } from '../../reports/reportBlocks';
 import { formatDateTime } from '../../text/formatDates';
-import { formatInteger, formatPercent } from '../../text/formatNumbers';
+import { formatList } from '../../text/formatList';
+import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
 import { drawCheckMap } from '../drawCheckMap';
+import { sortBySeverity } from '../findingOrder';
 import { formatScopeName, getNamedRead, type JudgedCheck } from '../judgedCheck';
 import {
   describeCalls,
@@ -55,7 +57,6 @@ export function renderCheckReport(check: JudgedCheck, exportedAt: number): strin
       renderCheckFacts(check),
       renderMap(check),
       renderDifferences(check),
-      renderMixedSites(check),
       judgement.uncoveredRanges.length > 0 &&
         renderSection(
           'Not covered',
@@ -63,6 +64,7 @@ export function renderCheckReport(check: JudgedCheck, exportedAt: number): strin
           renderParagraph(formatRanges(judgement.uncoveredRanges)),
         ),
       renderReads(check),
+      renderMixedSites(check),
     ],
   });
 }
@@ -91,7 +93,9 @@ function renderMap(check: JudgedCheck): HtmlContent {
 }
 
 function renderDifferences({ record, reference, judgement }: JudgedCheck): HtmlContent {
-  const rows = judgement.differences.map(difference => [
+  const credible = judgement.differences.filter(({ status }) => status !== 'overruled');
+  const miscallCount = judgement.differences.length - credible.length;
+  const rows = sortBySeverity(credible).map(difference => [
     formatVariantPosition(difference, reference.sequence),
     describeVariant(difference, reference.sequence),
     DIFFERENCE_STATUS_LABELS[difference.status],
@@ -107,11 +111,22 @@ function renderDifferences({ record, reference, judgement }: JudgedCheck): HtmlC
           ['Position', 'Change', 'Assessment', 'Feature', 'Supported by', 'Contradicted by'],
           rows,
         ),
+    miscallCount > 0 &&
+      renderCaption(`The CSV also lists ${formatCount(miscallCount, 'likely miscall')}.`),
   );
 }
 
 function renderMixedSites({ record, judgement }: JudgedCheck): HtmlContent {
-  const rows = judgement.mixedSites.map(site => [
+  const standingSites = judgement.mixedSites.filter(site =>
+    judgement.standingFlagIndexes.includes(site.referenceIndex),
+  );
+  const clearedPositions = judgement.mixedSites
+    .filter(site => !standingSites.includes(site))
+    .map(
+      site =>
+        `${formatInteger(site.referenceIndex + 1)} ${site.bases.join('/')} ${formatPercent(site.ratio)}`,
+    );
+  const rows = standingSites.map(site => [
     formatInteger(site.referenceIndex + 1),
     `${site.referenceBase}→${site.bases.join('/')}`,
     formatPercent(site.ratio),
@@ -129,7 +144,17 @@ function renderMixedSites({ record, judgement }: JudgedCheck): HtmlContent {
     'Mixed in',
     'Clean in',
   ];
-  return rows.length > 0 && renderSection('Mixed sites', renderTable(columns, rows));
+  return (
+    judgement.mixedSites.length > 0 &&
+    renderSection(
+      'Mixed sites',
+      rows.length > 0 && renderTable(columns, rows),
+      clearedPositions.length > 0 &&
+        renderCaption(
+          `Likely noise, since another read is clean there: ${formatList(clearedPositions)}.`,
+        ),
+    )
+  );
 }
 
 function renderReads({ record }: JudgedCheck): HtmlContent {

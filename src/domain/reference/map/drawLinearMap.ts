@@ -2,6 +2,7 @@ import { buildRectanglePath, type Label, type Shape } from '../../chromatogram/s
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatInteger } from '../../text/formatNumbers';
 import type { Feature } from '../reference';
+import { sumRangeLengths } from '../referenceRanges';
 import { createLaneAllocator } from './laneAllocator';
 import { buildArrowPath, toPixelRanges, type LinearScale } from './linearScale';
 import {
@@ -21,6 +22,7 @@ const FEATURE_HEIGHT_PX = 16;
 const FEATURE_OPACITY = 0.38;
 const LANE_HEIGHT_PX = 19;
 const MAXIMUM_LANE_COUNT = 4;
+const MINIMUM_FEATURE_WIDTH_PX = 3;
 const MINIMUM_TICK_SPACING_PX = 48;
 
 /** Draws a ruler with the features in lanes below it. */
@@ -31,7 +33,10 @@ export function drawLinearMap(features: readonly Feature[], scale: LinearScale):
 
   const outlines = rankFeatures(features).flatMap(feature => {
     const pixelRanges = toPixelRanges(feature.parts, scale);
-    const laneIndex = pixelRanges.length > 0 ? lanes.allocateLane(pixelRanges) : null;
+    const laneIndex =
+      sumRangeLengths(pixelRanges) >= MINIMUM_FEATURE_WIDTH_PX
+        ? lanes.allocateLane(pixelRanges)
+        : null;
     if (laneIndex === null) return [];
     labelsByLane[laneIndex].push(createFeatureLabel(feature.name, pixelRanges));
     return { feature, path: buildFeaturePath(feature, scale, getLaneTop(laneIndex)) };

@@ -15,7 +15,7 @@ import {
   drawStackReference,
   REFERENCE_HEIGHT_PX,
 } from '../../../domain/cloneCheck/drawStackReference';
-import { listFindingIndexes } from '../../../domain/cloneCheck/findingIndexes';
+import { listFindingIndexes } from '../../../domain/cloneCheck/findingOrder';
 import { getNamedRead, type JudgedCheck } from '../../../domain/cloneCheck/judgedCheck';
 import { buildReadStack } from '../../../domain/cloneCheck/readStack';
 import { StackedRead } from './StackedRead';

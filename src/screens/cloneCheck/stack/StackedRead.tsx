@@ -69,7 +69,7 @@ export function StackedRead({ row, source, viewport }: StackedReadProps) {
     <View style={styles.read}>
       <Pressable
         role="button"
-        aria-label={[`Open ${source.name} in trace`, ...facts].join(', ')}
+        aria-label={[source.name, ...facts, 'open in trace'].join(', ')}
         disabled={source.status === 'deleted'}
         onPress={openTrace}
         style={({ pressed }) => [styles.header, pressed && styles.pressed]}

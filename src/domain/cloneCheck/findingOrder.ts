@@ -1,5 +1,7 @@
 import { getAnchorIndex } from '../annotation/variant';
-import type { CloneCheck } from './cloneCheck';
+import type { CloneCheck, MergedDifference } from './cloneCheck';
+
+const STATUSES_BY_SEVERITY = ['established', 'disputed', 'unresolved', 'overruled'] as const;
 
 type Findings = Pick<CloneCheck, 'differences' | 'standingFlagIndexes'>;
 
@@ -22,4 +24,11 @@ export function snapToFinding(
     .filter(index => getDistance(index) <= maximumDistance)
     .sort((first, second) => getDistance(first) - getDistance(second));
   return nearestIndex;
+}
+
+/** Returns the differences that decide a verdict first. Each status stays in reference order. */
+export function sortBySeverity(differences: readonly MergedDifference[]): MergedDifference[] {
+  return STATUSES_BY_SEVERITY.flatMap(status =>
+    differences.filter(difference => difference.status === status),
+  );
 }
