@@ -14,10 +14,11 @@ interface TouchOptions {
 }
 
 const FRAME_SECONDS = 1 / 60;
-const REST_SECONDS = 0.06;
+/** After a shorter rest Chromium assumes a fling, and swallows the next tap. */
+const REST_SECONDS = 0.12;
 
 /** Moves each finger along a straight line, one step a frame, with real touch events. */
-export async function moveFingers(
+async function moveFingers(
   page: Page,
   paths: readonly { from: Point; to: Point }[],
   { moveCount = 12, holdMs = 0, isFling = false }: TouchOptions = {},
@@ -45,7 +46,10 @@ export async function moveFingers(
       timestamp,
     });
   }
-  timestamp += isFling ? 0 : REST_SECONDS;
+  if (!isFling) {
+    await page.waitForTimeout(REST_SECONDS * 1000);
+    timestamp += REST_SECONDS;
+  }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
   await session.detach();
 }

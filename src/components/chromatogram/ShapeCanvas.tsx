@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import Svg, { Path, Text as SvgText, type ColumnMajorTransformMatrix } from 'react-native-svg';
 import {
+  areShapesEqual,
   CURVE_WIDTH_PX,
   GLYPH_ADVANCE,
   PATH_UNITS_PER_PX,
@@ -8,6 +9,7 @@ import {
   toPathUnits,
   type Shape,
   type ShapeColor,
+  type TextShape,
 } from '../../domain/chromatogram/shapes';
 import { isBase } from '../../domain/sequence/iupac';
 import { useTheme, type Theme } from '../theme/theme';
@@ -30,30 +32,32 @@ interface ShapeCanvasProps {
 }
 
 /** Mounts one SVG node for each shape. */
-export const ShapeCanvas = memo(function ShapeCanvas({
-  shapes,
-  widthPx,
-  heightPx,
-}: ShapeCanvasProps) {
-  const theme = useTheme();
+export function ShapeCanvas({ shapes, widthPx, heightPx }: ShapeCanvasProps) {
   return (
     <Svg width={widthPx} height={heightPx}>
-      {shapes.map(shape => renderShape(shape, theme))}
+      {shapes.map(shape => (
+        <MemoizedShapeNode key={shape.id} shape={shape} />
+      ))}
     </Svg>
   );
-});
+}
+
+/** An edit or a trim changes few shapes, and comparing one costs far less than rendering it. */
+const MemoizedShapeNode = memo(ShapeNode, (previous, next) =>
+  areShapesEqual(previous.shape, next.shape),
+);
 
 function resolveColor(color: ShapeColor, theme: Theme): string {
   return isBase(color) ? theme.channelColors[color] : theme.colors[color];
 }
 
-function renderShape(shape: Shape, theme: Theme) {
+function ShapeNode({ shape }: { shape: Shape }) {
+  const theme = useTheme();
   const color = resolveColor(shape.color, theme);
   switch (shape.kind) {
     case 'fill':
       return (
         <Path
-          key={shape.id}
           testID={shape.id}
           d={shape.path}
           transform={PATH_TRANSFORM}
@@ -64,7 +68,6 @@ function renderShape(shape: Shape, theme: Theme) {
     case 'curve':
       return (
         <Path
-          key={shape.id}
           testID={shape.id}
           d={shape.path}
           transform={PATH_TRANSFORM}
@@ -78,7 +81,6 @@ function renderShape(shape: Shape, theme: Theme) {
     case 'text':
       return (
         <SvgText
-          key={shape.id}
           testID={shape.id}
           x={listGlyphLefts(shape)}
           y={shape.baselinePx}
@@ -94,7 +96,7 @@ function renderShape(shape: Shape, theme: Theme) {
 }
 
 /** On iOS and Android `textAnchor` shifts by the width of the whole string, so labels are centred here. */
-function listGlyphLefts({ labels, fontSize }: Extract<Shape, { kind: 'text' }>): number[] {
+function listGlyphLefts({ labels, fontSize }: TextShape): number[] {
   const advancePx = fontSize * GLYPH_ADVANCE;
   const glyphLefts: number[] = [];
   labels.forEach(({ text, centerPx }) => {

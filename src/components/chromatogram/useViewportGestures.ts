@@ -5,7 +5,13 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, clamp, useSharedValue, withDecay } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  clamp,
+  ReduceMotion,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   getCenterLimits,
@@ -57,6 +63,8 @@ export function useViewportGestures(
         velocity: clamp(-event.velocityX, -MAXIMUM_FLING_VELOCITY, MAXIMUM_FLING_VELOCITY),
         velocityFactor: 1 / getPxPerUnit(zoom.get()),
         clamp: getCenterLimits(zoom.get(), bounds),
+        // The platforms' own scroll views also keep their momentum under Reduce Motion.
+        reduceMotion: ReduceMotion.Never,
       };
       flingEndTime.set(Date.now() + VISIBLE_FLING_MS);
       centerX.set(withDecay(decay, () => flingEndTime.set(0)));

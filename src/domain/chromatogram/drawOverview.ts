@@ -1,4 +1,4 @@
-import type { IndexRange } from '../sequence/indexRange';
+import { containsIndex, type IndexRange } from '../sequence/indexRange';
 import { computeQualityProfile } from '../trace/qualityStatistics';
 import type { TraceRecord } from '../trace/traceRecord';
 import type { ChromatogramLayout } from './chromatogramLayout';
@@ -8,7 +8,7 @@ import { getSpanOfCalls } from './layoutQueries';
 import { buildPolygonPath, buildRectanglePath, type Shape } from './shapes';
 
 const BIN_WIDTH_PX = 2;
-const MARK_WIDTH_PX = 2;
+const MARK_WIDTH_PX = 3;
 const MARK_HEIGHT_PX = 3;
 const MARK_GAP_PX = 1;
 
@@ -72,7 +72,9 @@ export function drawOverview(
   const stretchPath = mixedStretch
     ? buildRectanglePath({ ...locateCalls(mixedStretch), topPx: 0, heightPx: MARK_HEIGHT_PX })
     : '';
-  const flagPath = stretchPath + buildMarkPath([...flagCodes.keys()], 0);
+  // The flags of a noisy trimmed end would merge into a line and look like a mixed stretch.
+  const keptFlagIndexes = [...flagCodes.keys()].filter(index => containsIndex(keptRange, index));
+  const flagPath = stretchPath + buildMarkPath(keptFlagIndexes, 0);
   const editPath = buildMarkPath(
     trace.edits.map(edit => edit.baseIndex),
     heightPx - MARK_HEIGHT_PX,

@@ -24,15 +24,63 @@ export interface Label {
   centerPx: number;
 }
 
+interface FillShape {
+  kind: 'fill';
+  id: string;
+  color: ShapeColor;
+  path: string;
+  opacity?: number;
+}
+
+interface CurveShape {
+  kind: 'curve';
+  id: string;
+  color: Base;
+  path: string;
+}
+
+export interface TextShape {
+  kind: 'text';
+  id: string;
+  color: ShapeColor;
+  labels: readonly Label[];
+  baselinePx: number;
+  fontSize: number;
+  isBold: boolean;
+}
+
 /**
  * What the screen's and the exports' renderers draw. One shape holds every mark of one style, so
  * the number of shapes does not depend on the bases. Path data is in path units.
  */
-export type Shape = { id: string; color: ShapeColor } & (
-  | { kind: 'fill'; path: string; opacity?: number }
-  | { kind: 'curve'; path: string; color: Base }
-  | { kind: 'text'; labels: Label[]; baselinePx: number; fontSize: number; isBold: boolean }
-);
+export type Shape = FillShape | CurveShape | TextShape;
+
+export function areShapesEqual(first: Shape, second: Shape): boolean {
+  if (first.id !== second.id || first.color !== second.color) return false;
+  switch (first.kind) {
+    case 'fill':
+      return (
+        second.kind === 'fill' && first.opacity === second.opacity && first.path === second.path
+      );
+    case 'curve':
+      return second.kind === 'curve' && first.path === second.path;
+    case 'text':
+      return second.kind === 'text' && areTextShapesEqual(first, second);
+  }
+}
+
+function areTextShapesEqual(first: TextShape, second: TextShape): boolean {
+  return (
+    first.baselinePx === second.baselinePx &&
+    first.fontSize === second.fontSize &&
+    first.isBold === second.isBold &&
+    first.labels.length === second.labels.length &&
+    first.labels.every(
+      ({ text, centerPx }, index) =>
+        text === second.labels[index].text && centerPx === second.labels[index].centerPx,
+    )
+  );
+}
 
 /** Path coordinates are integers in tenths of a pixel: Hermes formats fractions far more slowly. */
 export const PATH_UNITS_PER_PX = 10;

@@ -1,18 +1,17 @@
 import { formatReadPosition } from '../../trace/readPosition';
-import { MINIMUM_LETTER_GAP } from '../chromatogramLayout';
 import { RULER_ROW_HEIGHT } from '../chromatogramRows';
 import type { Shape } from '../shapes';
 import type { LayerFrame } from './layerFrame';
 
 const FONT_SIZE = 11;
-/** Fits a label of six characters, such as "10,000". */
-const MINIMUM_LABEL_DISTANCE_PX = 48;
-const LABEL_INTERVALS = [1, 10, 20];
+/** At the median spacing. Where letters are most crowded, "10,000" still fits. */
+const MINIMUM_LABEL_DISTANCE_PX = 120;
+const LABEL_INTERVALS = [1, 2, 5, 10, 20];
 const LARGEST_LABEL_INTERVAL = 50;
 
 export function drawRuler({ letters, pxPerUnit, rows }: LayerFrame): Shape[] {
   if (rows.rulerTop === null) return [];
-  const minimumInterval = MINIMUM_LABEL_DISTANCE_PX / (MINIMUM_LETTER_GAP * pxPerUnit);
+  const minimumInterval = MINIMUM_LABEL_DISTANCE_PX / pxPerUnit;
   const interval =
     LABEL_INTERVALS.find(candidate => candidate >= minimumInterval) ?? LARGEST_LABEL_INTERVAL;
   const labels = letters
