@@ -1,4 +1,4 @@
-import { SETTINGS_ENTRY_NAME } from '../../domain/backup/backupFormat';
+import { DamagedBackupError, SETTINGS_ENTRY_NAME } from '../../domain/backup/backupFormat';
 import {
   BATCH_SCHEMA,
   LOG_PAGE_SCHEMA,
@@ -40,12 +40,15 @@ export async function restoreReference(
 }
 
 export async function restoreResult(
-  { backup, localIdByBackupId, report }: RestoreContext,
+  { backup, stores, localIdByBackupId, report }: RestoreContext,
   entryName: string,
   store: ResultStore<unknown, unknown>,
 ): Promise<void> {
   const result = await backup.readJson(entryName, RESULT_SCHEMA, localIdByBackupId);
   if (await store.get(result.id)) return;
+  if (result.referenceId !== null && !(await stores.references.get(result.referenceId))) {
+    throw new DamagedBackupError(entryName);
+  }
   await store.put(result);
   report.resultCount += 1;
 }

@@ -26,6 +26,9 @@ export async function restoreTrace(
   const { backup, stores, files, report } = context;
   const backupTrace = await backup.readJson(entryName, TRACE_SCHEMA);
   const { originalEntryName, trim, keptRange, edits, ...identity } = backupTrace;
+  if (identity.batchId !== null && !(await stores.batches.get(identity.batchId))) {
+    throw new DamagedBackupError(entryName);
+  }
 
   const duplicate = await stores.traceSummaries.findDuplicate(identity.fileName, identity.sha256);
   if (duplicate) {

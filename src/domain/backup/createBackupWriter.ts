@@ -28,8 +28,8 @@ export function createBackupWriter(
     pendingChunks.push(chunk);
   });
 
-  async function flushChunks() {
-    for (const chunk of pendingChunks.splice(0)) await appendBytes(chunk);
+  function flushChunks() {
+    return appendBytes(concatenateChunks(pendingChunks.splice(0)));
   }
 
   async function addBytes(entryName: string, bytes: Uint8Array) {
@@ -54,6 +54,16 @@ export function createBackupWriter(
   }
 
   return { addBytes, addJson, finish };
+}
+
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 /** A backup that Restore would refuse is never written. */
