@@ -25,7 +25,9 @@ export function mergeAlignedReads(
     const reverseOffset = nextIndexes.reverse - nextIndexes.forward;
     sequence += forward.bases.slice(nextIndexes.forward, forwardEnd);
     for (let index = nextIndexes.forward; index < forwardEnd; index++) {
-      quals.push(Math.max(forward.quals[index], reverse.quals[index + reverseOffset]));
+      const forwardQuality = forward.quals[index];
+      const reverseQuality = reverse.quals[index + reverseOffset];
+      quals.push(forwardQuality > reverseQuality ? forwardQuality : reverseQuality);
     }
   }
 

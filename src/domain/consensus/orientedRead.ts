@@ -21,6 +21,7 @@ export interface OrientedRead extends Read {
 
 /** Origins are mapped on request, since only the few conflict columns need them. */
 export function createOrientedRead(read: ConsensusRead, role: ReadRole): OrientedRead {
+  const { origins } = read;
   const isReverse = role === 'reverse';
   const bases = isReverse ? reverseComplement(read.bases) : read.bases;
   const quals = isReverse ? read.quals.slice().reverse() : read.quals;
@@ -28,7 +29,7 @@ export function createOrientedRead(read: ConsensusRead, role: ReadRole): Oriente
 
   function getMixedCode(index: number): string | null {
     if (isTwoBaseCode(bases[index])) return bases[index];
-    const origin = read.origins?.[getSourceIndex(index)];
+    const origin = origins?.[getSourceIndex(index)];
     if (!origin?.flag || origin.isEdited || !isTwoBaseCode(origin.flag.iupac)) return null;
     return isReverse ? complementCode(origin.flag.iupac) : origin.flag.iupac;
   }
@@ -37,7 +38,7 @@ export function createOrientedRead(read: ConsensusRead, role: ReadRole): Oriente
     bases,
     quals,
     hasQualities: read.hasQualities ?? hasQualityValues(quals),
-    isFlagged: index => Boolean(read.origins?.[getSourceIndex(index)].flag),
+    isFlagged: index => origins !== undefined && origins[getSourceIndex(index)].flag !== null,
     getEffectiveQuality: index => (read.effectiveQuals ?? read.quals)[getSourceIndex(index)],
     getCall: index => ({
       code: bases[index],

@@ -120,8 +120,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   block: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.xl,
-    paddingHorizontal: SPACING.xl,
+    columnGap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
   group: { minHeight: MINIMUM_TOUCH_SIZE, justifyContent: 'center' },
