@@ -29,7 +29,7 @@ export const TEST_PEAK_HEIGHT = 1000;
 export function buildTestSignal(options: SignalOptions) {
   const { calls, quals = 40, mixedPeaks = [], samplesPerBase = 12, run = {} } = options;
   const peaks = Array.from(calls, (_, index) => (index + 1) * samplesPerBase);
-  const createPeak = (base, position, ratio) => ({
+  const createPeak = (base: Base, position: number, ratio: number) => ({
     base,
     center: peaks[position],
     height: TEST_PEAK_HEIGHT * ratio,

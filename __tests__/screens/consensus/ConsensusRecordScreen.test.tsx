@@ -58,7 +58,7 @@ test('deletes the record after a confirmation', async () => {
   await openRecord(await startWithRecord());
   await pressButton('More actions');
   await pressButton('Delete');
-  await screen.findByText('Delete this consensus?');
+  await screen.findByText(/^Its alignments are deleted with it/);
   await pressButton('Delete');
   expect(await screen.findByText('No saved consensus yet')).toBeOnTheScreen();
 });
