@@ -40,7 +40,7 @@ test('a BRCA1 site opens onto both strands, scrolled into view', async () => {
   const page = await openAlignment(tracePaths, 'staden/HS14680.embl.fasta');
   await waitForText(page, 'Both strands show C/T at 2,430, C/T at 2,731.');
   await tapControl(page, 'radio', /^Mixed/);
-  await tapButton(page, /^Both strands at 2,731/);
+  await tapButton(page, /^2,731, .*Both strands/);
 
   const buttons = findControl(page, 'button', /^Open in trace/);
   await page.waitForFunction(
@@ -55,7 +55,7 @@ test.each([
   ['reverse', 'staden/000256_11cR.scf'],
 ])('correcting a %s read from its row removes the row', async (_direction, tracePath) => {
   const page = await openAlignment([tracePath], 'staden/HS14680.embl.fasta');
-  const row = findControl(page, 'button', /^Substitution at 2,430, T to C/);
+  const row = findControl(page, 'button', /^2,430, Substitution, T → C/);
   await row.tap();
   await tapButton(page, 'Open in trace');
   await tapButton(page, /^Edit base/);
@@ -64,7 +64,7 @@ test.each([
   await waitUntilSheetCloses(page);
   await tapButton(page, 'Back');
 
-  await findControl(page, 'button', /^Substitution at 2,731/).waitFor();
+  await findControl(page, 'button', /^2,731, Substitution/).waitFor();
   await row.waitFor({ state: 'detached' });
   expect(await findControl(page, 'button', 'Run again').count()).toBe(0);
 });

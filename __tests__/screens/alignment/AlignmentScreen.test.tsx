@@ -14,7 +14,7 @@ import { createTestDevice } from '../../../test/testDevice';
 import { tapBase } from '../../../test/traceActions';
 
 const REFERENCE_TEXT = `>gene\n${GENE_SEQUENCE}`;
-const SUBSTITUTION_ROW = 'Substitution at 101, C to T, quality 40';
+const SUBSTITUTION_ROW = '101, Substitution, C → T, 40';
 const NO_DIFFERENCES_TEXT = 'No differences in the aligned span.';
 
 /** Stores `testTraces` and opens the first. */
@@ -90,14 +90,14 @@ test('after an edit made elsewhere, one tap runs it again', async () => {
 test('a mixed site opens onto the peaks of both strands', async () => {
   await openAlignment(buildHeterozygousForwardTrace(), buildHeterozygousReverseTrace());
   await pressControl('radio', 'Mixed (1)');
-  await pressButton('Both strands at 101, C to C/T, second peak 60%');
+  await pressButton('101, T 60%, C → C/T, Both strands');
   expect(await screen.findAllByRole('button', { name: /^Open in trace mouse1_/ })).toHaveLength(2);
 });
 
 test('a heterozygous indel opens on the allele that has it', async () => {
   await openAlignment(buildDeletionTrace());
   expect(await screen.findByRole('radio', { name: /^Allele 2/ })).toBeChecked();
-  expect(screen.getByRole('button', { name: /^Deletion at 201, 7 bases/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^201, Deletion, 7 bases/ })).toBeOnTheScreen();
 });
 
 test('exports both alleles as FASTA', async () => {

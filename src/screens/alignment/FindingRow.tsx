@@ -8,7 +8,6 @@ import { MINIMUM_TOUCH_SIZE, SPACING } from '../../components/theme/tokens';
 import type { Annotation } from '../../domain/annotation/annotateVariants';
 import { describeAnnotation } from '../../domain/annotation/describeAnnotation';
 import type { AlignmentBody, PeakLocation } from '../../domain/results/alignmentRecord';
-import { GAP } from '../../domain/sequence/iupac';
 import { formatCount, formatInteger } from '../../domain/text/formatNumbers';
 import { FindingPeaks } from './FindingPeaks';
 import { TableCells } from './TableCells';
@@ -31,30 +30,34 @@ interface FindingRowProps extends FindingRowControls {
   referenceBases: string;
   readBases: string;
   quality: number | null;
-  /** The words of the accessible name before the position and after the bases. */
-  spoken: { subject: string; figure: string };
   annotation: Annotation;
   locations: readonly PeakLocation[];
 }
 
 /** A difference or a mixed site, which opens onto its peaks. */
 export function FindingRow(props: FindingRowProps) {
-  const { refPos, label, badge, referenceBases, readBases, quality, spoken, isExpanded } = props;
+  const { refPos, label, badge, referenceBases, readBases, quality, isExpanded } = props;
   const styles = useStyles();
   const meaning = describeAnnotation(props.annotation);
   const baseCount = Math.max(referenceBases.length, readBases.length);
-  const accessibleName = [
-    `${spoken.subject} at ${formatInteger(refPos)}`,
-    `${describeBases(referenceBases)} to ${describeBases(readBases)}`,
-    spoken.figure,
-    meaning,
-  ];
+  const fitsCell = baseCount <= MAXIMUM_CELL_BASE_COUNT;
+  const lengthText = formatCount(baseCount, 'base');
   const change = baseCount <= MAXIMUM_LISTED_BASE_COUNT && (
     <Text>
       <BaseText bases={referenceBases} /> → <BaseText bases={readBases} />
     </Text>
   );
-  const fitsCell = baseCount <= MAXIMUM_CELL_BASE_COUNT;
+  // The visible text in its order, so that voice control finds the row by what it shows.
+  const accessibleName = [
+    formatInteger(refPos),
+    label,
+    !fitsCell && lengthText,
+    fitsCell && `${referenceBases} → ${readBases}`,
+    quality?.toString(),
+    !fitsCell && change && `${referenceBases} → ${readBases}`,
+    badge?.label,
+    meaning,
+  ];
 
   return (
     <>
@@ -68,7 +71,7 @@ export function FindingRow(props: FindingRowProps) {
         <TableCells>
           <Text variant="mono">{formatInteger(refPos)}</Text>
           <Text>{label}</Text>
-          {fitsCell ? change : <Text>{formatCount(baseCount, 'base')}</Text>}
+          {fitsCell ? change : <Text>{lengthText}</Text>}
           <Text variant="mono">{quality}</Text>
         </TableCells>
         {!fitsCell && change}
@@ -92,11 +95,6 @@ export function FindingRow(props: FindingRowProps) {
       )}
     </>
   );
-}
-
-function describeBases(bases: string): string {
-  if (bases === GAP) return 'nothing';
-  return bases.length > MAXIMUM_CELL_BASE_COUNT ? formatCount(bases.length, 'base') : bases;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -7,7 +7,6 @@ import {
   formatSiteBases,
 } from '../../domain/alignmentReport/findingTables';
 import { OTHER_STRAND_LABELS } from '../../domain/genotype/mixedSites';
-import { formatPercent } from '../../domain/text/formatNumbers';
 import { AlignmentBlockRow } from './AlignmentBlockRow';
 import { FindingRow, type FindingRowControls } from './FindingRow';
 import { TableCells } from './TableCells';
@@ -17,8 +16,7 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
   switch (item.kind) {
     case 'columnHeadings':
       return (
-        // Each row's accessible name already says what its values are.
-        <View aria-hidden style={styles.padded}>
+        <View accessible style={styles.padded}>
           <TableCells>
             {item.labels.map(label => (
               <Text key={label} variant="caption" color="muted">
@@ -44,10 +42,6 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
           referenceBases={ref}
           readBases={read}
           quality={item.hasQuality ? q : null}
-          spoken={{
-            subject: CHANGE_TYPE_LABELS[type],
-            figure: item.hasQuality ? `quality ${q}` : '',
-          }}
           annotation={annotation}
           locations={locations}
         />
@@ -65,7 +59,6 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
           referenceBases={site.referenceBase}
           readBases={formatSiteBases(site)}
           quality={null}
-          spoken={{ subject: evidence, figure: `second peak ${formatPercent(site.ratio)}` }}
           annotation={site.annotation}
           locations={site.observations}
         />

@@ -53,12 +53,19 @@ export function listResultItems(
   }
 }
 
-function listDifferenceItems({ differences, hasQualities }: AlignmentView): ResultItem[] {
+function listDifferenceItems({ differences, hasQualities, allele }: AlignmentView): ResultItem[] {
   if (differences.length === 0) return [{ key: 'none', kind: 'noDifferences' }];
   const labels = ['Position', 'Type', 'Ref → read', hasQualities ? 'Q' : ''];
+  // An allele's indel is the headline, so its row comes first.
+  const isAlleleIndel = ({ column }: DifferenceFinding) =>
+    allele?.indels.some(indel => indel.column === column);
+  const orderedDifferences = [
+    ...differences.filter(isAlleleIndel),
+    ...differences.filter(difference => !isAlleleIndel(difference)),
+  ];
   return [
     { key: 'headings', kind: 'columnHeadings', labels },
-    ...differences.map((difference): ResultItem => ({
+    ...orderedDifferences.map((difference): ResultItem => ({
       // Unlike the column, these survive a new run, so the open row stays open after an edit.
       key: `${difference.type} ${difference.refPos} ${difference.locations[0]?.position.baseIndex}`,
       kind: 'difference',
