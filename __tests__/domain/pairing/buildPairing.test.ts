@@ -35,6 +35,18 @@ test('pairs the longer of two good repeats', () => {
   expect(describePairing([...repeats, A_REVERSE])).toEqual(['a_F_B01+a_R', 'a_F_A01']);
 });
 
+test('does not guess when many reads in both directions share a name', () => {
+  const names = ['x_F_A01', 'x_R_B01', 'x_F_C01', 'x_R_D01', 'x_F_E01', 'x_R_F01'];
+  expect(describePairing(names.map(name => createTrace(name)))).toEqual(names);
+});
+
+test('keeps the part of a name before a slash', () => {
+  expect(describePairing([createTrace('wt/ex2_F'), createTrace('ko/ex2_R')])).toEqual([
+    'wt/ex2_F',
+    'ko/ex2_R',
+  ]);
+});
+
 test('makes singles of the former mates of a manual pair', () => {
   expect(describePairing(TRACES, [createChange('join', A_FORWARD, B_REVERSE)])).toEqual([
     'a_F+b_R',

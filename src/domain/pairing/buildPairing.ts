@@ -1,6 +1,9 @@
 import type { TraceSummary } from '../trace/traceRecord';
-import { groupReadsBySample } from './pairByName';
+import { groupReadsBySample, type SampleGroup } from './pairByName';
 import type { PairCorrections, ReadPair } from './pairCorrections';
+
+/** More reads than this in both directions suggest one name for many samples, not repeats. */
+const MAXIMUM_REPEAT_COUNT = 2;
 
 /** Every trace is in exactly one pair, or among the singles. */
 export interface Pairing {
@@ -51,13 +54,19 @@ export function getPairingFingerprint({ pairs, singles }: Pairing): string {
 
 /** Of a sample's repeats in one direction, the best is paired and the others stay single. */
 function findNamedPairs(traces: readonly TraceSummary[]): ReadPair[] {
-  return groupReadsBySample(traces, trace => trace.name)
-    .filter(group => group.forward.length > 0 && group.reverse.length > 0)
+  // A slash in a trace's name, as in "1/10 dilution", is not a directory separator.
+  return groupReadsBySample(traces, trace => trace.name.replace(/[/\\]/g, ':'))
+    .filter(isOneSample)
     .map(group => {
       const forward = group.forward.reduce(pickBetterRead);
       const reverse = group.reverse.reduce(pickBetterRead);
       return { sample: group.sample || `${forward.name} + ${reverse.name}`, forward, reverse };
     });
+}
+
+function isOneSample({ forward, reverse }: SampleGroup<TraceSummary>): boolean {
+  const possiblePairCount = Math.min(forward.length, reverse.length);
+  return possiblePairCount >= 1 && possiblePairCount <= MAXIMUM_REPEAT_COUNT;
 }
 
 function pickBetterRead(first: TraceSummary, second: TraceSummary): TraceSummary {

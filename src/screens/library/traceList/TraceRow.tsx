@@ -40,7 +40,7 @@ function listFigures({
     length,
     kept,
     ['mean ', `Q${Math.round(meanQ)}`, ''],
-    ['', formatInteger(q20Count), ' ≥Q20'],
+    ['', formatInteger(q20Count), '\u00a0≥Q20'],
   ];
 }
 
