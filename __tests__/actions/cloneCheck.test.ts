@@ -163,7 +163,7 @@ describe('exports', () => {
 
   test('the PDF names a read that does not align', async () => {
     const { exportText } = await startWithCheck({ calls: 'ACGT'.repeat(50) });
-    expect(await exportText('pdf')).toContain('Does not align: clone1_F.');
+    expect(await exportText('pdf')).toContain('clone1_F: Does not align.');
   });
 
   test('the PDF escapes every name', async () => {

@@ -26,9 +26,9 @@ describe('confirmed', () => {
   });
 
   test('by two reads below Q20 that agree', () => {
-    expect(getVerdict(buildWeakRead(CLONE_SEQUENCE), buildWeakRead(CLONE_SEQUENCE))).toBe(
-      'confirmed',
-    );
+    expect(
+      getVerdict(buildWeakRead(CLONE_SEQUENCE), buildWeakRead(CLONE_SEQUENCE.slice(0, 200))),
+    ).toBe('confirmed');
   });
 
   test('by overlapping reads of both strands', () => {
@@ -204,6 +204,10 @@ describe('not fully covered', () => {
     expectUncovered([buildWeakRead(CLONE_SEQUENCE)], 150, 151);
   });
 
+  test('where the two weak reads are copies of one file', () => {
+    expectUncovered([buildWeakRead(CLONE_SEQUENCE), buildWeakRead(CLONE_SEQUENCE)], 150, 151);
+  });
+
   test('where the only call is N', () => {
     expectUncovered(
       [
@@ -217,7 +221,11 @@ describe('not fully covered', () => {
   });
 
   test('where two weak reads agree on another base', () => {
-    expectUncovered([buildWeakRead(MUTANT_SEQUENCE), buildWeakRead(MUTANT_SEQUENCE)], 150, 151);
+    expectUncovered(
+      [buildWeakRead(MUTANT_SEQUENCE), buildWeakRead(MUTANT_SEQUENCE.slice(0, 200))],
+      150,
+      151,
+    );
   });
 
   test('around a weak insertion that no read contradicts', () => {

@@ -39,11 +39,15 @@ export function findUncoveredRanges(
 
 function sumSupport(reads: readonly ReadEvidence[], sequence: string): Uint16Array {
   const support = new Uint16Array(sequence.length);
-  for (const { start, observations } of reads) {
+  const countedDigests = new Set<string>();
+  for (const { trace, start, observations } of reads) {
+    // One file imported under two names is not two reads that agree.
+    const weakSupport = countedDigests.has(trace.sha256) ? 0 : 1;
+    countedDigests.add(trace.sha256);
     observations.forEach(({ code, quality }, offset) => {
       const index = (start + offset) % sequence.length;
       if (isBase(code) && areCodesCompatible(code, sequence[index])) {
-        support[index] += quality >= RELIABLE_QUALITY ? REQUIRED_SUPPORT : 1;
+        support[index] += quality >= RELIABLE_QUALITY ? REQUIRED_SUPPORT : weakSupport;
       }
     });
   }

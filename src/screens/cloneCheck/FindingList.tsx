@@ -57,7 +57,7 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
   const loneFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
   const findingsByTab: Record<Tab, readonly Finding[]> = {
     differences: sortBySeverity(areMiscallsShown ? differences : credibleDifferences),
-    mixed: [...loneFlagIndexes, ...mixedSites],
+    mixed: [...reads.filter(read => read.genotype), ...loneFlagIndexes, ...mixedSites],
     uncovered: uncoveredRanges,
     reads,
   };

@@ -99,7 +99,7 @@ function describeReads(reads: readonly CheckedRead[], { record }: JudgedCheck): 
     const names = reads
       .filter(read => describeReadProblem(read) === problem)
       .map(read => getNamedRead(record, read.traceId).name);
-    return `${problem}: ${formatList(names, MAXIMUM_LISTED_COUNT)}.`;
+    return `${formatList(names, MAXIMUM_LISTED_COUNT)}: ${problem}.`;
   });
 }
 
