@@ -46,6 +46,7 @@ function* placeOnTopology(
 ): Task<PlacedRead | null> {
   const { sequence, circular, wordIndex: index, rotation } = reference;
   const strands = [read.bases, reverseComplement(read.bases)];
+  yield 0;
   // A path with a positive score spans under twice the read, so that much of a second lap suffices.
   const end = Math.min(index.masks.length, sequence.length + 2 * read.bases.length);
   const target = { mode: 'local', index, range: { start: 0, end } } as const;

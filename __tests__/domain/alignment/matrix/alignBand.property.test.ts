@@ -1,5 +1,6 @@
 import { encodeMasks } from '../../../../src/domain/alignment/baseMasks';
 import { alignBand } from '../../../../src/domain/alignment/matrix/alignBand';
+import { createScoreRows } from '../../../../src/domain/alignment/matrix/scoreRows';
 import { createRandom } from '../../../../src/domain/sample/random';
 import { runTaskSync } from '../../../../src/domain/tasks/task';
 import { ALIGNMENT_CASES } from '../../../../test/alignmentCases';
@@ -22,9 +23,10 @@ describe('alignBand', () => {
       };
       const cellLimit = drawItem(random, [1, 500, 5000]);
 
-      const path = runTaskSync(alignBand(problem, cellLimit));
+      const path = runTaskSync(alignBand(problem, createScoreRows(read.length, cellLimit)));
 
-      expect({ seed, path }).toEqual({ seed, path: runTaskSync(alignBand(problem)) });
+      const expectedPath = runTaskSync(alignBand(problem, createScoreRows(read.length)));
+      expect({ seed, path }).toEqual({ seed, path: expectedPath });
     }
   });
 });

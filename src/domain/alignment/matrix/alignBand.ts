@@ -3,7 +3,7 @@ import type { ScoredPath } from '../alignmentPath';
 import { narrowToCell, type BandProblem, type MatrixCell } from './bandProblem';
 import { fillRows } from './fillRows';
 import {
-  createScoreRows,
+  reserveColumns,
   restoreSnapshot,
   snapshotLastRow,
   UNREACHABLE_SCORE,
@@ -14,9 +14,9 @@ import { isTracebackComplete, traceStoredRows, type Traceback } from './tracebac
 
 /**
  * Returns the best path within `problem.diagonals`, or null when none reaches `minimumScore`.
- * Rows that exceed `cellLimit` are discarded, and computed again when the traceback needs them.
+ * `rows` is working memory. Rows that do not fit in it are computed again for the traceback.
  */
-export function* alignBand(problem: BandProblem, cellLimit?: number): Task<ScoredPath | null> {
+export function* alignBand(problem: BandProblem, rows: ScoreRows): Task<ScoredPath | null> {
   const { readMasks, referenceMasks, referenceRange, diagonals } = problem;
   const windowStart = Math.max(referenceRange.start, diagonals.start);
   const windowEnd = Math.min(referenceRange.end, readMasks.length + diagonals.end - 1);
@@ -28,7 +28,7 @@ export function* alignBand(problem: BandProblem, cellLimit?: number): Task<Score
     diagonals: { start: diagonals.start - windowStart, end: diagonals.end - windowStart },
   };
 
-  const rows = createScoreRows(windowProblem, cellLimit);
+  reserveColumns(rows, windowEnd - windowStart);
   const snapshots = [createBoundaryRow(windowProblem)];
   const end = yield* fillFromSnapshot(windowProblem, rows, snapshots, readMasks.length);
   if (end.score < problem.minimumScore) return null;

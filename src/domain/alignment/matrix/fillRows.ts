@@ -4,8 +4,7 @@ import { GAP_EXTEND_SCORE, MATCH_SCORE, scoreGap } from '../scoring';
 import type { BandProblem, MatrixCell } from './bandProblem';
 import { getFillLimit, reserveRow, UNREACHABLE_SCORE, type ScoreRows } from './scoreRows';
 
-/** About two milliseconds on Hermes. */
-const CELLS_PER_STEP = 20_000;
+const CELLS_PER_STEP = 10_000;
 
 /**
  * Gotoh's recurrence over live cells: those from which `minimumScore` can still be reached. Appends

@@ -1,5 +1,3 @@
-import type { BandProblem } from './bandProblem';
-
 /** Lower than any real score, and far enough from the Int32 limit to take any gap cost. */
 export const UNREACHABLE_SCORE = -(2 ** 30);
 
@@ -35,18 +33,23 @@ export interface RowSnapshot {
   insertionScores: Int32Array;
 }
 
-export function createScoreRows(problem: BandProblem, cellLimit = DEFAULT_CELL_LIMIT): ScoreRows {
-  const rowCount = problem.readMasks.length + 1;
+export function createScoreRows(readLength: number, cellLimit = DEFAULT_CELL_LIMIT): ScoreRows {
+  const rowCount = readLength + 1;
   return {
     scores: new Int32Array(Math.min(INITIAL_CELL_CAPACITY, cellLimit)),
     offsets: new Int32Array(rowCount),
     liveStarts: new Int32Array(rowCount),
     liveEnds: new Int32Array(rowCount),
-    insertionScores: new Int32Array(problem.referenceMasks.length + ROW_PADDING),
+    insertionScores: new Int32Array(0),
     firstRow: 0,
     lastRow: 0,
     cellLimit,
   };
+}
+
+export function reserveColumns(rows: ScoreRows, referenceLength: number): void {
+  const capacity = referenceLength + ROW_PADDING;
+  if (rows.insertionScores.length < capacity) rows.insertionScores = new Int32Array(capacity);
 }
 
 export function getCellScore(rows: ScoreRows, row: number, column: number): number {

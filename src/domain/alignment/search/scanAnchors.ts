@@ -11,7 +11,7 @@ import type { SearchTarget } from './searchTarget';
 import type { SeededStrand } from './seeds';
 import { SYMBOL_BY_MASK, SYMBOL_COUNT } from './wordIndex';
 
-const CELLS_PER_STEP = 5000;
+const CELLS_PER_STEP = 3000;
 /** More anchors than this could not be merged into bands within one step. */
 const MAXIMUM_ANCHOR_COUNT = 4000;
 

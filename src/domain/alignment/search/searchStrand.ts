@@ -3,6 +3,7 @@ import { scaleProgress, type Task } from '../../tasks/task';
 import type { ScoredPath } from '../alignmentPath';
 import { alignBand } from '../matrix/alignBand';
 import { getLongestGap, narrowToCell, type BandProblem } from '../matrix/bandProblem';
+import { createScoreRows, type ScoreRows } from '../matrix/scoreRows';
 import { MATCH_SCORE } from '../scoring';
 import { findBands } from './findBands';
 import type { SearchTarget } from './searchTarget';
@@ -22,13 +23,14 @@ export function* searchStrand(
   const bands = yield* scaleProgress(findBands(strand, target, minimumScore), 0, 0.5);
   const getProgress = (bandIndex: number) => 0.5 + bandIndex / bands.length / 2;
 
+  const rows = createScoreRows(strand.masks.length);
   let requiredScore = minimumScore;
   let bestPath: ScoredPath | null = null;
   for (const [bandIndex, diagonals] of bands.entries()) {
     yield getProgress(bandIndex);
     const missedSeeds = listMissedSeeds(strand, diagonals);
     if (computeScoreBound(strand, index, missedSeeds.length) < requiredScore) continue;
-    const task = alignInStripes({
+    const problem = {
       mode,
       readMasks: strand.masks,
       referenceMasks: index.masks,
@@ -36,7 +38,8 @@ export function* searchStrand(
       diagonals,
       minimumScore: requiredScore,
       remainingBounds: computeRemainingBounds(strand, index, missedSeeds),
-    });
+    };
+    const task = alignInStripes(problem, rows);
     const path = yield* scaleProgress(task, getProgress(bandIndex), getProgress(bandIndex + 1));
     if (path && isBetterPath(path, bestPath)) {
       bestPath = path;
@@ -50,10 +53,10 @@ export function* searchStrand(
  * Locates the best end in stripes that overlap enough for each path to lie within one. Paths that
  * tie for that end may lie in different stripes, so a last band around it decides between them.
  */
-function* alignInStripes(problem: BandProblem): Task<ScoredPath | null> {
+function* alignInStripes(problem: BandProblem, rows: ScoreRows): Task<ScoredPath | null> {
   const { diagonals, readMasks } = problem;
   const width = getRangeLength(diagonals);
-  if (width <= STRIPE_WIDTH) return yield* alignBand(problem);
+  if (width <= STRIPE_WIDTH) return yield* alignBand(problem, rows);
 
   let bestPath: ScoredPath | null = null;
   for (let offset = 0; offset < width; offset += STRIPE_WIDTH) {
@@ -61,7 +64,7 @@ function* alignInStripes(problem: BandProblem): Task<ScoredPath | null> {
     const margin = getLongestGap(readMasks.length * MATCH_SCORE - minimumScore);
     const start = diagonals.start + offset;
     const stripe = { start, end: Math.min(diagonals.end, start + STRIPE_WIDTH + margin) };
-    const task = alignBand({ ...problem, diagonals: stripe, minimumScore });
+    const task = alignBand({ ...problem, diagonals: stripe, minimumScore }, rows);
     const path = yield* scaleProgress(
       task,
       offset / width,
@@ -72,7 +75,7 @@ function* alignInStripes(problem: BandProblem): Task<ScoredPath | null> {
   if (!bestPath) return null;
   const { readEnd: row, referenceEnd: column, score } = bestPath;
   const lastProblem = narrowToCell({ ...problem, minimumScore: score }, { row, column, score });
-  return yield* scaleProgress(alignBand(lastProblem), 1, 1);
+  return yield* scaleProgress(alignBand(lastProblem, rows), 1, 1);
 }
 
 /** Of equal scores, the path that ends first on the reference is better, then first on the read. */

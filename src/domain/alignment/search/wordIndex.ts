@@ -11,7 +11,7 @@ export const SYMBOL_BY_MASK = Array.from({ length: 16 }, (_, mask) =>
 );
 
 const MAXIMUM_WORD_LENGTH = 8;
-const ITEMS_PER_STEP = 20_000;
+const ITEMS_PER_STEP = 8000;
 
 /**
  * Every position of a sequence, sorted by the word that starts there. A word is a number with one
