@@ -12,7 +12,7 @@ export function findChromatogram(page: Page) {
 }
 
 /** Finds the tiles' shapes whose id matches. Screens lower in the stack are excluded. */
-export function findShapes(page: Page, id: string | RegExp) {
+function findShapes(page: Page, id: string | RegExp) {
   return findTileLayer(page).getByTestId(id);
 }
 
