@@ -27,7 +27,7 @@ test('a long clean read is good', () => {
 });
 
 test('the reason says when qualities are estimated', () => {
-  expect(assessSignal({ quals: 0 }).reason).toContain('700 reliable bases (estimated)');
+  expect(assessSignal({ quals: 0 }).reason).toContain('650 reliable bases (estimated)');
 });
 
 test('a clean 250-base product is good when the calls end with it', () => {

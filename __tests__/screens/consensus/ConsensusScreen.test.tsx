@@ -44,7 +44,7 @@ describe('with one read picked', () => {
 
 test('lists a conflict with both calls, the result and the reason', async () => {
   await renderMergedPair();
-  const name = 'Position 61, forward A Q40, reverse C Q40, result M, Quality does not settle it';
+  const name = 'Position 61, A Q40, C Q40, M, Quality does not settle it';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 

@@ -1,3 +1,5 @@
+import { BASES, isBase } from '../sequence/iupac';
+import { RELIABLE_QUALITY } from '../sequence/read';
 import type { MeasuredTrace } from './measuredTrace';
 import { computeSpacingErrors } from './peakSpacing';
 
@@ -15,12 +17,15 @@ const TERMS = [
 
 const MAXIMUM_ESTIMATE = 60;
 
+/** Dye blobs among a read's first calls look like clean peaks to every term above. */
+const UNTRUSTED_START_LENGTH = 50;
+const MAXIMUM_TRUSTED_RATIO = 0.5;
+
+type PeakMeasurements = Pick<MeasuredTrace, 'calls' | 'peaks' | 'peakHeights'>;
+
 /** Estimates a Phred quality for each call from the signal. See docs/methods/trimming.md. */
-export function estimateQualities({
-  calls,
-  peaks,
-  peakHeights,
-}: Pick<MeasuredTrace, 'calls' | 'peaks' | 'peakHeights'>): number[] {
+export function estimateQualities(trace: PeakMeasurements): number[] {
+  const { calls, peaks, peakHeights } = trace;
   const measurements = {
     secondaryRatios: computeSecondaryRatios(peakHeights),
     spacingErrors: computeSpacingErrors(peaks),
@@ -32,7 +37,18 @@ export function estimateQualities({
       logQuals[index] += weight * mean;
     });
   }
-  return logQuals.map(logQuality => Math.min(MAXIMUM_ESTIMATE, Math.round(Math.exp(logQuality))));
+  return logQuals.map((logQuality, index) => {
+    const maximum = isTrustedCall(trace, index) ? MAXIMUM_ESTIMATE : RELIABLE_QUALITY - 1;
+    return Math.min(maximum, Math.round(Math.exp(logQuality)));
+  });
+}
+
+/** The fit averages over neighbours, so by itself it would rate an isolated miscall as reliable. */
+function isTrustedCall({ calls, peakHeights }: PeakMeasurements, index: number): boolean {
+  const call = calls[index];
+  if (index < UNTRUSTED_START_LENGTH || !isBase(call)) return false;
+  const heightLimit = MAXIMUM_TRUSTED_RATIO * peakHeights[call][index];
+  return BASES.every(base => base === call || peakHeights[base][index] < heightLimit);
 }
 
 /** Returns the second-tallest channel's height over the tallest's, or 1 where there is no signal. */

@@ -12,7 +12,8 @@ import type { ReadVerdict } from './readVerdict';
 const READABLE_MOTT_LIMIT = 0.05;
 
 const MINIMUM_RELIABLE_COUNTS = { signal: 30, product: 100, good: 300 };
-const MINIMUM_GOOD_RELIABLE_SHARE = 0.7;
+const MINIMUM_GOOD_RELIABLE_SHARE = 0.65;
+const MINIMUM_SIGNAL_MEAN_QUALITY = 10;
 const MINIMUM_CLEAN_MEAN_QUALITY = 30;
 
 /** The first peaks of every read are unresolved, so they say nothing about the template. */
@@ -53,7 +54,10 @@ function assessFirstPeaks(trace: MeasuredTrace): ReadVerdict | null {
 }
 
 function assessQualities(trace: MeasuredTrace): ReadVerdict {
-  if (countReliableBases(trace.effectiveQuals) < MINIMUM_RELIABLE_COUNTS.signal) {
+  if (
+    countReliableBases(trace.effectiveQuals) < MINIMUM_RELIABLE_COUNTS.signal &&
+    computeMeanQuality(trace.effectiveQuals) < MINIMUM_SIGNAL_MEAN_QUALITY
+  ) {
     return { kind: 'noSignal', reason: 'Almost no readable bases: the reaction failed.' };
   }
 

@@ -20,18 +20,19 @@ interface ReadRowProps {
 
 export function ReadRow({ readRole, name, status = 'current', onPress }: ReadRowProps) {
   const styles = useStyles();
+  const roleLabel = `${ROLE_LABELS[readRole]} read`;
   const statusSuffix = status === 'current' ? '' : `, ${status}`;
   return (
     <Pressable
       role="button"
-      aria-label={`${ROLE_LABELS[readRole]} read: ${name ?? PLACEHOLDER}${statusSuffix}`}
+      aria-label={`${roleLabel}: ${name ?? PLACEHOLDER}${statusSuffix}`}
       disabled={status === 'deleted'}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.labels}>
         <Text variant="caption" color="muted" style={styles.role}>
-          {ROLE_LABELS[readRole]}
+          {roleLabel}
         </Text>
         <View style={styles.name}>
           {name === undefined ? (
@@ -67,7 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  role: { minWidth: 56 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0 },
+  role: { minWidth: 84 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130, minWidth: 0 },
   pressed: { backgroundColor: colors.pressed },
 }));

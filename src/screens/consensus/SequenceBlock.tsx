@@ -105,7 +105,7 @@ function SequenceGroup({ consensus, start, onShowConflict }: SequencePartProps) 
   return (
     <Pressable
       role="button"
-      aria-label={`${bases}, show the conflict at ${formatConflictPosition(conflict)}`}
+      aria-label={`${formatInteger(start + 1)}, ${bases}, show the conflict at ${formatConflictPosition(conflict)}`}
       onPress={() => onShowConflict(conflict)}
       style={({ pressed }) => [styles.group, pressed && styles.pressed]}
     >

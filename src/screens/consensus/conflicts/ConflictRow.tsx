@@ -6,7 +6,6 @@ import { MINIMUM_TOUCH_SIZE, SPACING } from '../../../components/theme/tokens';
 import { READ_ROLES, type Conflict, type Consensus } from '../../../domain/consensus/consensus';
 import {
   describeConflict,
-  formatCode,
   formatConflictPosition,
   getConflictCall,
 } from '../../../domain/consensus/describeConflict';
@@ -42,10 +41,11 @@ interface ConflictRowProps {
 export function ConflictRow({ consensus, conflict, isSelected, onPress }: ConflictRowProps) {
   const styles = useStyles();
   const calls = READ_ROLES.map(role => ({ role, ...getConflictCall(consensus, conflict, role) }));
+  // Contains the visible text in its order, so that voice control can find the row.
   const accessibleName = [
     `Position ${formatConflictPosition(conflict)}`,
-    ...calls.map(call => `${call.role} ${formatCode(call.code)} ${call.qualityText ?? ''}`.trim()),
-    `result ${formatCode(conflict.result)}`,
+    ...calls.map(call => `${call.code} ${call.qualityText ?? ''}`.trim()),
+    conflict.result,
     describeConflict(conflict),
   ].join(', ');
   return (

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { SPACING } from '../../../components/theme/tokens';
@@ -52,12 +52,7 @@ export function ReadPeaks(props: ReadPeaksProps) {
   ].filter(Boolean);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`Open in trace: ${caption.join(', ')}`}
-      onPress={() => navigation.push('Trace', { traceId, focus, orientation })}
-      style={({ pressed }) => [styles.peaks, pressed && styles.pressed]}
-    >
+    <View style={styles.peaks}>
       <View style={styles.captionRow}>
         <Text variant="caption" color="muted">
           {caption.join(' · ')}
@@ -73,7 +68,13 @@ export function ReadPeaks(props: ReadPeaksProps) {
         highlightedColumns={{ start: COLUMN_RADIUS, end: COLUMN_RADIUS + highlightedCount }}
         heightPx={EXCERPT_HEIGHT}
       />
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={`Open in trace: ${caption.join(', ')}`}
+        onPress={() => navigation.push('Trace', { traceId, focus, orientation })}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+      />
+    </View>
   );
 }
 
@@ -87,5 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: SPACING.xs,
   },
   placeholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  pressed: { backgroundColor: colors.pressed },
+  pressed: { backgroundColor: colors.trimShade },
 }));
