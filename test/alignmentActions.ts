@@ -18,7 +18,7 @@ export async function alignToSavedReference(name: string) {
 }
 
 /** Runs the Align screen's chosen reference and waits for the Alignment screen. */
-export async function submitAlignment() {
+async function submitAlignment() {
   await pressButton('Run alignment');
   await screen.findByRole('heading', { name: 'Alignment' });
 }

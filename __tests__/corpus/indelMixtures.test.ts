@@ -13,7 +13,7 @@ const TUNING_SOURCE_PATTERN = /^traces\/(biopython|editr|sangeranalyseR|staden)\
 const EXCLUDED_TRAITS = ['derived', 'synthetic', 'hand-edited', 'damaged-but-readable'];
 const MINIMUM_CLEAN_LENGTH = 300;
 const MIXTURES_PER_TRACE = getRunCount(30, 300);
-const FIRST_SEED = 950_000_000;
+const FIRST_SEED = 970_000_000;
 const TIMEOUT_MS = 1_800_000;
 
 /** Lists the traces with a long stretch of about Q30 or better. */

@@ -18,7 +18,7 @@ export async function alignToSavedReference(page: Page, name: string) {
 }
 
 /** Runs the Align screen's chosen reference and waits for the Alignment screen. */
-export async function submitAlignment(page: Page) {
+async function submitAlignment(page: Page) {
   await tapButton(page, 'Run alignment');
   await findControl(page, 'heading', 'Alignment').waitFor();
 }

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { alignToText } from '../../../test/alignmentActions';
+import { alignToSavedReference, alignToText } from '../../../test/alignmentActions';
 import {
   buildDeletionTrace,
   buildHeterozygousForwardTrace,
@@ -7,8 +7,9 @@ import {
   buildSubstitutionTrace,
   GENE_SEQUENCE,
 } from '../../../test/alignmentFixtures';
+import { mergePair, saveMergedPair } from '../../../test/consensusActions';
 import { insertTestTrace } from '../../../test/insertTestTrace';
-import { openTrace } from '../../../test/libraryActions';
+import { generateSampleData, openTrace } from '../../../test/libraryActions';
 import { captureSharedFile, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { createTestDevice } from '../../../test/testDevice';
 import { tapBase } from '../../../test/traceActions';
@@ -56,6 +57,16 @@ test('shows the figures and the difference table', async () => {
   }
 });
 
+test("a row gives its meaning in a saved reference's gene", async () => {
+  await renderApp();
+  await generateSampleData();
+  await openTrace('Sample_F');
+  await alignToSavedReference('Sample reference');
+  expect(
+    await screen.findByRole('button', { name: /Deletion.*Sample gene: in frame/ }),
+  ).toBeOnTheScreen();
+});
+
 test('no significant alignment leads back to the typed reference', async () => {
   await openFirstTrace(buildSubstitutionTrace());
   await alignToText('A'.repeat(100));
@@ -72,6 +83,23 @@ test('an edit made from a row updates the alignment on return', async () => {
   await changeOpenBase('C');
   await pressButton('Back');
   expect(await screen.findByText(NO_DIFFERENCES_TEXT)).toBeOnTheScreen();
+});
+
+test("an edit to a consensus's read updates its alignment on return", async () => {
+  await openFirstTrace(
+    buildHeterozygousForwardTrace({ quals: 60 }),
+    buildHeterozygousReverseTrace(),
+  );
+  await pressButton('Back');
+  await mergePair('mouse1_F', 'mouse1_R');
+  await saveMergedPair();
+  await alignToText(REFERENCE_TEXT);
+  await pressButton(/^101, Ambiguous/);
+  await pressButton('Open in trace mouse1_F');
+  await pressButton('Edit base 101');
+  await changeOpenBase('T');
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: /^101, Substitution/ })).toBeOnTheScreen();
 });
 
 test('after an edit made elsewhere, one tap runs it again', async () => {

@@ -1,9 +1,11 @@
-import type { AlignmentSubject } from '../../domain/alignmentReport/buildAlignmentBody';
+import {
+  toResultSource,
+  type AlignmentSubject,
+} from '../../domain/alignmentReport/buildAlignmentBody';
 import type { ConsensusRecord } from '../../domain/results/consensusRecord';
 import { isOutOfDate, type ResultSource } from '../../domain/results/savedResult';
-import { getRangeLength } from '../../domain/sequence/indexRange';
 import type { TaskOptions } from '../../domain/tasks/task';
-import { getReadFingerprint } from '../../domain/trace/traceRead';
+import { getKeptRead } from '../../domain/trace/getKeptRead';
 import { UserError } from '../../domain/userError';
 import type { AppThunk } from '../../state/store';
 import type { Stores } from '../../storage/repository';
@@ -42,13 +44,13 @@ export async function requireSource(stores: Stores, { kind, id }: SourceKey): Pr
 
 async function loadTrace(stores: Stores, id: string): Promise<LoadedSubject> {
   const trace = await requireTrace(stores, id);
-  if (getRangeLength(trace.keptRange) === 0) {
+  const read = getKeptRead(trace, (await stores.settings.get()).mixedPeakShare);
+  if (read.bases === '') {
     throw new UserError('This read has no usable sequence', 'Change its trim to keep some bases.');
   }
-  return {
-    source: { kind: 'trace', id, name: trace.name, fingerprint: getReadFingerprint(trace) },
-    subject: { kind: 'trace', trace, mate: await findMate(stores, trace) },
-  };
+  // The search for a mate reads every name in the library, and only a flag needs one.
+  const mate = read.origins.some(origin => origin.flag) ? await findMate(stores, trace) : null;
+  return { source: toResultSource(trace), subject: { kind: 'trace', trace, mate } };
 }
 
 async function loadConsensus(stores: Stores, id: string): Promise<LoadedSubject> {

@@ -4,7 +4,7 @@ import { formatCount, formatInteger } from '../text/formatNumbers';
 import { formatReadIndex, type AlignmentView } from './alignmentViews';
 
 const TEXT_COLUMN_COUNT = 60;
-export const MATCH_MARK = '|';
+const MATCH_MARK = '|';
 
 export interface BlockRow {
   bases: string;

@@ -78,13 +78,13 @@ function* analyzeTrace(
   };
 }
 
-/** Returns `own`, then its mate if `own` has flags to check and the mate's sequence agrees. */
+/** Returns `own`, then its mate if that reads the other strand of the same sequence. */
 function* addMate(
   own: AlignedTrace,
   mate: TraceRecord | null,
   context: AlignmentContext,
 ): Task<AlignedTrace[]> {
-  if (!mate || !own.read.origins.some(origin => origin.flag)) return [own];
+  if (!mate) return [own];
   const alignedMate = yield* scaleProgress(alignTrace(mate, context), 0, 0.5);
   if (!alignedMate || alignedMate.alignment.orientation === own.alignment.orientation) return [own];
   const merging = buildConsensusTask(own.read, alignedMate.read, DEFAULT_SETTINGS.qualityGap, {});
@@ -157,6 +157,6 @@ function annotateSite(site: MixedSite, reference: Reference): MixedSiteFinding {
   return { ...site, annotation };
 }
 
-function toResultSource(trace: TraceRecord): ResultSource {
+export function toResultSource(trace: TraceRecord): ResultSource {
   return { kind: 'trace', id: trace.id, name: trace.name, fingerprint: getReadFingerprint(trace) };
 }

@@ -33,7 +33,7 @@ export function* alignAllele(
 }
 
 /**
- * An ambiguity code in the reference scores alike on either side of a gap, and so can move it.
+ * An ambiguity code in the reference or among the inserted bases can move a gap.
  * Several differences near a gap suggest two events, which one gap describes only roughly.
  */
 function hasPlainContext({ referenceRow, diffs }: Alignment, indel: SequenceChange): boolean {
@@ -46,7 +46,7 @@ function hasPlainContext({ referenceRow, diffs }: Alignment, indel: SequenceChan
   const context = referenceRow.slice(Math.max(0, start - AMBIGUITY_RADIUS), end + AMBIGUITY_RADIUS);
   return (
     nearbyDifferences.length <= MAXIMUM_NEARBY_DIFFERENCE_COUNT &&
-    [...context].every(code => code === GAP || isBase(code))
+    [...(context + indel.read)].every(code => code === GAP || isBase(code))
   );
 }
 

@@ -18,7 +18,7 @@ export interface AlignedTrace {
 }
 
 /** What one read shows at a site. */
-export interface SiteObservation {
+interface SiteObservation {
   traceId: string;
   orientation: Orientation;
   position: ReadPosition;

@@ -61,11 +61,7 @@ export function ResultList({ body, items, header, footnote, onOpenTrace }: Resul
 }
 
 /** Scrolls down just far enough to show the row's end, but never past its start. */
-export function scrollRowIntoView<Item>(
-  list: FlashListRef<Item>,
-  index: number,
-  heightPx: number,
-): void {
+function scrollRowIntoView<Item>(list: FlashListRef<Item>, index: number, heightPx: number): void {
   const layout = list.getLayout(index);
   if (!layout) return;
   const rowTop = list.getFirstItemOffset() + layout.y;
