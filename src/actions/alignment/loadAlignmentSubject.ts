@@ -7,6 +7,7 @@ import { isOutOfDate, type ResultSource } from '../../domain/results/savedResult
 import type { TaskOptions } from '../../domain/tasks/task';
 import { getKeptRead } from '../../domain/trace/getKeptRead';
 import { UserError } from '../../domain/userError';
+import { selectSettings } from '../../state/settingsSlice';
 import type { AppThunk } from '../../state/store';
 import type { Stores } from '../../storage/repository';
 import { refreshConsensus } from '../consensus/refreshConsensus';
@@ -26,8 +27,9 @@ export function loadAlignmentSubject(
   { kind, id }: SourceKey,
   options: TaskOptions,
 ): AppThunk<LoadedSubject> {
-  return async (dispatch, _getState, { repository }) => {
-    if (kind === 'trace') return repository.read(stores => loadTrace(stores, id));
+  return async (dispatch, getState, { repository }) => {
+    const { mixedPeakShare } = selectSettings(getState());
+    if (kind === 'trace') return repository.read(stores => loadTrace(stores, id, mixedPeakShare));
     const consensus = await repository.read(stores => requireConsensus(stores, id));
     if (needsMergingAgain(consensus)) await dispatch(refreshConsensus(id, options));
     return repository.read(stores => loadConsensus(stores, id));
@@ -42,9 +44,13 @@ export async function requireSource(stores: Stores, { kind, id }: SourceKey): Pr
   await (kind === 'trace' ? requireTrace(stores, id) : requireConsensus(stores, id));
 }
 
-async function loadTrace(stores: Stores, id: string): Promise<LoadedSubject> {
+async function loadTrace(
+  stores: Stores,
+  id: string,
+  mixedPeakShare: number,
+): Promise<LoadedSubject> {
   const trace = await requireTrace(stores, id);
-  const read = getKeptRead(trace, (await stores.settings.get()).mixedPeakShare);
+  const read = getKeptRead(trace, mixedPeakShare);
   if (read.bases === '') {
     throw new UserError('This read has no usable sequence', 'Change its trim to keep some bases.');
   }
