@@ -18,7 +18,7 @@ export function mutateTemplate(template: string): string {
 }
 
 /** Returns the calls of two reads that overlap in the middle third of `template`. */
-export function readBothStrands(template: string) {
+function readBothStrands(template: string) {
   return {
     forward: template.slice(0, READ_LENGTH),
     reverse: reverseComplement(template).slice(0, READ_LENGTH),

@@ -1,9 +1,9 @@
+import { createDataView } from '../formats/binaryData';
 import { runTask, type TaskOptions } from '../tasks/task';
 import { formatByteLimit } from './formatByteLimit';
 import { readZipDirectory } from './readZipDirectory';
 import { createEntryError, isSupportedCompression, unpackEntry } from './unpackEntry';
 import {
-  createDataView,
   readExactBytes,
   SIGNATURES,
   ZipError,

@@ -1,13 +1,7 @@
+import { createDataView } from '../formats/binaryData';
 import { formatInteger } from '../text/formatNumbers';
 import { decodeEntryName } from './decodeEntryName';
-import {
-  createDataView,
-  readExactBytes,
-  SIGNATURES,
-  ZipError,
-  type ByteSource,
-  type ZipEntry,
-} from './zipFormat';
+import { readExactBytes, SIGNATURES, ZipError, type ByteSource, type ZipEntry } from './zipFormat';
 
 const END_RECORD_LENGTH = 22;
 const MAXIMUM_COMMENT_LENGTH = 0xffff;

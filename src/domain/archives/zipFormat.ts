@@ -1,4 +1,5 @@
 // Record layouts follow PKWARE's APPNOTE.TXT, section 4. All integers are little-endian.
+import { createDataView } from '../formats/binaryData';
 import type { IndexRange } from '../sequence/indexRange';
 import { UserError } from '../userError';
 
@@ -64,10 +65,6 @@ export function hasZipSignature(leadingBytes: Uint8Array): boolean {
   if (leadingBytes.length < ZIP_SIGNATURE_LENGTH) return false;
   const signature = createDataView(leadingBytes).getUint32(0, true);
   return [SIGNATURES.localHeader, SIGNATURES.endRecord, SIGNATURES.splitMarker].includes(signature);
-}
-
-export function createDataView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 /** Returns null when the requested bytes do not lie wholly inside `source`. */
