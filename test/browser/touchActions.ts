@@ -63,6 +63,11 @@ export function dragHorizontally(
   return moveFingers(page, [{ from, to: { x: from.x + distancePx, y: from.y } }], options);
 }
 
+/** Chromium treats the first touch after a fling as stopping it, and sends no click for it. */
+export function stopFling(page: Page, point: Point) {
+  return dragHorizontally(page, point, 20, { moveCount: 2 });
+}
+
 /** Changes the distance between two fingers from `startGapPx` to `endGapPx`, about `center`. */
 export function pinchAt(page: Page, center: Point, startGapPx: number, endGapPx: number) {
   const paths = [-0.5, 0.5].map(side => ({

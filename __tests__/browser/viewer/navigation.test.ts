@@ -9,7 +9,7 @@ import {
   readZoom,
 } from '../../../test/browser/chromatogramQueries';
 import { findControl, tapButton, waitForText } from '../../../test/browser/pageActions';
-import { dragHorizontally, pinchAt } from '../../../test/browser/touchActions';
+import { dragHorizontally, pinchAt, stopFling } from '../../../test/browser/touchActions';
 import { flipOrientation, goToBase, tapLetterAt } from '../../../test/browser/traceActions';
 import {
   getExpectedBases,
@@ -59,6 +59,7 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
     await dragHorizontally(page, CENTER, -8 * PX_PER_BASE, { moveCount: 6, isFling: true });
 
     expect((await readScrollOffset(page, orientation)) - initialOffset).toBeGreaterThan(10);
+    await stopFling(page, CENTER);
   });
 
   test('a pinch zooms about the fingers', async () => {
