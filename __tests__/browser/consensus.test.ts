@@ -28,8 +28,11 @@ async function openMergedPair() {
 
 /** Returns each call letter of one read's excerpt with its horizontal centre, such as "T at 195". */
 async function readExcerptLetters(page, roleLabel) {
-  const excerpt = findControl(page, 'button', new RegExp(`^Open in trace: ${roleLabel}`));
-  const texts = excerpt.locator('text').filter({ hasText: /[ACGT]/ });
+  const openButton = findControl(page, 'button', new RegExp(`^Open in trace: ${roleLabel}`));
+  const texts = openButton
+    .locator('..')
+    .locator('text')
+    .filter({ hasText: /[ACGT]/ });
   await texts.first().waitFor();
   return texts.evaluateAll(elements =>
     elements.flatMap(element =>

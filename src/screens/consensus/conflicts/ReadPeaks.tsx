@@ -26,7 +26,10 @@ interface ReadPeaksProps {
   qualityText: string | null;
 }
 
-/** One read's peaks around `columnRange`. A tap opens its trace at that base. */
+/**
+ * One read's peaks around `columnRange`. A tap opens its trace at that base. The button overlays
+ * the excerpt instead of wrapping it, because a failed excerpt renders a button of its own.
+ */
 export function ReadPeaks(props: ReadPeaksProps) {
   const { readRole, traceId, status, columnPositions, columnRange, qualityText } = props;
   const styles = useStyles();
