@@ -1,50 +1,43 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { Text, type TextProps } from './Text';
 
 const MAXIMUM_TAIL_LENGTH = 14;
-const MAXIMUM_UNSPLIT_LENGTH = 16;
 
 interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
   name: string;
 }
 
 /**
- * A one-line name that is truncated in the middle. Read names differ in their last characters
- * (well, primer, direction), so those always stay visible.
+ * A one-line name that is truncated in the middle, because read names differ in their last
+ * characters (well, primer, direction). A phone does that by `ellipsizeMode`. The two spans give the
+ * same result in a renderer that can only truncate at the end.
  */
 export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps) {
   const characters = [...name];
-  const splitIndex = getSplitIndex(characters.length);
-  // An ordinary space at the split would collapse.
-  const head = characters.slice(0, splitIndex).join('').replace(/ $/, '\u00a0');
-  const tail = characters.slice(splitIndex).join('').replace(/^ /, '\u00a0');
+  const splitIndex = Math.max(
+    characters.length - MAXIMUM_TAIL_LENGTH,
+    Math.ceil(characters.length / 2),
+  );
   return (
-    <View style={styles.row}>
-      <Text variant={variant} color={color} numberOfLines={1} style={styles.head}>
-        {head}
-      </Text>
-      {tail !== '' && (
-        <Text
-          variant={variant}
-          color={color}
-          numberOfLines={1}
-          ellipsizeMode="head"
-          style={styles.tail}
-        >
-          {tail}
-        </Text>
-      )}
-    </View>
+    <Text
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      style={styles.name}
+    >
+      <NativeText numberOfLines={1} style={styles.head}>
+        {characters.slice(0, splitIndex).join('').replace(/ $/, '\u00a0')}
+      </NativeText>
+      <NativeText style={styles.tail}>
+        {characters.slice(splitIndex).join('').replace(/^ /, '\u00a0')}
+      </NativeText>
+    </Text>
   );
 }
 
-function getSplitIndex(characterCount: number): number {
-  if (characterCount <= MAXIMUM_UNSPLIT_LENGTH) return characterCount;
-  return Math.max(characterCount - MAXIMUM_TAIL_LENGTH, Math.ceil(characterCount / 2));
-}
-
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
+  name: { display: 'flex', flexShrink: 1 },
   head: { flexShrink: 1 },
-  tail: { flexShrink: 0, maxWidth: '85%' },
+  tail: { flexShrink: 0 },
 });

@@ -34,11 +34,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
         <View accessible role="heading" aria-label={title}>
           <NameText name={title} variant="heading" />
         </View>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
-            {subtitle}
-          </Text>
-        )}
+        {subtitle !== undefined && <NameText name={subtitle} variant="caption" color="muted" />}
       </View>
       {actions}
     </View>
