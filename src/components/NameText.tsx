@@ -1,6 +1,7 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { Text, type TextProps } from './Text';
 
+const MAXIMUM_UNSPLIT_LENGTH = 16;
 const MAXIMUM_TAIL_LENGTH = 14;
 
 interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -9,35 +10,42 @@ interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
 
 /**
  * A one-line name that is truncated in the middle, because read names differ in their last
- * characters (well, primer, direction). A phone does that by `ellipsizeMode`. The two spans give the
- * same result in a renderer that can only truncate at the end.
+ * characters (well, primer, direction).
  */
 export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps) {
-  const characters = [...name];
-  const splitIndex = Math.max(
-    characters.length - MAXIMUM_TAIL_LENGTH,
-    Math.ceil(characters.length / 2),
-  );
+  const isSplit = name.length > MAXIMUM_UNSPLIT_LENGTH;
   return (
     <Text
       variant={variant}
       color={color}
       numberOfLines={1}
       ellipsizeMode="middle"
-      style={styles.name}
+      style={[styles.shrinkable, isSplit && styles.split]}
     >
-      <NativeText numberOfLines={1} style={styles.head}>
-        {characters.slice(0, splitIndex).join('').replace(/ $/, '\u00a0')}
-      </NativeText>
-      <NativeText style={styles.tail}>
-        {characters.slice(splitIndex).join('').replace(/^ /, '\u00a0')}
-      </NativeText>
+      {isSplit ? <NameSpans name={name} /> : name}
     </Text>
   );
 }
 
+/** A phone joins the spans. A renderer without `ellipsizeMode` truncates the first one instead. */
+function NameSpans({ name }: { name: string }) {
+  const characters = [...name];
+  const tailLength = Math.min(MAXIMUM_TAIL_LENGTH, Math.floor(characters.length / 2));
+  // An ordinary space at the split would collapse.
+  const head = characters.slice(0, -tailLength).join('').replace(/ $/, '\u00a0');
+  const tail = characters.slice(-tailLength).join('').replace(/^ /, '\u00a0');
+  return (
+    <>
+      <NativeText numberOfLines={1} style={styles.shrinkable}>
+        {head}
+      </NativeText>
+      <NativeText style={styles.tail}>{tail}</NativeText>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  name: { display: 'flex', flexShrink: 1 },
-  head: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
+  split: { display: 'flex' },
   tail: { flexShrink: 0 },
 });

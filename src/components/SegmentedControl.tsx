@@ -55,7 +55,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.control,
-    backgroundColor: colors.line,
+    backgroundColor: colors.segmentTrack,
   },
   segment: {
     flexGrow: 1,
@@ -66,9 +66,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control,
     borderWidth: 3,
-    borderColor: colors.line,
+    borderColor: colors.segmentTrack,
   },
-  checked: { backgroundColor: colors.card },
+  checked: { backgroundColor: colors.selectedSegment },
   pressed: { backgroundColor: colors.pressed },
   label: { textAlign: 'center' },
 }));

@@ -32,7 +32,7 @@ export function SwitchRow({ label, description, isChecked, onChange }: SwitchRow
         accessibilityLabel={label}
         value={isChecked}
         onValueChange={onChange}
-        trackColor={{ false: colors.qualityBar, true: colors.accent }}
+        trackColor={{ false: colors.switchTrack, true: colors.accent }}
         thumbColor="#FFFFFF"
       />
     </View>
