@@ -13,8 +13,8 @@ export function simulatePlateZip(pairCount: number): Uint8Array {
   const random = createRandom(pairCount);
   const reads = Array.from({ length: pairCount }, () => drawSequence(random, 800)).flatMap(
     (template, index) => [
-      { name: `iso${index + 1}_27F`, strand: template },
-      { name: `iso${index + 1}_1492R`, strand: reverseComplement(template) },
+      { name: `isolate${index + 1}_27F`, strand: template },
+      { name: `isolate${index + 1}_1492R`, strand: reverseComplement(template) },
     ],
   );
   const entries = reads.map(({ name, strand }, index) => {

@@ -2,7 +2,8 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { Text, type TextProps } from './Text';
 
 const MAXIMUM_UNSPLIT_LENGTH = 16;
-const MAXIMUM_TAIL_LENGTH = 14;
+const TRAILING_WORDS = /[ _.-].{3,14}$/su;
+const TRAILING_CHARACTERS = /.{8}$/su;
 
 interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
   name: string;
@@ -29,11 +30,10 @@ export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps)
 
 /** A phone joins the spans. A renderer without `ellipsizeMode` truncates the first one instead. */
 function NameSpans({ name }: { name: string }) {
-  const characters = [...name];
-  const tailLength = Math.min(MAXIMUM_TAIL_LENGTH, Math.floor(characters.length / 2));
-  // An ordinary space at the split would collapse.
-  const head = characters.slice(0, -tailLength).join('').replace(/ $/, '\u00a0');
-  const tail = characters.slice(-tailLength).join('').replace(/^ /, '\u00a0');
+  const splitIndex = name.search(TRAILING_WORDS.test(name) ? TRAILING_WORDS : TRAILING_CHARACTERS);
+  const head = name.slice(0, splitIndex);
+  // An ordinary space at the start of a span would collapse.
+  const tail = name.slice(splitIndex).replace(/^ /, '\u00a0');
   return (
     <>
       <NativeText numberOfLines={1} style={styles.shrinkable}>

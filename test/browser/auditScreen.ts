@@ -9,7 +9,7 @@ const SCALED_FONT_SIZES = [13, 14, 15, 16, 17, 21];
 export async function doubleTextSize(page: Page) {
   const css = SCALED_FONT_SIZES.map(
     size =>
-      `[style*="font-size: ${size}px"] { font-size: ${size * 2}px !important; line-height: 1.35 !important }`,
+      `[style*="font-size: ${size}px"]:not(svg *) { font-size: ${size * 2}px !important; line-height: 1.35 !important }`,
   ).join('\n');
   await page.addInitScript(rules => {
     const sheet = new CSSStyleSheet();

@@ -1,6 +1,6 @@
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
-import { SegmentedControl, type Option } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import {
   MIXED_PEAK_SHARE_RULE,
   QUALITY_GAP_RULE,
@@ -11,12 +11,8 @@ import {
   MOTT_LIMIT_RULE,
   WINDOW_SIZE_RULE,
 } from '../../domain/trimming/trimSettings';
+import { QUALITY_TRIM_OPTIONS } from '../trace/sheets/QualityTrimInputs';
 import { SettingNumberField } from './SettingNumberField';
-
-const TRIM_METHOD_OPTIONS: Option<Settings['trimMethod']>[] = [
-  { value: 'mott', label: 'Mott' },
-  { value: 'window', label: 'Window' },
-];
 
 interface AnalysisSettingsProps {
   settings: Settings;
@@ -30,14 +26,14 @@ export function AnalysisSettings({ settings, onChange }: AnalysisSettingsProps) 
         <Card layout="padded">
           <SegmentedControl
             label="Default trim method"
-            options={TRIM_METHOD_OPTIONS}
+            options={QUALITY_TRIM_OPTIONS}
             value={settings.trimMethod}
             onChange={trimMethod => onChange({ trimMethod })}
           />
           {settings.trimMethod === 'mott' ? (
             <SettingNumberField
               label="Mott limit"
-              hint="A lower limit trims more."
+              hint="A lower error limit trims more."
               rule={MOTT_LIMIT_RULE}
               value={settings.mottLimit}
               onChange={mottLimit => onChange({ mottLimit })}
