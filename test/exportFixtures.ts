@@ -35,7 +35,7 @@ export async function saveTestConsensus(app, forwardOptions, reverseOptions, nam
     forward: await insertTestTrace(app.device, forwardOptions),
     reverse: await insertTestTrace(app.device, reverseOptions),
   };
-  const options = { id: randomUUID(), createdAt: Date.now(), name };
+  const options = { id: randomUUID(), createdAt: Date.now(), name, allowDifferentSamples: true };
   const outcome = runTaskSync(mergeTraces(traces, DEFAULT_SETTINGS, options));
   if (outcome.status !== 'merged') throw new Error(`mergeTraces returned ${outcome.status}`);
   await app.dispatch(saveConsensus(outcome.draft));

@@ -1,6 +1,6 @@
 import { deleteTraces } from '../../../src/actions/library/deleteTraces';
 import { deleteBase } from '../../../src/actions/trace/editBases';
-import { reverseComplement } from '../../../src/domain/sequence/iupac';
+import { complementCode, reverseComplement } from '../../../src/domain/sequence/iupac';
 import {
   alignToTemplate,
   exportFile,
@@ -51,6 +51,16 @@ test('the header says when a read has changed since the merge', async () => {
   const { app, source, forwardId } = await startWithConsensus();
   await app.dispatch(deleteBase(forwardId, createPosition(5)));
   expect((await exportFile(app, source, 'fasta')).text).toMatch(/^>gene .*, out of date\n/);
+});
+
+test('the header warns of a merge that was forced', async () => {
+  const calls = Array.from(FORWARD.calls, (base, index) =>
+    index % 8 === 0 ? complementCode(base) : base,
+  ).join('');
+  const { app, source } = await startWithConsensus({ ...FORWARD, calls });
+  expect((await exportFile(app, source, 'fasta')).text).toMatch(
+    /^>gene .*, possibly different samples\n/,
+  );
 });
 
 test('the PDF is still made after a read is deleted', async () => {

@@ -73,6 +73,16 @@ describe('a trimmed and edited trace', () => {
     expect(text.match(/^[\d+]+,./gm)).toEqual(['6,G', '4+1,T', '4,A', '3,N', '2,G']);
   });
 
+  test('states the orientation inside a reversed quality CSV', async () => {
+    const { text } = await exportTrace(await startWithEditedTrace(), 'qualityCsv', {
+      orientation: 'rev',
+    });
+    expect(text.split('\r\n').slice(0, 2)).toEqual([
+      'index,base,Q,trimmed,edited,flagged,reverse_complement',
+      '6,G,44,false,false,false,true',
+    ]);
+  });
+
   test('shares its original bytes', async () => {
     const { dispatch, device, trace } = await startWithEditedTrace();
     await dispatch(shareOriginalFile(trace.id));

@@ -11,6 +11,7 @@ import { formatFasta } from '../../domain/exports/formatFasta';
 import { formatFastq } from '../../domain/exports/formatFastq';
 import { formatQualityCsv } from '../../domain/exports/formatQualityCsv';
 import type { AlignmentRecord } from '../../domain/results/alignmentRecord';
+import type { Orientation } from '../../domain/sequence/read';
 import { throwIfCancelled, type TaskOptions } from '../../domain/tasks/task';
 import { UserError } from '../../domain/userError';
 import type { ShareOutcome } from '../../device/services';
@@ -49,7 +50,7 @@ export function exportRead(
         alignment: await loadCurrentAlignment(stores, source, options),
       })),
     );
-    const content = await dispatch(buildContent(options.format, input, taskOptions));
+    const content = await dispatch(buildContent(options, input, taskOptions));
     throwIfCancelled(taskOptions);
 
     const { id, name } = input.subject;
@@ -74,12 +75,12 @@ async function loadCurrentAlignment(stores: Stores, source: ExportSource, option
 }
 
 function buildContent(
-  format: ExportFormat,
+  { format, orientation }: ExportOptions,
   input: ExportInput,
   taskOptions: TaskOptions,
 ): AppThunk<ExportRequest['content']> {
   return async dispatch => {
-    if (format !== 'pdf') return { kind: 'text', text: formatText(format, input) };
+    if (format !== 'pdf') return { kind: 'text', text: formatText(format, orientation, input) };
     const alignmentSection = input.alignment && renderAlignmentSection(input.alignment);
     const html = await dispatch(input.subject.renderPdfHtml(alignmentSection, taskOptions));
     return { kind: 'pdf', html };
@@ -88,6 +89,7 @@ function buildContent(
 
 function formatText(
   format: Exclude<ExportFormat, 'pdf'>,
+  orientation: Orientation,
   { subject, alignment }: ExportInput,
 ): string {
   switch (format) {
@@ -96,7 +98,7 @@ function formatText(
     case 'fastq':
       return formatFastq([requireSequence(subject.buildSequenceRecord())]);
     case 'qualityCsv':
-      return formatQualityCsv(requireSequence(subject.listQualityRows()));
+      return formatQualityCsv(requireSequence(subject.listQualityRows()), orientation);
     case 'alignmentReport':
       if (alignment) return formatAlignmentReport(alignment);
       throw new UserError('No up-to-date alignment', 'Align this read, then export the report.');

@@ -25,7 +25,7 @@ export function shareTraceFigure(content: FigureContent): AppThunk<ShareOutcome>
       heightPx: FIGURE_HEIGHT,
       channelPalette: selectSettings(getState()).channelPalette,
     });
-    const strandSuffix = orientation === 'rev' ? '_rc' : '';
+    const strandSuffix = orientation === 'rev' ? '_revcomp' : '';
     return dispatch(
       shareExport({
         baseName: `${trace.name}_${range.start + 1}-${range.end}${strandSuffix}`,

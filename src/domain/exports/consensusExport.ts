@@ -15,6 +15,7 @@ export function buildConsensusExport(
 ): FastqRecord {
   const { sequence, quals, hasQualities } = record.body;
   const remarks = [`consensus of ${record.sources.map(source => source.name).join(' and ')}`];
+  if (record.body.isForced) remarks.push('possibly different samples');
   if (isOutOfDate(record)) remarks.push('out of date');
   const isReversed = orientation === 'rev';
   return {
