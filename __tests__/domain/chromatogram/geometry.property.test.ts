@@ -152,8 +152,8 @@ test('the drawn tiles cover the viewport for as long as no redraw is requested',
         const tileIndexes = listTileIndexes({ centerX, zoom }, widthPx);
         const visible = getVisibleSpan(camera, widthPx);
 
-        expect(getTileSpan(tileIndexes[0], zoom).startX).toBeLessThan(visible.startX);
-        expect(getTileSpan(tileIndexes.at(-1), zoom).endX).toBeGreaterThan(visible.endX);
+        expect(getTileSpan(Math.min(...tileIndexes), zoom).startX).toBeLessThan(visible.startX);
+        expect(getTileSpan(Math.max(...tileIndexes), zoom).endX).toBeGreaterThan(visible.endX);
       },
     ),
     PARAMETERS,

@@ -1,4 +1,4 @@
-import { memo, useSyncExternalStore } from 'react';
+import { memo, useDeferredValue, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { clampCamera, getPxPerUnit, toViewportPx } from '../../domain/chromatogram/camera';
@@ -6,7 +6,12 @@ import {
   drawChromatogram,
   type ChromatogramScene,
 } from '../../domain/chromatogram/drawChromatogram';
-import { getTileSpan, listTileIndexes, TILE_WIDTH_PX } from '../../domain/chromatogram/tiles';
+import {
+  getTileSpan,
+  isTileNearViewport,
+  listTileIndexes,
+  TILE_WIDTH_PX,
+} from '../../domain/chromatogram/tiles';
 import { ShapeCanvas } from './ShapeCanvas';
 import type { Viewport } from './useViewport';
 
@@ -33,16 +38,22 @@ export const TileLayer = memo(function TileLayer({ scene, viewport }: TileLayerP
     ],
   }));
 
-  const tileIndexes = listTileIndexes(drawn, widthPx);
-  // A tile that leaves one side is reused on the other, so panning creates and moves no view.
-  const getSlot = (tileIndex: number) =>
-    tileIndex - Math.floor(tileIndex / tileIndexes.length) * tileIndexes.length;
-  tileIndexes.sort((first, second) => getSlot(first) - getSlot(second));
+  // A new scene or zoom invalidates every tile. Those out of view follow in a background render.
+  const deferredScene = useDeferredValue<ChromatogramScene | null>(scene, null);
+  const deferredZoom = useDeferredValue(drawn.zoom);
+  const isUrgentRender = deferredScene !== scene || deferredZoom !== drawn.zoom;
+
   return (
-    <Animated.View testID="tile-layer" style={[styles.layer, cameraStyle]}>
+    <Animated.View aria-hidden testID="tile-layer" style={[styles.layer, cameraStyle]}>
       <View collapsable={false} style={[styles.layer, { transform: [{ scaleX: 1 / drawn.zoom }] }]}>
-        {tileIndexes.map((tileIndex, slot) => (
-          <Tile key={slot} scene={scene} tileIndex={tileIndex} zoom={drawn.zoom} />
+        {listTileIndexes(drawn, widthPx).map((tileIndex, slot) => (
+          <Tile
+            key={slot}
+            scene={scene}
+            tileIndex={tileIndex}
+            zoom={drawn.zoom}
+            isDeferred={isUrgentRender && !isTileNearViewport(tileIndex, drawn, widthPx)}
+          />
         ))}
       </View>
     </Animated.View>
@@ -53,16 +64,26 @@ interface TileProps {
   scene: ChromatogramScene;
   tileIndex: number;
   zoom: number;
+  /** A deferred tile is hidden, and retains its previous nodes instead of drawing. */
+  isDeferred: boolean;
 }
 
-const Tile = memo(function Tile({ scene, tileIndex, zoom }: TileProps) {
-  const shapes = drawChromatogram(scene, getTileSpan(tileIndex, zoom), getPxPerUnit(zoom));
+const Tile = memo(function Tile(props: TileProps) {
+  const style = { left: props.tileIndex * TILE_WIDTH_PX, opacity: props.isDeferred ? 0 : 1 };
   return (
-    <View testID="tile" style={[styles.tile, { left: tileIndex * TILE_WIDTH_PX }]}>
-      <ShapeCanvas shapes={shapes} widthPx={TILE_WIDTH_PX} heightPx={scene.rows.heightPx} />
+    <View testID="tile" style={[styles.tile, style]}>
+      <MemoizedTileCanvas {...props} />
     </View>
   );
 });
+
+const MemoizedTileCanvas = memo(TileCanvas, (_previous, next) => next.isDeferred);
+
+function TileCanvas({ scene, tileIndex, zoom, isDeferred }: TileProps) {
+  if (isDeferred) return null;
+  const shapes = drawChromatogram(scene, getTileSpan(tileIndex, zoom), getPxPerUnit(zoom));
+  return <ShapeCanvas shapes={shapes} widthPx={TILE_WIDTH_PX} heightPx={scene.rows.heightPx} />;
+}
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, transformOrigin: 'left', pointerEvents: 'none' },

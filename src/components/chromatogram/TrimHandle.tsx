@@ -76,34 +76,26 @@ export function TrimHandle({
 
   // The native detector takes its child's untransformed frame, so it must be inside the moving view.
   return (
-    <Animated.View style={[styles.column, positionStyle]}>
-      <View style={[styles.line, fillStyle]} />
-      <GestureDetector gesture={drag}>
-        <View
-          {...buildAdjustableProps(adjustable)}
-          style={[styles.target, { marginTop: centerYPx - TARGET_HEIGHT / 2 }]}
-        >
-          <Animated.View style={[styles.knob, fillStyle, pressStyle]} />
-        </View>
-      </GestureDetector>
-    </Animated.View>
+    <>
+      <Animated.View style={[styles.line, fillStyle, positionStyle]} />
+      <Animated.View style={[styles.handle, { top: centerYPx - TARGET_HEIGHT / 2 }, positionStyle]}>
+        <GestureDetector gesture={drag}>
+          <View {...buildAdjustableProps(adjustable)} style={styles.target}>
+            <Animated.View style={[styles.knob, fillStyle, pressStyle]} />
+          </View>
+        </GestureDetector>
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -MINIMUM_TOUCH_SIZE / 2,
-    width: MINIMUM_TOUCH_SIZE,
-    pointerEvents: 'box-none',
-  },
+  handle: { position: 'absolute', left: -MINIMUM_TOUCH_SIZE / 2, width: MINIMUM_TOUCH_SIZE },
   line: {
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: (MINIMUM_TOUCH_SIZE - LINE_WIDTH) / 2,
+    left: -LINE_WIDTH / 2,
     width: LINE_WIDTH,
     pointerEvents: 'none',
   },

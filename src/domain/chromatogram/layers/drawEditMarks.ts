@@ -12,6 +12,8 @@ const CARET_HEIGHT = 5;
  */
 export function drawEditMarks(frame: LayerFrame): { backgrounds: Shape[]; marks: Shape[] } {
   const editedLetters = frame.letters.filter(({ letter }) => letter.edit !== null);
+  if (editedLetters.length === 0) return { backgrounds: [], marks: [] };
+
   const widthPx = getLetterSize(frame) * 0.9;
   const rowCenter = frame.rows.letterTop + LETTER_ROW_HEIGHT / 2;
   const boxTop = rowCenter - BOX_HEIGHT / 2;
