@@ -49,7 +49,7 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
   test('undo and redo remove and restore a changed letter', async () => {
     const page = await openReadAt(300, orientation);
     const originalBases = getExpectedBases(orientation, 291, 309);
-    await editCenterBase(page, ['Change to K']);
+    await editCenterBase(page, ['Change to K GT']);
 
     await tapButton(page, 'Undo');
     await waitForText(page, /^Undone/);
@@ -100,6 +100,14 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
     },
   );
 
+  test('a base beside a trim handle can be tapped', async () => {
+    const page = await openReadAt(41, orientation);
+
+    await tapLetterAt(page, CENTER_X);
+
+    expect(await readSheetTitle(page)).toBe('Base 41');
+  });
+
   test('holding a base and dragging selects a stretch to copy', async () => {
     const page = await openReadAt(300, orientation);
 
@@ -132,7 +140,7 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
   test('one tap copies the kept read', async () => {
     const page = await openReadAt(300, orientation);
 
-    await tapButton(page, 'Copy kept read');
+    await tapButton(page, 'Copy');
 
     await expectCopiedBases(page, getExpectedBases(orientation, 41, 560));
   });
@@ -143,7 +151,7 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
     await tapButton(page, 'More');
     const figure = await captureDownload(page, () => tapButton(page, /^Share as figure/));
 
-    expect(figure.name).toContain(orientation === 'fwd' ? '_290-310.svg' : '_290-310_rc.svg');
+    expect(figure.name).toContain(orientation === 'fwd' ? '_290-310.svg' : '_290-310_revcomp.svg');
     expect(readFigureBases(figure.text)).toBe(getExpectedBases(orientation, 290, 310));
   });
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { updateSettings } from '../../../src/actions/settings/updateSettings';
 import { insertTestTrace } from '../../../test/insertTestTrace';
@@ -22,6 +22,12 @@ async function renderTrace(options = {}, settings = {}) {
 async function performAction(controlName: string, actionName: string) {
   const control = await screen.findByRole('adjustable', { name: controlName });
   await fireEvent(control, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+/** The tiles are hidden from screen readers, and so from the default queries. */
+function listDrawnNodes(testId: string | RegExp) {
+  const options = { includeHiddenElements: true };
+  return within(screen.getByTestId('tile-layer', options)).queryAllByTestId(testId, options);
 }
 
 describe('a screen-reader user', () => {
@@ -92,14 +98,38 @@ test('a read without quality values has a warning instead of quality bars', asyn
   expect(
     screen.getByText('This file has no quality values. The trim is estimated from its peaks.'),
   ).toBeOnTheScreen();
-  expect(screen.queryAllByTestId(/quality-bars$/)).toEqual([]);
+  expect(listDrawnNodes(/quality-bars$/)).toEqual([]);
+});
+
+test('a read that keeps bases without a signal has a warning', async () => {
+  await renderTrace({ verdict: { kind: 'noSignal', reason: 'No peaks.' } });
+
+  expect(screen.getByText('No peaks. Do not rely on these calls.')).toBeOnTheScreen();
+});
+
+test('the tiles out of view are also redrawn after a change', async () => {
+  await renderTrace();
+
+  await fireEvent.press(screen.getByRole('switch', { name: 'A channel' }));
+
+  const paths = listDrawnNodes('curve-A').map(curve => curve.props.d);
+  expect(paths).toEqual(listDrawnNodes('tile').map(() => ''));
 });
 
 test('a fully trimmed read says so and offers nothing to copy', async () => {
   await renderTrace({ quals: 5 });
 
   expect(screen.getByText(/^No usable sequence\. Use Trim/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Copy kept read' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled();
+});
+
+test('Undo appears with the first change', async () => {
+  await renderTrace();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+
+  await performAction('Last kept base', 'decrement');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeEnabled();
 });
 
 test('a clean read has nothing to check', async () => {
@@ -113,9 +143,7 @@ test('a clean read has nothing to check', async () => {
 test('the colour-blind palette gives each channel its own dash pattern', async () => {
   await renderTrace({}, { channelPalette: 'colorBlind' });
 
-  const patterns = screen
-    .getAllByTestId(/^curve-/)
-    .map(curve => String(curve.props.strokeDasharray));
+  const patterns = listDrawnNodes(/^curve-/).map(curve => String(curve.props.strokeDasharray));
 
   expect(new Set(patterns).size).toBe(4);
 });

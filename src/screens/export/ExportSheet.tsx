@@ -1,7 +1,7 @@
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
-import Dna from 'lucide-react-native/icons/dna';
 import FileIcon from 'lucide-react-native/icons/file';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Table from 'lucide-react-native/icons/table';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -28,10 +28,10 @@ import { useAppNavigation } from '../routes';
 import { AlignmentReportRow } from './AlignmentReportRow';
 
 const FORMAT_ROWS = [
-  { format: 'fasta', icon: Dna, subtitle: 'The trimmed and edited sequence' },
-  { format: 'fastq', icon: ChartNoAxesColumn, subtitle: 'With Phred+33 qualities' },
+  { format: 'fasta', icon: FileText, subtitle: 'The trimmed and edited sequence' },
+  { format: 'fastq', icon: FileChartColumn, subtitle: 'With Phred+33 qualities' },
   { format: 'qualityCsv', icon: Table, subtitle: 'One row for each base' },
-  { format: 'pdf', icon: FileText, subtitle: 'With peaks, for a lab notebook' },
+  { format: 'pdf', icon: NotebookText, subtitle: 'With peaks, for a lab notebook' },
 ] as const;
 
 interface ExportSheetProps {

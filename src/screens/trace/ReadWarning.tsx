@@ -7,10 +7,12 @@ import { SPACING } from '../../components/theme/tokens';
 import { getRangeLength } from '../../domain/sequence/indexRange';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
 
-function listWarnings({ keptRange, hasQualities, trim }: TraceRecord): string[] {
+function listWarnings({ keptRange, hasQualities, trim, verdict }: TraceRecord): string[] {
   const isUsable = getRangeLength(keptRange) > 0;
   const warnings = [];
   if (!isUsable) warnings.push('No usable sequence. Use Trim to keep bases anyway.');
+  if (isUsable && verdict.kind === 'noSignal')
+    warnings.push(`${verdict.reason} Do not rely on these calls.`);
   if (!hasQualities) warnings.push('This file has no quality values.');
   if (!hasQualities && isUsable && trim.method !== 'manual')
     warnings.push('The trim is estimated from its peaks.');

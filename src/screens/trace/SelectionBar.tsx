@@ -14,8 +14,8 @@ import { formatCount, formatInteger } from '../../domain/text/formatNumbers';
 import { compareReadPositions, formatReadPosition } from '../../domain/trace/readPosition';
 import { useAppSelector } from '../../state/hooks';
 import { selectReviewItems } from '../../state/openTraceSelectors';
-import { useCopyText } from '../shared/useCopyText';
 import type { BaseSelection } from './useBaseSelection';
+import { useCopyBases } from './useCopyBases';
 import type { TraceView } from './useTraceView';
 
 const PROMPTS = { anchor: 'Tap the first base', head: 'Tap the last base' };
@@ -27,7 +27,7 @@ interface SelectionBarProps {
 
 /** Names the highlighted base or stretch and offers its one action: Edit or Copy. */
 export function SelectionBar({ view: { trace, layout }, selection }: SelectionBarProps) {
-  const copyText = useCopyText();
+  const copyBases = useCopyBases(layout.orientation);
   const reviewItems = useAppSelector(state => selectReviewItems(state, trace.id));
   if (selection.pendingEnd)
     return <Bar title={PROMPTS[selection.pendingEnd]} onClear={selection.clear} />;
@@ -56,11 +56,10 @@ export function SelectionBar({ view: { trace, layout }, selection }: SelectionBa
   }
 
   const bases = joinLetters(letters);
-  const baseCount = formatCount(bases.length, 'base');
   return (
     <Bar
       title={`Bases ${firstNumber}–${formatReadPosition(letters[letters.length - 1])}`}
-      detail={baseCount}
+      detail={formatCount(bases.length, 'base')}
       onClear={selection.clear}
     >
       <Button
@@ -68,7 +67,7 @@ export function SelectionBar({ view: { trace, layout }, selection }: SelectionBa
         accessibleName="Copy selection"
         variant="plain"
         isDisabled={bases === ''}
-        onPress={() => copyText(bases, baseCount)}
+        onPress={() => copyBases(bases, 'base')}
       />
     </Bar>
   );

@@ -1,4 +1,5 @@
 import { Screen } from '../../components/Screen';
+import { useOperation } from '../../components/useOperation';
 import type { StackScreenProps } from '../routes';
 import { QueryStatus } from '../shared/QueryStatus';
 import { useOpenTrace } from '../shared/useOpenTrace';
@@ -8,6 +9,7 @@ import { TraceViewer } from './TraceViewer';
 export function TraceScreen({ navigation, route: { params } }: StackScreenProps<'Trace'>) {
   const traceQuery = useOpenTrace(params.traceId);
   const channelQuery = useTraceChannels(params.traceId);
+  const { run, error, clearError } = useOperation();
   if (!traceQuery.data || !channelQuery.data) {
     return (
       <Screen title="Trace" onBack={navigation.goBack}>
@@ -22,6 +24,9 @@ export function TraceScreen({ navigation, route: { params } }: StackScreenProps<
       trace={traceQuery.data}
       channels={channelQuery.data}
       params={params}
+      run={run}
+      error={error}
+      clearError={clearError}
     />
   );
 }

@@ -1,5 +1,8 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { applyTrim } from '../../actions/trace/applyTrim';
 import { Button } from '../../components/Button';
 import { OverviewStrip } from '../../components/chromatogram/OverviewStrip';
@@ -7,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
-import { useOperation } from '../../components/useOperation';
+import { SPACING } from '../../components/theme/tokens';
 import { getRangeLength, type IndexRange } from '../../domain/sequence/indexRange';
 import { formatCount, formatRange } from '../../domain/text/formatNumbers';
 import type { Channels } from '../../domain/trace/decodedTrace';
@@ -15,7 +18,9 @@ import type { TraceRecord } from '../../domain/trace/traceRecord';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation, type StackParams } from '../routes';
 import { ControlPanel } from './controls/ControlPanel';
-import { ToolButtons } from './controls/ToolButtons';
+import { HistoryButtons } from './controls/HistoryButtons';
+import { ZoomButtons } from './controls/ZoomButtons';
+import type { OperationProps } from './operationProps';
 import { ReadWarning } from './ReadWarning';
 import { SelectionBar } from './SelectionBar';
 import { EditSheet } from './sheets/EditSheet';
@@ -27,22 +32,26 @@ import { useArrangement } from './useArrangement';
 import { useBaseSelection } from './useBaseSelection';
 import { useTraceView } from './useTraceView';
 
-interface TraceViewerProps {
+interface TraceViewerProps extends OperationProps {
   trace: TraceRecord;
   channels: Channels;
   params: StackParams['Trace'];
 }
 
-function formatSubtitle({ calls, keptRange }: TraceRecord): string {
+function formatSubtitle({ calls, keptRange }: TraceRecord, isNarrow: boolean): string {
   const kept = getRangeLength(keptRange) > 0 ? `kept ${formatRange(keptRange)}` : 'none kept';
-  return `${formatCount(calls.length, 'base')} · ${kept}`;
+  return isNarrow ? kept : `${formatCount(calls.length, 'base')} · ${kept}`;
 }
 
 /** The Trace screen once its trace and channels have loaded. */
-export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
+export const TraceViewer = memo(function TraceViewer({
+  trace,
+  channels,
+  params,
+  ...operation
+}: TraceViewerProps) {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const operation = useOperation();
   const editSheet = useSheet();
   const findSheet = useSheet();
   const menuSheet = useSheet();
@@ -57,12 +66,11 @@ export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
   const overview = (
     <OverviewStrip trace={trace} layout={layout} flagCodes={flagCodes} viewport={viewport} />
   );
-  const toolButtons = (
-    <ToolButtons view={view} onOpenMenu={menuSheet.open} runOperation={operation.run} />
-  );
+  const historyButtons = <HistoryButtons traceId={trace.id} runOperation={operation.run} />;
   const headerActions = (
     <>
-      {arrangement.isWide && toolButtons}
+      {arrangement.isWide && historyButtons}
+      {arrangement.isWide && <ZoomButtons viewport={viewport} />}
       <IconButton label="Find" icon={Search} onPress={findSheet.open} />
       <IconButton
         label="Reverse complement"
@@ -70,6 +78,7 @@ export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
         isChecked={orientation === 'rev'}
         onPress={view.flipOrientation}
       />
+      <IconButton label="More" icon={Ellipsis} onPress={menuSheet.open} />
     </>
   );
 
@@ -77,11 +86,16 @@ export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
     <Screen
       layout="fullWidth"
       title={trace.name}
-      subtitle={formatSubtitle(trace)}
+      subtitle={formatSubtitle(trace, arrangement.isTitleNarrow)}
       onBack={navigation.goBack}
       actions={headerActions}
     >
-      {!arrangement.isOverviewInControls && overview}
+      {!arrangement.isOverviewInControls && (
+        <View style={styles.overviewRow}>
+          <View style={styles.overview}>{overview}</View>
+          {!arrangement.isWide && historyButtons}
+        </View>
+      )}
       <ReadWarning trace={trace} />
       <TraceCanvas view={view} selection={selection} onTrim={saveKeptRange}>
         <ErrorNotice error={operation.error}>
@@ -94,7 +108,6 @@ export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
         selection={selection}
         arrangement={arrangement}
         overview={overview}
-        toolButtons={toolButtons}
       />
       <TraceToolbar trace={trace} orientation={orientation} />
 
@@ -119,4 +132,9 @@ export function TraceViewer({ trace, channels, params }: TraceViewerProps) {
       />
     </Screen>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  overviewRow: { flexDirection: 'row', paddingRight: SPACING.sm },
+  overview: { flex: 1, marginRight: -SPACING.sm },
+});

@@ -31,7 +31,9 @@ async function pressAndWaitForText(buttonName, text) {
 test('offers the four bases and the 11 ambiguity codes', async () => {
   await openEditSheet(3);
   const codes = [...'ACGTRYSWKMBDHVN'];
-  expect(codes.filter(code => screen.queryByLabelText(`Change to ${code}`))).toEqual(codes);
+  expect(codes.filter(code => screen.queryByLabelText(new RegExp(`^Change to ${code}`)))).toEqual(
+    codes,
+  );
 });
 
 test.each([

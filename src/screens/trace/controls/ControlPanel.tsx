@@ -9,36 +9,30 @@ import type { TraceView } from '../useTraceView';
 import { ChannelToggles } from './ChannelToggles';
 import { HeightSlider } from './HeightSlider';
 import { ReviewStepper } from './ReviewStepper';
+import { ZoomButtons } from './ZoomButtons';
 
 interface ControlPanelProps {
   view: TraceView;
   selection: BaseSelection;
   arrangement: Arrangement;
-  /** Each is shown here only when `arrangement` says so. */
+  /** Shown only when `arrangement.isOverviewInControls`. */
   overview: ReactNode;
-  toolButtons: ReactNode;
 }
 
 /** The controls between the chromatogram and the toolbar. */
-export function ControlPanel({
-  view,
-  selection,
-  arrangement,
-  overview,
-  toolButtons,
-}: ControlPanelProps) {
+export function ControlPanel({ view, selection, arrangement, overview }: ControlPanelProps) {
   const stepReview = useReviewStepping(view, selection);
   const isSelecting = selection.current !== null || selection.pendingEnd !== null;
   const legend = (
     <ChannelToggles hiddenChannels={view.hiddenChannels} onChange={view.setHiddenChannels} />
   );
   const stepper = <ReviewStepper isNarrow={arrangement.isStepperNarrow} onStep={stepReview} />;
-  const sliderOrSelection =
-    arrangement.isShort && isSelecting ? (
-      <SelectionBar view={view} selection={selection} />
-    ) : (
-      <HeightSlider heightScale={view.heightScale} onChange={view.setHeightScale} />
-    );
+  const hasSelectionBar = arrangement.isShort && isSelecting;
+  const sliderOrSelection = hasSelectionBar ? (
+    <SelectionBar view={view} selection={selection} />
+  ) : (
+    <HeightSlider heightScale={view.heightScale} onChange={view.setHeightScale} />
+  );
 
   if (arrangement.isWide) {
     return (
@@ -56,8 +50,10 @@ export function ControlPanel({
         {legend}
         {stepper}
       </View>
-      <View style={styles.row}>{toolButtons}</View>
-      {sliderOrSelection}
+      <View style={styles.scaleRow}>
+        <View style={styles.slider}>{sliderOrSelection}</View>
+        {!hasSelectionBar && <ZoomButtons viewport={view.viewport} />}
+      </View>
     </View>
   );
 }
@@ -66,6 +62,7 @@ const styles = StyleSheet.create({
   panel: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   spacious: { gap: SPACING.xs, paddingTop: SPACING.md },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
+  scaleRow: { flexDirection: 'row' },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   overview: { flex: 4, marginHorizontal: -SPACING.md },
   slider: { flex: 5 },

@@ -13,7 +13,7 @@ interface HistoryButtonsProps {
   runOperation: Operation['run'];
 }
 
-/** A toast names each change, because the base that it concerns may be out of view. */
+/** Hidden until the first change. A toast names each step, because its base may be out of view. */
 export const HistoryButtons = memo(function HistoryButtons({
   traceId,
   runOperation,
@@ -29,19 +29,18 @@ export const HistoryButtons = memo(function HistoryButtons({
       if (change) showToast(`${outcome}: ${change.description}`);
     });
 
+  if (!canUndo && !canRedo) return null;
   return (
     <>
       <IconButton
         label="Undo"
         icon={Undo2}
-        color="muted"
         isDisabled={!canUndo}
         onPress={() => runStep(undo, 'Undone')}
       />
       <IconButton
         label="Redo"
         icon={Redo2}
-        color="muted"
         isDisabled={!canRedo}
         onPress={() => runStep(redo, 'Redone')}
       />

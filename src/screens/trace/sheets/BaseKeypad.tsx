@@ -32,7 +32,7 @@ export function BaseKeypad({ actionLabel, currentCode, suggestedCode, onSelect }
             return (
               <KeypadKey
                 key={code}
-                accessibleName={`${actionLabel} ${code}`}
+                accessibleName={[actionLabel, code, caption].filter(Boolean).join(' ')}
                 caption={caption}
                 highlight={getHighlight(code)}
                 onPress={() => onSelect(code)}

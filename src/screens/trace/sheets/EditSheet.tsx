@@ -1,5 +1,6 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -7,10 +8,12 @@ import { ErrorNotice } from '../../../components/Notice';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetControl } from '../../../components/sheets/useSheet';
 import { SPACING } from '../../../components/theme/tokens';
+import { useOperation } from '../../../components/useOperation';
 import type { Orientation } from '../../../domain/sequence/read';
 import { formatReadPosition, type ReadPosition } from '../../../domain/trace/readPosition';
 import type { TraceRecord } from '../../../domain/trace/traceRecord';
 import { TraceExcerpt } from '../../shared/TraceExcerpt';
+import type { OperationProps } from '../operationProps';
 import { BaseKeypad } from './BaseKeypad';
 import { EditStatus } from './EditStatus';
 import { EditTools } from './EditTools';
@@ -28,13 +31,24 @@ interface EditSheetProps {
 }
 
 export function EditSheet({ position, ...props }: EditSheetProps) {
-  return position ? <PositionedEditSheet {...props} position={position} /> : null;
+  const { run, error, clearError } = useOperation();
+  if (!position) return null;
+  return (
+    <PositionedEditSheet
+      {...props}
+      position={position}
+      run={run}
+      error={error}
+      clearError={clearError}
+    />
+  );
 }
 
-function PositionedEditSheet({
+const PositionedEditSheet = memo(function PositionedEditSheet({
   control,
+  error,
   ...editorOptions
-}: EditSheetProps & { position: ReadPosition }) {
+}: EditSheetProps & OperationProps & { position: ReadPosition }) {
   const { trace, orientation } = editorOptions;
   const editor = useBaseEditor({ ...editorOptions, isOpen: control.isOpen });
   const { width, height } = useWindowDimensions();
@@ -60,7 +74,7 @@ function PositionedEditSheet({
           />
         </>
       }
-      footer={editor.error && <ErrorNotice error={editor.error} />}
+      footer={error && <ErrorNotice error={error} />}
     >
       <View style={isLandscape ? styles.row : styles.column}>
         <View style={columnStyle}>
@@ -86,7 +100,7 @@ function PositionedEditSheet({
       </View>
     </Sheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },

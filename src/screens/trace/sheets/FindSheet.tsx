@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetControl } from '../../../components/sheets/useSheet';
+import { Text } from '../../../components/Text';
 import { TextField, type TextInputHandle } from '../../../components/TextField';
 import { FONTS } from '../../../components/theme/tokens';
 import { getMismatchLimit } from '../../../domain/proofreading/findMotif';
@@ -56,7 +57,6 @@ export function FindSheet({ control, trace, orientation, onShowRange }: FindShee
         <TextField
           label="Position, motif or primer"
           placeholder="250 or GAATTC"
-          hint="Searches both strands. IUPAC codes work."
           ref={inputRef}
           autoCapitalize="characters"
           enterKeyHint="search"
@@ -91,7 +91,13 @@ function SearchResults({ result, onSelect }: SearchResultsProps) {
       </Card>
     );
   }
-  if (result.kind !== 'motif') return null;
+  if (result.kind !== 'motif') {
+    return (
+      <Text variant="caption" color="muted">
+        Go to a base, or search both strands. IUPAC codes work.
+      </Text>
+    );
+  }
 
   const { motif, matchCount, bestMatches } = result;
   if (matchCount === 0) {

@@ -7,7 +7,7 @@ import {
   revertBase,
 } from '../../../actions/trace/editBases';
 import { redo, undo } from '../../../actions/trace/undoRedo';
-import { useOperation } from '../../../components/useOperation';
+import type { Operation } from '../../../components/useOperation';
 import {
   clampPosition,
   getInsertionPosition,
@@ -23,7 +23,7 @@ import { selectCanRedo, selectCanUndo, selectFlags } from '../../../state/openTr
 /** 'revertedAll' lasts until the next action, and offers to undo that revert. */
 type EditorMode = 'changing' | 'inserting' | 'revertedAll';
 
-interface BaseEditorOptions {
+interface BaseEditorOptions extends Pick<Operation, 'run' | 'clearError'> {
   isOpen: boolean;
   trace: TraceRecord;
   orientation: Orientation;
@@ -35,9 +35,8 @@ export type BaseEditor = ReturnType<typeof useBaseEditor>;
 
 /** The state and commands of the edit sheet. */
 export function useBaseEditor(options: BaseEditorOptions) {
-  const { isOpen, trace, orientation, onPositionChange } = options;
+  const { isOpen, trace, orientation, onPositionChange, run, clearError } = options;
   const dispatch = useAppDispatch();
-  const { run, error, clearError } = useOperation();
   const [mode, setMode] = useState<EditorMode>('changing');
   const flags = useAppSelector(state => selectFlags(state, trace.id));
   const canUndo = useAppSelector(state => selectCanUndo(state, trace.id));
@@ -81,7 +80,6 @@ export function useBaseEditor(options: BaseEditorOptions) {
 
   return {
     mode,
-    error,
     position,
     insertionPosition,
     previousPosition: stepPosition(trace, position, 'previous', orientation),
