@@ -1,8 +1,11 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 import { formatByteLimit } from '../archives/formatByteLimit';
 import { formatInteger } from '../text/formatNumbers';
 import { UserError } from '../userError';
 import { BACKUP_LIMITS, BACKUP_MANIFEST_NAME, BACKUP_VERSION } from './backupFormat';
+
+const STORED_METHOD = 0;
 
 export interface BackupWriter {
   addBytes(entryName: string, bytes: Uint8Array): Promise<void>;
@@ -36,9 +39,15 @@ export function createBackupWriter(
     entryCount += 1;
     totalByteLength += bytes.length;
     checkLimits(entryCount, bytes.length, totalByteLength);
-    const entry = new ZipPassThrough(entryName);
+    // fflate's ZipPassThrough would compute the checksum itself, four times slower on Hermes.
+    const entry: ZipInputFile = {
+      filename: entryName,
+      size: bytes.length,
+      crc: computeCrc32(bytes),
+      compression: STORED_METHOD,
+    };
     zip.add(entry);
-    entry.push(bytes, true);
+    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
     crc32ByEntryName[entryName] = entry.crc >>> 0;
     await flushChunks();
   }
