@@ -161,7 +161,10 @@ test('a planted wrong insert differs or needs a look, and its range is reported'
       clone.insert.end - index,
       expectedInsert,
     );
-    const reportedRanges = mergeRanges([...differences, ...uncoveredRanges]);
+    const reportedRanges = mergeRanges([
+      ...differences.filter(({ status }) => status !== 'overruled'),
+      ...uncoveredRanges,
+    ]);
     return (
       ['differs', 'needsLook'].includes(verdict) &&
       Math.abs(reportedRanges[0].start - index) <= BOUNDARY_TOLERANCE &&

@@ -20,7 +20,7 @@ test.each([
   ['gene: missense S2T (TCT→ACT)', substitute(5, 'A')],
   ['gene: stop W3* (TGG→TGA)', substitute(10, 'A')],
   ['gene: stop lost *6Q (TAA→CAA)', substitute(17, 'C')],
-  ['gene: start codon changed M1L (ATG→CTG)', substitute(2, 'C')],
+  ['gene: start codon changed M1? (ATG→CTG)', substitute(2, 'C')],
   ['gene: uncertain S2X (TCT→NCT)', substitute(5, 'N')],
   ['gene: frameshift at K4', remove(11, 12)],
   ['gene: frameshift at W3', insert(9, 'CC')],
@@ -29,17 +29,41 @@ test.each([
   ['gene: stop at W3', insert(9, 'AAC')],
   ['gene: stop at W3', remove(9, 12)],
   ['gene: stop lost at *6', remove(17, 21)],
+  ['gene: stop lost at Y5', remove(15, 21)],
   ['gene: start codon changed at M1', remove(0, 5)],
+  ['gene: start codon changed at M1', remove(3, 4)],
+  ['all of gene', remove(1, 21)],
 ])('reports "%s"', (expected, variant) => {
   expect(describeVariants([variant])).toEqual([expected]);
 });
 
+test('leaves a feature out of a substitution before it', () => {
+  expect(describeVariants([substitute(1, 'A')])).toEqual(['']);
+});
+
 test.each([
-  ['a substitution before it', substitute(1, 'A')],
-  ['an insertion before its first base', insert(2, 'A')],
-  ['an insertion after its last base', insert(20, 'C')],
-])('leaves a feature out of %s', (_description, variant) => {
-  expect(describeVariants([variant])).toEqual(['']);
+  ['before its first base', insert(2, 'G')],
+  ['after its last base', insert(20, 'C')],
+  ['that lengthens the run in its stop codon', insert(18, 'A')],
+])('places an insertion %s at the edge of a feature', (_description, variant) => {
+  expect(describeVariants([variant])).toEqual(['edge of gene']);
+});
+
+test('gives the same meaning on both strands to a deletion in a run that ends in the start codon', () => {
+  const sequence = 'CCAAA' + 'ATGTCTTAA' + 'GG';
+  const forwardGene = buildFeature('gene', [[5, 14, 1]]);
+  const reverseGene = buildFeature('gene', [[2, 11, -1]]);
+  expect([
+    ...describeVariants([remove(2, 3)], [forwardGene], sequence),
+    ...describeVariants([remove(10, 11)], [reverseGene], reverseComplement(sequence)),
+  ]).toEqual(['edge of gene', 'edge of gene']);
+});
+
+test('judges the frame of a deletion across two fused features by its whole length', () => {
+  const features = [buildFeature('tag', [[2, 8, 1]]), buildFeature('gene', [[8, 20, 1]])];
+  expect(describeVariants([remove(7, 10)], features)).toEqual([
+    'tag: in frame at S2; gene: in frame at W1',
+  ]);
 });
 
 test('reads two substitutions in one codon together', () => {
@@ -104,4 +128,12 @@ test('lists every feature of a variant, coding ones first', () => {
   expect(describeVariants([remove(11, 12)], [insertFeature, FORWARD_GENE])).toEqual([
     'gene: frameshift at K4; insert',
   ]);
+});
+
+test('lists primer sites last', () => {
+  const features = [
+    buildFeature('M13', [[0, 10, 1]], { type: 'primer_bind' }),
+    buildFeature('insert', [[0, 22, 1]], { type: 'misc_feature' }),
+  ];
+  expect(describeVariants([substitute(5, 'A')], features)).toEqual(['insert; M13']);
 });

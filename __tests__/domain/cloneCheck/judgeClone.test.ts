@@ -123,6 +123,12 @@ describe('needs a look', () => {
     });
   });
 
+  test('when a good read contradicts a long deletion whose junction is below Q20', () => {
+    const calls = spliceBases(CLONE_SEQUENCE, 150, 60);
+    const quals = [...calls].map((_, index) => (Math.abs(index - 150) < 5 ? 15 : 40));
+    expect(getVerdict(buildRead(calls, { quals }), buildRead(CLONE_SEQUENCE))).toBe('needsLook');
+  });
+
   test('when a read matches only in part', () => {
     expect(
       getVerdict(

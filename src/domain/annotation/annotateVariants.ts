@@ -1,16 +1,23 @@
-import type { Feature, Reference } from '../reference/reference';
+import { isPrimerSite, type Feature, type Reference } from '../reference/reference';
+import { hasOverlap, intersectRanges, sumRangeLengths } from '../reference/referenceRanges';
 import { isKnownGeneticCode } from '../sequence/geneticCodes';
+import { getRangeLength } from '../sequence/indexRange';
 import { locateVariant } from './featureCoordinates';
 import { findIndelEffect, findSubstitutionEffect, type CodingEffect } from './findCodingEffect';
-import { getVariantType, type Variant } from './variant';
+import { countEquivalentShifts, getVariantType, listAffectedRanges, type Variant } from './variant';
 
 export interface FeatureEffect {
   featureName: string;
-  /** Null outside a CDS. */
+  /**
+   * 'edge': an indel that can be placed directly beside the feature, which leaves its bases intact.
+   * 'whole': every base of the feature is deleted or replaced.
+   */
+  extent: 'inside' | 'edge' | 'whole';
+  /** Null unless the variant is inside a CDS. */
   coding: CodingEffect | null;
 }
 
-/** The features that one variant lies in, coding ones first. */
+/** The features that one variant lies in, coding ones first and primer sites last. */
 export type Annotation = readonly FeatureEffect[];
 
 export type AnnotatedSequence = Pick<Reference, 'sequence' | 'features'>;
@@ -26,9 +33,11 @@ export function annotateVariants(
       .map(({ start, bases }) => [start, bases]),
   );
   return variants.map(variant => {
-    const effects = reference.features.flatMap(
-      feature => findFeatureEffect(reference.sequence, feature, variant, substitutions) ?? [],
-    );
+    const affectedRanges = listAffectedRanges(variant, reference.sequence);
+    const effects = reference.features
+      .filter(feature => hasOverlap(feature.parts, affectedRanges))
+      .sort((first, second) => Number(isPrimerSite(first)) - Number(isPrimerSite(second)))
+      .map(feature => findFeatureEffect(reference.sequence, feature, variant, substitutions));
     return [
       ...effects.filter(effect => effect.coding),
       ...effects.filter(effect => !effect.coding),
@@ -41,19 +50,33 @@ function findFeatureEffect(
   feature: Feature,
   variant: Variant,
   substitutions: ReadonlyMap<number, string>,
-): FeatureEffect | null {
+): FeatureEffect {
+  const effect: FeatureEffect = { featureName: feature.name, extent: 'inside', coding: null };
+  const shift = countEquivalentShifts(variant, sequence);
+  const rightmostRange = { start: variant.start + shift, end: variant.end + shift };
   const location = locateVariant(feature, variant, sequence.length);
-  if (!location) return null;
-  const featureName = feature.name;
-  if (feature.type !== 'CDS' || !isKnownGeneticCode(feature.geneticCodeId)) {
-    return { featureName, coding: null };
+  if (!location || !locateVariant(feature, rightmostRange, sequence.length)) {
+    return { ...effect, extent: 'edge' };
   }
-  if (getVariantType(variant) !== 'sub') {
-    return { featureName, coding: findIndelEffect(sequence, feature, location, variant.bases) };
+
+  const isSubstitution = getVariantType(variant) === 'sub';
+  if (!isSubstitution && canRemoveFeature(feature, variant, sequence)) {
+    return { ...effect, extent: 'whole' };
   }
+  if (feature.type !== 'CDS' || !isKnownGeneticCode(feature.geneticCodeId)) return effect;
+
   const getObservedBase = (index: number) => substitutions.get(index) ?? sequence[index];
-  return {
-    featureName,
-    coding: findSubstitutionEffect(sequence, feature, location.offset, getObservedBase),
-  };
+  const coding = isSubstitution
+    ? findSubstitutionEffect(sequence, feature, location.offset, getObservedBase)
+    : findIndelEffect(sequence, feature, location, variant);
+  return { ...effect, coding };
+}
+
+/** True when `variant` covers all of `feature` in one of its equivalent positions. */
+function canRemoveFeature({ parts }: Feature, variant: Variant, sequence: string): boolean {
+  const featureLength = sumRangeLengths(parts);
+  const affectedParts = intersectRanges(parts, listAffectedRanges(variant, sequence));
+  return (
+    getRangeLength(variant) >= featureLength && sumRangeLengths(affectedParts) >= featureLength
+  );
 }

@@ -12,6 +12,8 @@ export const CODING_EFFECT_LABELS: Record<CodingEffect['kind'], string> = {
   uncertain: 'uncertain',
 };
 
+const EXTENT_PREFIXES = { inside: '', edge: 'edge of ', whole: 'all of ' };
+
 /** Returns text such as "GFP: missense S65T (TCT→ACT); insert", or '' outside every feature. */
 export function describeAnnotation(annotation: Annotation): string {
   // A gene and its CDS usually have the same name.
@@ -22,20 +24,29 @@ export function describeAnnotation(annotation: Annotation): string {
   return [...new Set(descriptions)].join('; ');
 }
 
-function describeFeatureEffect({ featureName, coding }: FeatureEffect): string {
-  if (!coding) return featureName;
+/** Returns "GFP", "edge of GFP" or "all of GFP". */
+export function formatFeatureExtent({ featureName, extent }: FeatureEffect): string {
+  return EXTENT_PREFIXES[extent] + featureName;
+}
+
+function describeFeatureEffect(effect: FeatureEffect): string {
+  const { featureName, coding } = effect;
+  if (!coding) return formatFeatureExtent(effect);
   const label = `${featureName}: ${CODING_EFFECT_LABELS[coding.kind]}`;
   if (!coding.observedCodon) return `${label} at ${formatAminoAcidChange(coding)}`;
   return `${label} ${formatAminoAcidChange(coding)} (${formatCodonChange(coding)})`;
 }
 
-/** Returns "S65T", or "S65" for an insertion or a deletion. */
+/** Returns "S65T", "S65" for an indel, or HGVS's "M1?" for a substitution in the start codon. */
 export function formatAminoAcidChange({
+  kind,
   codonIndex,
   referenceCodon,
   observedCodon,
 }: CodingEffect): string {
-  return `${referenceCodon.aminoAcid}${codonIndex + 1}${observedCodon?.aminoAcid ?? ''}`;
+  const residue = `${referenceCodon.aminoAcid}${codonIndex + 1}`;
+  if (!observedCodon) return residue;
+  return residue + (kind === 'startChanged' ? '?' : observedCodon.aminoAcid);
 }
 
 /** Returns "TCT→ACT", or "TCT" for an insertion or a deletion. */

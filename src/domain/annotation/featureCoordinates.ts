@@ -1,8 +1,7 @@
 import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
 import type { Feature, FeaturePart } from '../reference/reference';
 import { intersectRanges } from '../reference/referenceRanges';
-import { containsIndex, getRangeLength } from '../sequence/indexRange';
-import type { Variant } from './variant';
+import { containsIndex, getRangeLength, type IndexRange } from '../sequence/indexRange';
 
 /** A variant in a feature's own coordinates: its joined parts, read 5' to 3'. */
 export interface FeatureLocation {
@@ -15,7 +14,7 @@ export interface FeatureLocation {
 /** Returns null when `variant` leaves `feature` intact, as an insertion beside it does. */
 export function locateVariant(
   feature: Feature,
-  variant: Variant,
+  variant: IndexRange,
   baseCount: number,
 ): FeatureLocation | null {
   if (variant.start === variant.end) return locateInsertion(feature, variant.start, baseCount);

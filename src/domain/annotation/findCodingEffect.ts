@@ -1,4 +1,5 @@
 import type { Feature } from '../reference/reference';
+import { sumRangeLengths } from '../reference/referenceRanges';
 import {
   isStartCodon,
   STANDARD_GENETIC_CODE_ID,
@@ -6,8 +7,10 @@ import {
   translateCodon,
   UNKNOWN_AMINO_ACID,
 } from '../sequence/geneticCodes';
+import { getRangeLength } from '../sequence/indexRange';
 import { complementCode, reverseComplement } from '../sequence/iupac';
 import { findReferenceBase, type FeatureLocation } from './featureCoordinates';
+import type { Variant } from './variant';
 
 const CODON_LENGTH = 3;
 
@@ -66,12 +69,11 @@ function classifySubstitution(
   return reference.aminoAcid === STOP ? 'stopLost' : 'missense';
 }
 
-/** `insertedBases` are on the reference's strand, and empty for a deletion. */
 export function findIndelEffect(
   sequence: string,
   feature: Feature,
   { offset, replacedCount, strand }: FeatureLocation,
-  insertedBases: string,
+  variant: Variant,
 ): CodingEffect {
   const { codonIndex, codonOffset, referenceCodon, isStart } = readCodonAt(
     sequence,
@@ -79,23 +81,29 @@ export function findIndelEffect(
     offset,
   );
   const effect = { codonIndex, referenceCodon, observedCodon: null };
-  if ((insertedBases.length - replacedCount) % CODON_LENGTH !== 0)
-    return { ...effect, kind: 'frameshift' };
-
-  // The whole codons that the variant touches, before and after it.
   const readBases = (start: number, count: number) =>
     readFeatureBases(feature, start, count, index => sequence[index]);
+  const endOffset = offset + replacedCount;
   const prefix = readBases(codonOffset, offset - codonOffset);
-  const touchedCount = Math.ceil((prefix.length + replacedCount) / CODON_LENGTH) * CODON_LENGTH;
-  const suffix = readBases(offset + replacedCount, touchedCount - prefix.length - replacedCount);
-  const referenceBases = prefix + readBases(offset, replacedCount) + suffix;
-  const observedBases =
-    prefix + (strand === 1 ? insertedBases : reverseComplement(insertedBases)) + suffix;
-
-  if (isStart && !observedBases.startsWith(referenceCodon.bases))
+  const referenceBases = prefix + readBases(offset, replacedCount);
+  const observedBases = prefix + (strand === 1 ? variant.bases : reverseComplement(variant.bases));
+  const nextBases = readBases(endOffset, CODON_LENGTH);
+  if (isStart && !(observedBases + nextBases).startsWith(referenceCodon.bases)) {
     return { ...effect, kind: 'startChanged' };
-  const hadStop = containsStop(referenceBases, feature.geneticCodeId);
-  const hasStop = containsStop(observedBases, feature.geneticCodeId);
+  }
+
+  // Two more bases complete the last affected codon and never form another.
+  const suffix = nextBases.slice(0, CODON_LENGTH - 1);
+  const hadStop = containsStop(referenceBases + suffix, feature.geneticCodeId);
+  const hasStop = containsStop(observedBases + suffix, feature.geneticCodeId);
+  const reachesEnd = endOffset === sumRangeLengths(feature.parts);
+  if (reachesEnd && hadStop && !hasStop) return { ...effect, kind: 'stopLost' };
+
+  // Beyond either end, the reading frame may continue in a fused CDS.
+  const removedCount = offset === 0 || reachesEnd ? getRangeLength(variant) : replacedCount;
+  if ((variant.bases.length - removedCount) % CODON_LENGTH !== 0) {
+    return { ...effect, kind: 'frameshift' };
+  }
   if (hadStop === hasStop) return { ...effect, kind: 'inFrame' };
   return { ...effect, kind: hasStop ? 'stop' : 'stopLost' };
 }

@@ -32,8 +32,8 @@ export function listReadRanges(alignment: Alignment): IndexRange[] {
 export function listMismatchedEnds({ coverage, orientation }: Alignment) {
   return coverage.unalignedEnds
     .filter(end => end.kind !== 'pastReferenceEnd')
-    .map(({ readRange }) => {
-      const isLeft = (readRange.start === 0) === (orientation === 'fwd');
-      return { readRange, side: isLeft ? 'left' : 'right' } as const;
+    .map(end => {
+      const isLeft = (end.readRange.start === 0) === (orientation === 'fwd');
+      return { ...end, side: isLeft ? 'left' : 'right' } as const;
     });
 }

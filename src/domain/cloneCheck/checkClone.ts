@@ -15,6 +15,7 @@ import { getCheckedRange } from './checkedRange';
 import type { AnnotatedMixedSite, CheckedRead, CloneCheck } from './cloneCheck';
 import { findDivergences } from './findDivergences';
 import { findStandingFlags } from './findStandingFlags';
+import { findSuspectRanges } from './findSuspectRanges';
 import { findUncoveredRanges } from './findUncoveredRanges';
 import { fitsElsewhere } from './fitsElsewhere';
 import { mergeDifferences } from './mergeDifferences';
@@ -22,7 +23,7 @@ import { collectEvidence, type ReadEvidence } from './readEvidence';
 
 const ALIGNMENT_PROGRESS_SHARE = 0.9;
 
-interface Placement extends Omit<CheckedRead, 'divergenceIndexes'> {
+interface Placement extends Omit<CheckedRead, 'divergences' | 'suspectRanges'> {
   evidence: ReadEvidence | null;
 }
 
@@ -41,10 +42,11 @@ export function* checkClone(
     yield (index + 1) * progressStep;
   }
   const alignedReads = placements.flatMap(({ evidence }) => evidence ?? []);
-  const reads = placements.map(({ evidence, ...fields }) => ({
-    ...fields,
-    divergenceIndexes: evidence ? findDivergences(evidence, alignedReads) : [],
-  }));
+  const reads = placements.map(({ evidence, ...fields }): CheckedRead => {
+    const divergences = evidence ? findDivergences(evidence, alignedReads, reference.sequence) : [];
+    const read = { ...fields, divergences };
+    return { ...read, suspectRanges: findSuspectRanges(read, reference.sequence.length) };
+  });
 
   const differences = yield* scaleProgress(
     mergeDifferences(alignedReads, reference),
@@ -89,6 +91,7 @@ function* placeRead(
   return {
     traceId: trace.id,
     hasQualities: trace.hasQualities,
+    firstBaseIndex: range.start,
     baseCount: read.bases.length,
     reliableBaseCount: countReliableBases(read.effectiveQuals),
     editCount: trace.edits.filter(edit => containsIndex(range, edit.baseIndex)).length,

@@ -8,11 +8,20 @@ import type { IndexRange } from '../sequence/indexRange';
 /** A 384-well plate. */
 export const MAXIMUM_READ_COUNT = 384;
 
+/** An end of an alignment beyond which the read continues with other bases. */
+export interface Divergence {
+  /** The last aligned base. */
+  referenceIndex: number;
+  /** True when the other bases match the reference's opposite strand. */
+  isInverted: boolean;
+}
+
 export interface CheckedRead {
   traceId: string;
   /** False when its qualities in this check are estimates, which are never shown or exported. */
   hasQualities: boolean;
-  /** These three count the bases of `getCheckedRange`. */
+  /** These four describe the bases of `getCheckedRange`. */
+  firstBaseIndex: number;
   baseCount: number;
   reliableBaseCount: number;
   editCount: number;
@@ -20,10 +29,11 @@ export interface CheckedRead {
   alignment: Alignment | null;
   /** True when it aligns equally well to another copy of a repeat. It is then no evidence. */
   fitsElsewhere: boolean;
-  /** See `findDivergences`. */
-  divergenceIndexes: number[];
+  divergences: Divergence[];
   /** Null unless the read turns mixed. */
   genotype: Genotype | null;
+  /** The reference bases that a problem of this read keeps from being confirmed. */
+  suspectRanges: IndexRange[];
 }
 
 /** One read's support for a difference, or its contradiction of it. */

@@ -1,5 +1,4 @@
-import { wrapIndex } from '../alignment/circularRanges';
-import { getVariantType, type Variant } from '../annotation/variant';
+import { countEquivalentShifts, getVariantType, type Variant } from '../annotation/variant';
 import { areCodesCompatible, GAP, isBase } from '../sequence/iupac';
 import type { ReadCall } from './cloneCheck';
 import { getObservation, type Observation, type ReadEvidence } from './readEvidence';
@@ -57,20 +56,4 @@ function measureAgainstIndel(
 function getDefiniteQuality(observation: Observation | undefined): number {
   if (!observation) return NO_EVIDENCE;
   return observation.code === GAP || isBase(observation.code) ? observation.quality : NO_EVIDENCE;
-}
-
-/** Counts the positions to the right of a leftmost indel that would give the same sequence. */
-function countEquivalentShifts(variant: Variant, sequence: string): number {
-  const type = getVariantType(variant);
-  if (type !== 'ins' && type !== 'del') return 0;
-  const getReferenceBase = (index: number) => sequence[wrapIndex(index, sequence.length)];
-  const getChangedBase = (offset: number) =>
-    variant.bases[offset] ?? getReferenceBase(variant.end + offset - variant.bases.length);
-  let shift = 0;
-  while (
-    shift < sequence.length &&
-    getChangedBase(shift) === getReferenceBase(variant.start + shift)
-  )
-    shift++;
-  return shift;
 }

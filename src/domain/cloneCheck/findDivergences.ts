@@ -1,31 +1,49 @@
 import { wrapIndex } from '../alignment/circularRanges';
+import { reverseComplement } from '../sequence/iupac';
 import { countReliableBases } from '../trace/qualityStatistics';
 import { getAlignedSpan, listMismatchedEnds } from './alignedSpan';
+import type { Divergence } from './cloneCheck';
 import { getObservation, type ReadEvidence } from './readEvidence';
 
 /** A single miscall near a read's end clips fewer bases than this. */
 const MINIMUM_DIVERGENT_LENGTH = 6;
+/** One of 2,000 random ends of this length shares a word of WORD_LENGTH with a 5 kb strand. */
+const SEARCHED_END_LENGTH = 40;
+const WORD_LENGTH = 14;
 
 /**
- * Returns the reference index of each alignment end beyond which the read goes on at Q20 with other
- * bases, while another of `reads` covers the reference there. Such an end is too short for a partial
- * match, but can be the only sign of a tandem duplication between the two reads.
+ * Returns the ends of a partial match, and two kinds of shorter unaligned end. One matches the
+ * opposite strand, as the vector beside an inverted insert does. The other is at Q20 where another
+ * of `reads` covers the reference, which can be the only sign of a tandem duplication.
  */
 export function findDivergences(
   { read, alignment }: ReadEvidence,
   reads: readonly ReadEvidence[],
-): number[] {
+  sequence: string,
+): Divergence[] {
   const span = getAlignedSpan(alignment);
-  return listMismatchedEnds(alignment).flatMap(({ readRange, side }) => {
-    const endQuals = read.effectiveQuals.slice(readRange.start, readRange.end);
-    const nearestQuals = (readRange.start === 0 ? endQuals.reverse() : endQuals).slice(
-      0,
-      MINIMUM_DIVERGENT_LENGTH,
-    );
-    if (countReliableBases(nearestQuals) < MINIMUM_DIVERGENT_LENGTH) return [];
+  return listMismatchedEnds(alignment).flatMap(({ readRange: { start, end }, kind, side }) => {
+    const getNearestBounds = (count: number) =>
+      start === 0 ? [Math.max(0, end - count), end] : [start, start + count];
     const [lastIndex, nextIndex] =
       side === 'left' ? [span.start, span.start - 1] : [span.end - 1, span.end];
-    const isCoveredBeyond = reads.some(evidence => getObservation(evidence, nextIndex));
-    return isCoveredBeyond ? wrapIndex(lastIndex, alignment.referenceLength) : [];
+
+    const bases = read.bases.slice(...getNearestBounds(SEARCHED_END_LENGTH));
+    const oppositeBases = alignment.orientation === 'fwd' ? reverseComplement(bases) : bases;
+    const isInverted = sharesWord(oppositeBases, sequence);
+    const quals = read.effectiveQuals.slice(...getNearestBounds(MINIMUM_DIVERGENT_LENGTH));
+    const contradictsOtherRead =
+      countReliableBases(quals) === MINIMUM_DIVERGENT_LENGTH &&
+      reads.some(evidence => getObservation(evidence, nextIndex));
+    if (kind !== 'unmatched' && !isInverted && !contradictsOtherRead) return [];
+    return { referenceIndex: wrapIndex(lastIndex, sequence.length), isInverted };
   });
+}
+
+function sharesWord(bases: string, sequence: string): boolean {
+  const wrappedSequence = sequence + sequence.slice(0, WORD_LENGTH - 1);
+  for (let start = 0; start + WORD_LENGTH <= bases.length; start++) {
+    if (wrappedSequence.includes(bases.slice(start, start + WORD_LENGTH))) return true;
+  }
+  return false;
 }

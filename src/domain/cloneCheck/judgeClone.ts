@@ -1,16 +1,8 @@
-import type { Alignment } from '../alignment/alignment';
-import { splitAtOrigin } from '../alignment/circularRanges';
-import { listChanges } from '../alignment/listChanges';
-import { locateVariant } from '../annotation/featureCoordinates';
+import { listAffectedRanges } from '../annotation/variant';
 import type { Feature, Reference } from '../reference/reference';
-import { intersectRanges, mergeRanges } from '../reference/referenceRanges';
+import { hasOverlap, intersectRanges, mergeRanges } from '../reference/referenceRanges';
 import { containsIndex, type IndexRange } from '../sequence/indexRange';
-import { RELIABLE_QUALITY } from '../sequence/read';
-import { getAlignedSpan } from './alignedSpan';
 import type { CheckedRead, CloneCheck } from './cloneCheck';
-
-/** A read that does not align is a failed reaction below this many Q20 bases, and other DNA from it on. */
-const MINIMUM_FOREIGN_BASE_COUNT = 40;
 
 export type CloneVerdict = 'differs' | 'needsLook' | 'notCovered' | 'confirmed';
 
@@ -36,21 +28,17 @@ export function judgeClone(
   const baseCount = reference.sequence.length;
   const feature = featureIndex === null ? null : reference.features[featureIndex];
   const scopeRanges = feature ? mergeRanges(feature.parts) : [{ start: 0, end: baseCount }];
-  const isInScope = (index: number) => isInRanges(scopeRanges, index);
+  const isInScope = (index: number) => scopeRanges.some(range => containsIndex(range, index));
   const findings = {
-    differences: check.differences.filter(
-      difference => !feature || locateVariant(feature, difference, baseCount),
+    differences: check.differences.filter(difference =>
+      hasOverlap(listAffectedRanges(difference, reference.sequence), scopeRanges),
     ),
     mixedSites: check.mixedSites.filter(site => isInScope(site.referenceIndex)),
     standingFlagIndexes: check.standingFlagIndexes.filter(isInScope),
     uncoveredRanges: intersectRanges(check.uncoveredRanges, scopeRanges),
-    suspectReads: check.reads.filter(read => isSuspect(read, scopeRanges)),
+    suspectReads: check.reads.filter(read => hasOverlap(read.suspectRanges, scopeRanges)),
   };
   return { ...findings, verdict: decideVerdict(findings), feature, scopeRanges };
-}
-
-function isInRanges(ranges: readonly IndexRange[], index: number): boolean {
-  return ranges.some(range => containsIndex(range, index));
 }
 
 function decideVerdict(
@@ -61,27 +49,4 @@ function decideVerdict(
   const hasDispute = differences.some(({ status }) => status === 'disputed');
   if (hasDispute || suspectReads.length > 0 || standingFlagIndexes.length > 0) return 'needsLook';
   return uncoveredRanges.length > 0 ? 'notCovered' : 'confirmed';
-}
-
-/** A problem without a known position, such as a mixture, counts for every feature. */
-function isSuspect(read: CheckedRead, scopeRanges: readonly IndexRange[]): boolean {
-  if (read.genotype) return true;
-  if (!read.alignment) return read.reliableBaseCount >= MINIMUM_FOREIGN_BASE_COUNT;
-  const isPartial = read.alignment.coverage.status === 'partial';
-  if (read.fitsElsewhere) {
-    return (
-      isPartial || listChanges(read.alignment).some(change => change.effectiveQ >= RELIABLE_QUALITY)
-    );
-  }
-  if (!isPartial) return read.divergenceIndexes.some(index => isInRanges(scopeRanges, index));
-  return intersectRanges(projectWholeRead(read.alignment), scopeRanges).length > 0;
-}
-
-/** Returns the reference that the read would cover if its unaligned ends matched. */
-function projectWholeRead(alignment: Alignment): IndexRange[] {
-  const { readRange, readLength, orientation, referenceLength } = alignment;
-  const endLengths = [readRange.start, readLength - readRange.end];
-  const [leftLength, rightLength] = orientation === 'fwd' ? endLengths : endLengths.reverse();
-  const { start, end } = getAlignedSpan(alignment);
-  return splitAtOrigin({ start: start - leftLength, end: end + rightLength }, referenceLength);
 }

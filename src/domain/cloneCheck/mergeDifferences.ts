@@ -2,14 +2,15 @@ import { listChanges } from '../alignment/listChanges';
 import { annotateVariants, type Annotation } from '../annotation/annotateVariants';
 import { toVariant, type Variant } from '../annotation/variant';
 import type { Reference } from '../reference/reference';
+import { getRangeLength } from '../sequence/indexRange';
 import { RELIABLE_QUALITY } from '../sequence/read';
 import type { Task } from '../tasks/task';
 import type { MergedDifference, ReadCall } from './cloneCheck';
 import { findContradictions } from './findContradictions';
 import type { ReadEvidence } from './readEvidence';
 
-/** From this length on, insertions of one size at one position are equal despite a miscall in one. */
-const LONG_INSERTION_LENGTH = 10;
+/** An indel of this length is never a miscall, although its inserted bases may contain one. */
+const LONG_INDEL_LENGTH = 10;
 
 type JudgedDifference = Omit<MergedDifference, 'annotation'>;
 
@@ -30,7 +31,7 @@ export function* mergeDifferences(
       ...variant,
       supporting,
       contradicting,
-      status: judgeCalls(supporting, contradicting),
+      status: judgeCalls(variant, supporting, contradicting),
     });
     yield differences.length / groups.length;
   }
@@ -44,7 +45,7 @@ function groupVariants(reads: readonly ReadEvidence[]) {
       if (change.type === 'amb') continue;
       const variant = toVariant(change);
       const content =
-        variant.bases.length < LONG_INSERTION_LENGTH ? variant.bases : variant.bases.length;
+        variant.bases.length < LONG_INDEL_LENGTH ? variant.bases : variant.bases.length;
       const key = `${variant.start} ${variant.end} ${content}`;
       const group = groupsByKey.get(key) ?? { variant, calls: [] };
       if (group.calls.every(call => call.quality < change.effectiveQ)) group.variant = variant;
@@ -62,10 +63,17 @@ function sortByQuality(calls: ReadCall[]): ReadCall[] {
   return calls.sort((first, second) => second.quality - first.quality);
 }
 
-function judgeCalls(supporting: ReadCall[], contradicting: ReadCall[]): MergedDifference['status'] {
+function judgeCalls(
+  variant: Variant,
+  supporting: ReadCall[],
+  contradicting: ReadCall[],
+): MergedDifference['status'] {
   const isReliable = (call: ReadCall) => call.quality >= RELIABLE_QUALITY;
   const isContradicted = contradicting.some(isReliable);
   if (supporting.some(isReliable)) return isContradicted ? 'disputed' : 'established';
+  if (Math.max(getRangeLength(variant), variant.bases.length) >= LONG_INDEL_LENGTH) {
+    return isContradicted ? 'disputed' : 'unresolved';
+  }
   return isContradicted || contradicting.length > supporting.length ? 'overruled' : 'unresolved';
 }
 

@@ -16,6 +16,10 @@ export function intersectRanges(
   return intersections;
 }
 
+export function hasOverlap(first: readonly IndexRange[], second: readonly IndexRange[]): boolean {
+  return intersectRanges(first, second).length > 0;
+}
+
 /** Returns the union of `ranges` as sorted ranges that neither overlap nor touch. */
 export function mergeRanges(ranges: readonly IndexRange[]): IndexRange[] {
   const merged: IndexRange[] = [];

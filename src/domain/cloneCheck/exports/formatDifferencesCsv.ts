@@ -4,6 +4,7 @@ import {
   CODING_EFFECT_LABELS,
   formatAminoAcidChange,
   formatCodonChange,
+  formatFeatureExtent,
 } from '../../annotation/describeAnnotation';
 import { getAnchorIndex, getVariantType } from '../../annotation/variant';
 import { formatCsv, type CsvCell } from '../../exports/formatCsv';
@@ -87,7 +88,7 @@ function listSiteCells(site: AnnotatedMixedSite, { record }: JudgedCheck): CsvCe
 function listAnnotationCells(annotation: Annotation): CsvCell[] {
   const codingEffects = annotation.flatMap(effect => effect.coding ?? []);
   return [
-    annotation.map(effect => effect.featureName),
+    annotation.map(formatFeatureExtent),
     codingEffects.map(effect => CODING_EFFECT_LABELS[effect.kind]),
     codingEffects.map(formatCodonChange),
     codingEffects.map(formatAminoAcidChange),

@@ -28,14 +28,16 @@ export function describePlacement({
 
 /** Returns null for a read that aligns cleanly. */
 export function describeReadProblem(read: CheckedRead): string | null {
-  const { alignment, baseCount, fitsElsewhere, divergenceIndexes, genotype } = read;
+  const { alignment, baseCount, fitsElsewhere, divergences, genotype } = read;
   const problems: string[] = [];
   if (!alignment) problems.push(baseCount === 0 ? 'No usable sequence' : 'Does not align');
-  if (alignment?.coverage.status === 'partial') {
-    problems.push('Matches only in part');
-  } else if (divergenceIndexes.length > 0) {
+  if (alignment?.coverage.status === 'partial') problems.push('Matches only in part');
+  for (const { referenceIndex, isInverted } of divergences) {
+    const position = formatInteger(referenceIndex + 1);
     problems.push(
-      `Stops matching at ${divergenceIndexes.map(index => formatInteger(index + 1)).join(' and ')}`,
+      isInverted
+        ? `Changes strand at ${position}, so the insert may be reversed`
+        : `Stops matching at ${position}`,
     );
   }
   if (fitsElsewhere) problems.push('Fits more than one place');
