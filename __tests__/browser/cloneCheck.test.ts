@@ -50,7 +50,7 @@ test('the nine Pearl reads show T→A at 2,325 and their uncovered ranges', asyn
   expect(await page.getByRole('alert').filter({ hasText: 'Differs' }).innerText()).toMatch(
     /Not covered: 1–1,\d{3}; 4,\d{3}–6,594/,
   );
-  await tapControl(page, 'radio', 'Gaps');
+  await tapControl(page, 'radio', 'Uncovered');
   expect(await readButtonName(page, /not covered$/)).toMatch(/^1–1,\d{3}, /);
 });
 
@@ -61,11 +61,10 @@ test.each([1, 2])('guide clone %i differs from its map in both guides', async cl
     { viewport: { width: 820, height: 2000 } },
   );
   await tapButton(page, /^Verdict for/);
-  expect(await readButtonName(page, /^gRNA-1,/)).toBe(
-    'gRNA-1, Differs, misc feature · 1,501–1,520',
-  );
-  expect(await readButtonName(page, /^gRNA-2,/)).toBe(
-    'gRNA-2, Differs, misc feature · 1,853–1,872',
+  const options = findControl(page, 'radio', /^gRNA-\d,/);
+  await options.nth(1).waitFor();
+  expect(await options.evaluateAll(elements => elements.map(element => element.ariaLabel))).toEqual(
+    ['gRNA-1, misc feature · 1,501–1,520, Differs', 'gRNA-2, misc feature · 1,853–1,872, Differs'],
   );
 });
 

@@ -89,3 +89,11 @@ test('a check stays reachable after its reference is deleted', async () => {
   await pressButton(/^clone1, Differs/);
   expect(await screen.findByText('T→A at 151.')).toBeOnTheScreen();
 });
+
+test('a new check starts with the only saved reference chosen', async () => {
+  await addReference();
+  await pressButton('Back');
+  await pressControl('radio', 'Clone checks');
+  await pressButton('Check a clone');
+  expect(await screen.findByRole('radio', { name: /^pTest/ })).toBeChecked();
+});

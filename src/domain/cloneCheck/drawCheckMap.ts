@@ -26,8 +26,8 @@ export const MAP_LEGEND = {
   fwd: { label: 'Forward', color: 'accent' },
   rev: { label: 'Reverse', color: 'qualityBar' },
   established: { label: 'Differs', color: 'danger' },
-  doubtful: { label: 'Needs a look', color: 'mixedPeak' },
-  uncovered: { label: 'Not covered', color: 'line' },
+  doubtful: { label: 'Doubtful', color: 'mixedPeak' },
+  uncovered: { label: 'Uncovered', color: 'line' },
 } satisfies Record<string, { label: string; color: ShapeColor }>;
 
 /** The whole reference, or the chosen feature with a margin. */
@@ -79,14 +79,18 @@ export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
           check.reference.sequence.length,
         ),
       );
-  const flagRanges = standingFlagIndexes.map(index => ({ start: index, end: index + 1 }));
+  const divergenceIndexes = reads.flatMap(read => read.divergences).map(end => end.referenceIndex);
+  const doubtfulBases = [...standingFlagIndexes, ...divergenceIndexes].map(start => ({
+    start,
+    end: start + 1,
+  }));
   return {
     shapes: [
       drawBands('uncovered', uncoveredRanges, trackHeightPx, UNCOVERED_OPACITY),
       ...featureMap.shapes,
       ...drawCoverage(alignments, scale, coverageTopPx),
       ...arrows.shapes,
-      drawBands('doubtful', [...listDifferenceRanges('disputed'), ...flagRanges]),
+      drawBands('doubtful', [...listDifferenceRanges('disputed'), ...doubtfulBases]),
       drawBands('established', listDifferenceRanges('established')),
     ],
     heightPx: arrows.heightPx,

@@ -1,5 +1,8 @@
 import { getAnchorIndex } from '../annotation/variant';
+import { isPrimerSite, type Feature } from '../reference/reference';
+import { hasOverlap, mergeRanges } from '../reference/referenceRanges';
 import type { CloneCheck, MergedDifference } from './cloneCheck';
+import type { JudgedCheck } from './judgedCheck';
 
 const STATUSES_BY_SEVERITY = ['established', 'disputed', 'unresolved', 'overruled'] as const;
 
@@ -31,4 +34,18 @@ export function sortBySeverity(differences: readonly MergedDifference[]): Merged
   return STATUSES_BY_SEVERITY.flatMap(status =>
     differences.filter(difference => difference.status === status),
   );
+}
+
+/** Returns the feature indexes: those that the reads reach first, each group from CDS to primer. */
+export function rankFeatures({ record, reference: { features } }: JudgedCheck): number[] {
+  const readRanges = mergeRanges(
+    record.body.reads.flatMap(read => read.alignment?.referenceRanges ?? []),
+  );
+  const getTypeRank = (feature: Feature) =>
+    Number(isPrimerSite(feature)) - Number(feature.type === 'CDS');
+  const indexes = [...features.keys()].sort(
+    (first, second) => getTypeRank(features[first]) - getTypeRank(features[second]),
+  );
+  const isReached = (index: number) => hasOverlap(features[index].parts, readRanges);
+  return [...indexes.filter(isReached), ...indexes.filter(index => !isReached(index))];
 }

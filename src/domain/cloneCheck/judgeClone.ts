@@ -2,7 +2,7 @@ import { listAffectedRanges } from '../annotation/variant';
 import type { Feature, Reference } from '../reference/reference';
 import { hasOverlap, intersectRanges, mergeRanges } from '../reference/referenceRanges';
 import { containsIndex, type IndexRange } from '../sequence/indexRange';
-import type { CheckedRead, CloneCheck } from './cloneCheck';
+import type { CheckedRead, CloneCheck, MergedDifference } from './cloneCheck';
 
 export type CloneVerdict = 'differs' | 'needsLook' | 'notCovered' | 'confirmed';
 
@@ -12,6 +12,9 @@ export interface Judgement extends Pick<
   'differences' | 'mixedSites' | 'standingFlagIndexes' | 'uncoveredRanges'
 > {
   verdict: CloneVerdict;
+  referenceVerdict: CloneVerdict;
+  /** Parallel to the reference's features. */
+  featureVerdicts: CloneVerdict[];
   /** Null for the whole reference. */
   feature: Feature | null;
   scopeRanges: IndexRange[];
@@ -22,31 +25,45 @@ export interface Judgement extends Pick<
 /** Gives the verdict for `reference.features[featureIndex]`, or for the whole reference. */
 export function judgeClone(
   check: CloneCheck,
-  reference: Reference,
+  { sequence, features }: Reference,
   featureIndex: number | null,
 ): Judgement {
-  const baseCount = reference.sequence.length;
-  const feature = featureIndex === null ? null : reference.features[featureIndex];
-  const scopeRanges = feature ? mergeRanges(feature.parts) : [{ start: 0, end: baseCount }];
+  const feature = featureIndex === null ? null : features[featureIndex];
+  const scopeRanges = feature ? mergeRanges(feature.parts) : [{ start: 0, end: sequence.length }];
   const isInScope = (index: number) => scopeRanges.some(range => containsIndex(range, index));
-  const findings = {
+  const verdictRanges = listVerdictRanges(check, sequence);
+  const getVerdict = (judgedRanges: readonly IndexRange[]) =>
+    verdictRanges.find(({ ranges }) => hasOverlap(ranges, judgedRanges))?.verdict ?? 'confirmed';
+  return {
+    verdict: getVerdict(scopeRanges),
+    referenceVerdict: getVerdict([{ start: 0, end: sequence.length }]),
+    featureVerdicts: features.map(({ parts }) => getVerdict(parts)),
+    feature,
+    scopeRanges,
     differences: check.differences.filter(difference =>
-      hasOverlap(listAffectedRanges(difference, reference.sequence), scopeRanges),
+      hasOverlap(listAffectedRanges(difference, sequence), scopeRanges),
     ),
     mixedSites: check.mixedSites.filter(site => isInScope(site.referenceIndex)),
     standingFlagIndexes: check.standingFlagIndexes.filter(isInScope),
     uncoveredRanges: intersectRanges(check.uncoveredRanges, scopeRanges),
     suspectReads: check.reads.filter(read => hasOverlap(read.suspectRanges, scopeRanges)),
   };
-  return { ...findings, verdict: decideVerdict(findings), feature, scopeRanges };
 }
 
-function decideVerdict(
-  findings: Omit<Judgement, 'verdict' | 'feature' | 'scopeRanges'>,
-): CloneVerdict {
-  const { differences, suspectReads, standingFlagIndexes, uncoveredRanges } = findings;
-  if (differences.some(({ status }) => status === 'established')) return 'differs';
-  const hasDispute = differences.some(({ status }) => status === 'disputed');
-  if (hasDispute || suspectReads.length > 0 || standingFlagIndexes.length > 0) return 'needsLook';
-  return uncoveredRanges.length > 0 ? 'notCovered' : 'confirmed';
+/** Returns the reference bases to which each verdict but 'confirmed' applies, by precedence. */
+function listVerdictRanges(check: CloneCheck, sequence: string) {
+  const listDifferenceRanges = (status: MergedDifference['status']) =>
+    check.differences
+      .filter(difference => difference.status === status)
+      .flatMap(difference => listAffectedRanges(difference, sequence));
+  const doubtfulRanges = [
+    ...listDifferenceRanges('disputed'),
+    ...check.reads.flatMap(read => read.suspectRanges),
+    ...check.standingFlagIndexes.map(start => ({ start, end: start + 1 })),
+  ];
+  return [
+    { verdict: 'differs', ranges: listDifferenceRanges('established') },
+    { verdict: 'needsLook', ranges: doubtfulRanges },
+    { verdict: 'notCovered', ranges: check.uncoveredRanges },
+  ] as const;
 }

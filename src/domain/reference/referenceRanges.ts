@@ -17,7 +17,9 @@ export function intersectRanges(
 }
 
 export function hasOverlap(first: readonly IndexRange[], second: readonly IndexRange[]): boolean {
-  return intersectRanges(first, second).length > 0;
+  return first.some(({ start, end }) =>
+    second.some(other => start < other.end && other.start < end),
+  );
 }
 
 /** Returns the union of `ranges` as sorted ranges that neither overlap nor touch. */

@@ -59,7 +59,7 @@ export function CheckMap({ check }: { check: JudgedCheck }) {
 
 const styles = StyleSheet.create({
   map: { padding: SPACING.md, gap: SPACING.sm },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  swatch: { width: 8, height: 8, borderRadius: 2 },
 });

@@ -20,7 +20,7 @@ import { DifferenceRow, FlagRow, MixedSiteRow, ReadRow, UncoveredRow } from './f
 const TABS = [
   { value: 'differences', label: 'Differences' },
   { value: 'mixed', label: 'Mixed' },
-  { value: 'uncovered', label: 'Gaps' },
+  { value: 'uncovered', label: 'Uncovered' },
   { value: 'reads', label: 'Reads' },
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
@@ -55,9 +55,15 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
   const miscallCount = differences.length - credibleDifferences.length;
   const siteIndexes = new Set(mixedSites.map(site => site.referenceIndex));
   const loneFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
+  const standingIndexes = new Set(standingFlagIndexes);
   const findingsByTab: Record<Tab, readonly Finding[]> = {
     differences: sortBySeverity(areMiscallsShown ? differences : credibleDifferences),
-    mixed: [...reads.filter(read => read.genotype), ...loneFlagIndexes, ...mixedSites],
+    mixed: [
+      ...reads.filter(read => read.genotype),
+      ...mixedSites.filter(site => standingIndexes.has(site.referenceIndex)),
+      ...loneFlagIndexes,
+      ...mixedSites.filter(site => !standingIndexes.has(site.referenceIndex)),
+    ],
     uncovered: uncoveredRanges,
     reads,
   };

@@ -12,6 +12,7 @@ import type { ReferenceRecord } from '../../domain/reference/reference';
 import { formatList } from '../../domain/text/formatList';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../state/hooks';
+import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { ReferenceChooser } from '../references/ReferenceChooser';
 import { useReferenceChooser } from '../references/useReferenceChooser';
@@ -25,11 +26,9 @@ const LISTED_NAME_COUNT = 4;
 
 export function NewCloneCheckScreen({ navigation, route }: StackScreenProps<'NewCloneCheck'>) {
   const { traceIds = [], referenceId } = route.params;
-  const query = useQuery(
-    async stores => (referenceId ? stores.references.get(referenceId) : null),
-    [referenceId],
-    { isImmutable: true },
-  );
+  const query = useQuery(stores => loadInitialReference(stores, referenceId), [referenceId], {
+    isImmutable: true,
+  });
   if (query.data === undefined) {
     return (
       <Screen title={TITLE} onBack={navigation.goBack}>
@@ -38,6 +37,13 @@ export function NewCloneCheckScreen({ navigation, route }: StackScreenProps<'New
     );
   }
   return <CloneCheckForm initialTraceIds={traceIds} initialReference={query.data} />;
+}
+
+/** Returns the reference of `referenceId`, or else the only saved one. */
+async function loadInitialReference({ references }: Stores, referenceId: string | undefined) {
+  if (referenceId) return references.get(referenceId);
+  const summaries = await references.listSaved();
+  return summaries.length === 1 ? references.get(summaries[0].id) : null;
 }
 
 interface CloneCheckFormProps {

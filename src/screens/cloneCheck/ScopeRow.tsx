@@ -1,23 +1,26 @@
 import { chooseCheckFeature } from '../../actions/cloneCheck/chooseCheckFeature';
+import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { ListRow } from '../../components/ListRow';
-import { NameText } from '../../components/NameText';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useOperation } from '../../components/useOperation';
-import { judgeClone } from '../../domain/cloneCheck/judgeClone';
+import { rankFeatures } from '../../domain/cloneCheck/findingOrder';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
-import { describeFeature, describeReference } from '../../domain/reference/describeReference';
+import { describeFeature } from '../../domain/reference/describeReference';
 import { isOutOfDate } from '../../domain/results/savedResult';
+import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../state/hooks';
-import { BadgeRow } from './BadgeRow';
 import { getVerdictBadge } from './verdictBadge';
 
 const WHOLE_REFERENCE_LABEL = 'Whole reference';
+/** A longer list is virtualised, which needs a sheet of full height. */
+const MAXIMUM_SHORT_LIST_LENGTH = 10;
 
 /** Shows what the verdict is for, and opens the list of features, each with its own verdict. */
-export function ScopeRow({ check: { record, reference, judgement } }: { check: JudgedCheck }) {
+export function ScopeRow({ check }: { check: JudgedCheck }) {
+  const { record, reference, judgement } = check;
   const dispatch = useAppDispatch();
   const operation = useOperation();
   const sheet = useSheet();
@@ -29,20 +32,26 @@ export function ScopeRow({ check: { record, reference, judgement } }: { check: J
     });
 
   function renderOption(featureIndex: number | null) {
-    const { verdict, feature } = judgeClone(record.body, reference, featureIndex);
-    const name = feature?.name ?? WHOLE_REFERENCE_LABEL;
+    const feature = featureIndex === null ? null : reference.features[featureIndex];
+    const verdict =
+      featureIndex === null ? judgement.referenceVerdict : judgement.featureVerdicts[featureIndex];
     return (
-      <BadgeRow
-        title={name}
+      <ListRow
+        key={String(featureIndex)}
+        kind="radio"
+        title={feature?.name ?? WHOLE_REFERENCE_LABEL}
+        subtitle={
+          feature ? describeFeature(feature) : formatCount(reference.sequence.length, 'base')
+        }
         badge={getVerdictBadge(verdict, record)}
-        captions={[feature ? describeFeature(feature) : describeReference(reference)]}
+        isChecked={feature === judgement.feature}
         onPress={() => chooseFeature(featureIndex)}
-      >
-        <NameText name={name} />
-      </BadgeRow>
+      />
     );
   }
 
+  const options = [null, ...rankFeatures(check)];
+  const isShortList = options.length <= MAXIMUM_SHORT_LIST_LENGTH;
   return (
     <>
       <ListRow
@@ -53,14 +62,14 @@ export function ScopeRow({ check: { record, reference, judgement } }: { check: J
       <Sheet
         control={sheet}
         title="Verdict for"
-        layout="fill"
+        layout={isShortList ? 'scroll' : 'fill'}
         footer={operation.error && <ErrorNotice error={operation.error} />}
       >
-        <CardList
-          items={[null, ...reference.features.keys()]}
-          getKey={String}
-          renderRow={renderOption}
-        />
+        {isShortList ? (
+          <Card>{options.map(renderOption)}</Card>
+        ) : (
+          <CardList items={options} getKey={String} renderRow={renderOption} />
+        )}
       </Sheet>
     </>
   );

@@ -152,21 +152,24 @@ export function UncoveredRow({ check, range }: { check: JudgedCheck; range: Inde
 
 export function ReadRow({ check, traceId }: { check: JudgedCheck; traceId: string }) {
   const navigation = useAppNavigation();
+  const openStack = useOpenStack(check);
   const read = getNamedRead(check.record, traceId);
-  const focus = read.genotype
-    ? { baseIndex: read.genotype.mixedStart, insertionOffset: 0 }
-    : undefined;
+
+  function openPeaks() {
+    if (read.divergences.length > 0) return openStack(read.divergences[0].referenceIndex);
+    const focus = read.genotype
+      ? { baseIndex: read.genotype.mixedStart, insertionOffset: 0 }
+      : undefined;
+    navigation.navigate('Trace', { traceId, focus });
+  }
+
   return (
     <BadgeRow
       title={read.name}
       badge={SOURCE_BADGES[read.status]}
       note={describeReadProblem(read) ?? ''}
       captions={[describePlacement(read)]}
-      onPress={
-        read.status === 'deleted'
-          ? undefined
-          : () => navigation.navigate('Trace', { traceId, focus })
-      }
+      onPress={read.status === 'deleted' ? undefined : openPeaks}
     >
       <NameText name={read.name} />
     </BadgeRow>

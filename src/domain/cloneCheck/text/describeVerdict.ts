@@ -1,11 +1,13 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { formatRanges } from '../../reference/describeReference';
+import { isPrimerSite } from '../../reference/reference';
 import { mergeRanges, sumRangeLengths } from '../../reference/referenceRanges';
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatList } from '../../text/formatList';
-import { formatInteger, formatPercent } from '../../text/formatNumbers';
+import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
-import { judgeClone, type CloneVerdict, type Judgement } from '../judgeClone';
+import { rankFeatures } from '../findingOrder';
+import type { CloneVerdict, Judgement } from '../judgeClone';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 import { describeWithPosition } from './describeDifference';
 import { describeReadProblem } from './describeRead';
@@ -44,11 +46,30 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
     read => !read.alignment && !suspectReads.includes(read),
   );
   reasons.push(...describeReads(failedReads, check));
-  if (check.judgement.feature) {
-    const { verdict: overallVerdict } = judgeClone(check.record.body, check.reference, null);
-    reasons.push(`Whole reference: ${CLONE_VERDICT_LABELS[overallVerdict].toLowerCase()}.`);
-  }
-  return reasons;
+  return [...reasons, ...describeEdits(check), ...describeOtherScopes(check)];
+}
+
+/** An edit can turn a real difference into a match. */
+function describeEdits({ record, judgement }: JudgedCheck): string[] {
+  const editCount = record.body.reads.reduce((sum, read) => sum + read.editCount, 0);
+  if (judgement.verdict === 'differs' || editCount === 0) return [];
+  return [`The reads include ${formatCount(editCount, 'edit')}.`];
+}
+
+/** Gives the whole reference's verdict beside a feature's, and the features' beside the whole's. */
+function describeOtherScopes(check: JudgedCheck): string[] {
+  const { feature, referenceVerdict, featureVerdicts } = check.judgement;
+  if (feature) return [`Whole reference: ${CLONE_VERDICT_LABELS[referenceVerdict].toLowerCase()}.`];
+  if (referenceVerdict === 'confirmed') return [];
+
+  const listedVerdict = referenceVerdict === 'differs' ? 'differs' : 'confirmed';
+  const names = rankFeatures(check)
+    .filter(index => featureVerdicts[index] === listedVerdict)
+    .map(index => check.reference.features[index])
+    .filter(listedFeature => !isPrimerSite(listedFeature))
+    .map(({ name }) => name);
+  if (names.length === 0) return [];
+  return [`${CLONE_VERDICT_LABELS[listedVerdict]} in ${formatList(names, MAXIMUM_LISTED_COUNT)}.`];
 }
 
 function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck): string[] {
