@@ -5,7 +5,7 @@ const MAXIMUM_UNSPLIT_LENGTH = 16;
 const TRAILING_WORDS = /[ _.-].{3,14}$/su;
 const TRAILING_CHARACTERS = /.{8}$/su;
 
-interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
+interface NameTextProps extends Pick<TextProps, 'variant' | 'color' | 'maxFontSizeMultiplier'> {
   name: string;
 }
 
@@ -13,12 +13,12 @@ interface NameTextProps extends Pick<TextProps, 'variant' | 'color'> {
  * A one-line name that is truncated in the middle, because read names differ in their last
  * characters (well, primer, direction).
  */
-export function NameText({ name, variant = 'bodyStrong', color }: NameTextProps) {
+export function NameText({ name, variant = 'bodyStrong', ...textProps }: NameTextProps) {
   const isSplit = name.length > MAXIMUM_UNSPLIT_LENGTH;
   return (
     <Text
       variant={variant}
-      color={color}
+      {...textProps}
       numberOfLines={1}
       ellipsizeMode="middle"
       style={[styles.shrinkable, isSplit && styles.split]}

@@ -6,6 +6,9 @@ import { NameText } from './NameText';
 import { Text } from './Text';
 import { SPACING } from './theme/tokens';
 
+/** Both platforms limit how far their own bar titles follow the system's text size. */
+const MAXIMUM_TITLE_SCALE = 1.25;
+
 export interface ScreenHeaderProps {
   title: string;
   /** Shown on pushed screens only. */
@@ -20,7 +23,12 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
   if (!onBack) {
     return (
       <View style={[styles.header, styles.tabHeader]}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.tabTitle}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+          style={styles.tabTitle}
+        >
           {title}
         </Text>
         {actions}
@@ -32,9 +40,16 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       <IconButton label="Back" icon={ChevronLeft} onPress={onBack} />
       <View style={styles.titles}>
         <View accessible role="heading" aria-label={title}>
-          <NameText name={title} variant="heading" />
+          <NameText name={title} variant="heading" maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE} />
         </View>
-        {subtitle !== undefined && <NameText name={subtitle} variant="caption" color="muted" />}
+        {subtitle !== undefined && (
+          <NameText
+            name={subtitle}
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+          />
+        )}
       </View>
       {actions}
     </View>
