@@ -186,6 +186,12 @@ describe('exports', () => {
     ]);
   });
 
+  test('the FASTA has one header line whatever the names', async () => {
+    const reference = { ...CLONE_REFERENCE, name: `${HOSTILE_NAME}\n>second` };
+    const { exportText } = await startWithCheck({ name: HOSTILE_NAME }, { reference });
+    expect((await exportText('fasta')).split('\n').slice(1).join('')).toBe(MUTANT_SEQUENCE);
+  });
+
   test('an out-of-date check is refused', async () => {
     const { trimRead, exportText } = await startWithCheck();
     await trimRead();

@@ -50,7 +50,7 @@ test('the nine Pearl reads show T→A at 2,325 and their uncovered ranges', asyn
   expect(await page.getByRole('alert').filter({ hasText: 'Differs' }).innerText()).toMatch(
     /Not covered: 1–1,\d{3}; 4,\d{3}–6,594/,
   );
-  await tapControl(page, 'radio', 'Uncovered');
+  await tapControl(page, 'radio', 'Coverage');
   expect(await readButtonName(page, /not covered$/)).toMatch(/^1–1,\d{3}, /);
 });
 

@@ -1,8 +1,10 @@
 import { listAlignmentColumns } from '../../src/domain/alignment/alignmentColumns';
+import { listAffectedRanges } from '../../src/domain/annotation/variant';
 import { buildConsensus } from '../../src/domain/consensus/buildConsensus';
 import { mergeRanges } from '../../src/domain/reference/referenceRanges';
 import { createRandom, drawInteger, drawSequence } from '../../src/domain/sample/random';
-import { getRangeLength } from '../../src/domain/sequence/indexRange';
+import { containsIndex, getRangeLength } from '../../src/domain/sequence/indexRange';
+import { reverseComplement } from '../../src/domain/sequence/iupac';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { getKeptRead } from '../../src/domain/trace/getKeptRead';
 import { checkAndJudge } from '../../test/cloneChecks';
@@ -43,7 +45,7 @@ function buildClone(paths) {
   const check = checkInsert(traces, sequence, { start: 0, end: sequence.length });
   const findings = mergeRanges([
     ...check.uncoveredRanges,
-    ...check.differences,
+    ...check.differences.flatMap(difference => listAffectedRanges(difference, sequence)),
     ...[...check.standingFlagIndexes, sequence.length].map(start => ({ start, end: start + 1 })),
   ]);
   const [insert] = findings
@@ -174,15 +176,29 @@ test('a planted wrong insert differs or needs a look, and its range is reported'
   expect(listMissedFaults(isReported)).toEqual([]);
 });
 
-/** Returns copies of `trace` that are trimmed to either side of the reference range `hole`. */
-function trimAroundHole(trace, alignment, hole) {
+test('a planted inversion of all but the outer bases of the reads is never confirmed', () => {
+  const isReported = ({ traces, reads, sequence, insert }, _index, random) => {
+    const flankLength = drawInteger(random, 20, 39);
+    const start = insert.start + flankLength;
+    const end = insert.end - flankLength;
+    const trimmedTraces = traces.flatMap((trace, traceIndex) =>
+      trimToRanges(trace, reads[traceIndex].alignment, [insert]),
+    );
+    const invertedBases = reverseComplement(sequence.slice(start, end));
+    const mapSequence = spliceBases(sequence, start, end - start, invertedBases);
+    const { verdict } = checkInsert(trimmedTraces, mapSequence, { start, end });
+    return ['differs', 'needsLook'].includes(verdict);
+  };
+  expect(listMissedFaults(isReported)).toEqual([]);
+});
+
+/** Returns copies of `trace` that are trimmed to each of the reference `ranges`. */
+function trimToRanges(trace, alignment, ranges) {
   const columns = listAlignmentColumns(alignment).filter(
     column => column.referenceIndex !== null && column.readIndex !== null,
   );
-  return [
-    columns.filter(column => column.referenceIndex < hole.start),
-    columns.filter(column => column.referenceIndex >= hole.end),
-  ]
+  return ranges
+    .map(range => columns.filter(column => containsIndex(range, column.referenceIndex)))
     .filter(sideColumns => sideColumns.length >= INSERT_MARGIN / 2)
     .map((sideColumns, sideIndex) => {
       const baseIndexes = sideColumns.map(column => trace.keptRange.start + column.readIndex);
@@ -198,7 +214,10 @@ test('a planted coverage hole is reported exactly', () => {
   const isReported = ({ traces, reads, sequence, insert }, index, random) => {
     const hole = { start: index, end: index + drawInteger(random, 1, INSERT_MARGIN / 2) };
     const trimmedTraces = traces.flatMap((trace, traceIndex) =>
-      trimAroundHole(trace, reads[traceIndex].alignment, hole),
+      trimToRanges(trace, reads[traceIndex].alignment, [
+        { start: 0, end: hole.start },
+        { start: hole.end, end: sequence.length },
+      ]),
     );
     const { verdict, uncoveredRanges } = checkInsert(trimmedTraces, sequence, insert);
     return verdict === 'notCovered' && JSON.stringify(uncoveredRanges) === JSON.stringify([hole]);

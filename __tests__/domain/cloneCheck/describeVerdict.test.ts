@@ -6,6 +6,7 @@ import {
   MUTANT_SEQUENCE,
 } from '../../../test/cloneChecks';
 import { buildFeature } from '../../../test/referenceSamples';
+import { spliceBases } from '../../../test/sequenceMutations';
 import { buildTestTraceRecord } from '../../../test/traceBuilders';
 
 const REFERENCE = {
@@ -39,4 +40,20 @@ test('gives the verdict of the whole reference beside that of a feature', () => 
 test('says when a confirmed clone has edited reads', () => {
   const edits = [{ baseIndex: 150, insertionOffset: 0, newBase: 'T' }];
   expect(listReasons({ calls: MUTANT_SEQUENCE, edits })).toContain('The reads include 1 edit.');
+});
+
+test('does not call a name confirmed while another feature of that name is not', () => {
+  const features = [buildFeature('LTR', [[20, 50, 1]]), buildFeature('LTR', [[260, 290, 1]])];
+  const traces = [buildTestTraceRecord({ calls: CLONE_SEQUENCE.slice(0, 250) })];
+  expect(listVerdictReasons(buildJudgedCheck(traces, { ...REFERENCE, features }))).toEqual([
+    'Not covered: 251–300.',
+  ]);
+});
+
+test('says when a confirmed reference has ambiguity codes', () => {
+  const sequence = spliceBases(CLONE_SEQUENCE, 150, 3, 'NNN');
+  const traces = [buildTestTraceRecord({ calls: CLONE_SEQUENCE })];
+  expect(listVerdictReasons(buildJudgedCheck(traces, { ...REFERENCE, sequence }))).toContain(
+    'The reference leaves 3 bases open, as N or another code.',
+  );
 });

@@ -1,4 +1,5 @@
-import { isPrimerSite, type Feature, type Reference } from '../reference/reference';
+import { isPrimerSite } from '../reference/rankFeatures';
+import type { Feature, Reference } from '../reference/reference';
 import { hasOverlap, intersectRanges, sumRangeLengths } from '../reference/referenceRanges';
 import { isKnownGeneticCode } from '../sequence/geneticCodes';
 import { getRangeLength } from '../sequence/indexRange';

@@ -17,7 +17,7 @@ import { findDivergences } from './findDivergences';
 import { findStandingFlags } from './findStandingFlags';
 import { findSuspectRanges } from './findSuspectRanges';
 import { findUncoveredRanges } from './findUncoveredRanges';
-import { fitsElsewhere } from './fitsElsewhere';
+import { hasMultipleMappings } from './hasMultipleMappings';
 import { mergeDifferences } from './mergeDifferences';
 import { collectEvidence, type ReadEvidence } from './readEvidence';
 
@@ -87,7 +87,7 @@ function* placeRead(
   const read = buildTraceRead(trace, range, findMixedPeaks(trace, mixedPeakShare));
   const alignment = yield* scaleProgress(alignReadTask(read, reference), 0, 0.8);
   const genotype = yield* scaleProgress(callGenotype(trace, reference, mixedPeakShare), 0.8, 1);
-  const isRepeated = alignment !== null && fitsElsewhere(alignment, reference.sequence);
+  const isMultiMapped = alignment !== null && hasMultipleMappings(alignment, reference.sequence);
   return {
     traceId: trace.id,
     hasQualities: trace.hasQualities,
@@ -96,9 +96,9 @@ function* placeRead(
     reliableBaseCount: countReliableBases(read.effectiveQuals),
     editCount: trace.edits.filter(edit => containsIndex(range, edit.baseIndex)).length,
     alignment,
-    fitsElsewhere: isRepeated,
+    isMultiMapped,
     genotype,
-    evidence: alignment && !isRepeated ? collectEvidence({ trace, read, alignment }) : null,
+    evidence: alignment && !isMultiMapped ? collectEvidence({ trace, read, alignment }) : null,
   };
 }
 

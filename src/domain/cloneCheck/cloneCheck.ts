@@ -28,7 +28,7 @@ export interface CheckedRead {
   /** Null when the read does not align. */
   alignment: Alignment | null;
   /** True when it aligns equally well to another copy of a repeat. It is then no evidence. */
-  fitsElsewhere: boolean;
+  isMultiMapped: boolean;
   divergences: Divergence[];
   /** Null unless the read turns mixed. */
   genotype: Genotype | null;

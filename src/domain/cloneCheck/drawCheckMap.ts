@@ -9,7 +9,7 @@ import { createFill, type MapDrawing } from '../reference/map/mapDrawing';
 import { mergeRanges } from '../reference/referenceRanges';
 import type { IndexRange } from '../sequence/indexRange';
 import { listReadRanges } from './alignedSpan';
-import type { MergedDifference } from './cloneCheck';
+import type { CloneCheck, MergedDifference } from './cloneCheck';
 import type { JudgedCheck } from './judgedCheck';
 
 const MARKER_HEIGHT_PX = 10;
@@ -22,13 +22,31 @@ const UNCOVERED_OPACITY = 0.55;
 const VIEW_MARGIN_SHARE = 0.15;
 const ORIENTATIONS = ['fwd', 'rev'] as const;
 
-export const MAP_LEGEND = {
+const MAP_LEGEND = {
   fwd: { label: 'Forward', color: 'accent' },
   rev: { label: 'Reverse', color: 'qualityBar' },
   established: { label: 'Differs', color: 'danger' },
-  doubtful: { label: 'Doubtful', color: 'mixedPeak' },
-  uncovered: { label: 'Uncovered', color: 'line' },
+  doubtful: { label: 'Needs a look', color: 'mixedPeak' },
+  uncovered: { label: 'Not covered', color: 'line' },
 } satisfies Record<string, { label: string; color: ShapeColor }>;
+
+/** Returns the entries for the strands and the kinds of finding that the check has. */
+export function listLegendEntries({ record: { body } }: JudgedCheck) {
+  const hasStatus = (status: MergedDifference['status']) =>
+    body.differences.some(difference => difference.status === status);
+  const keys: (keyof typeof MAP_LEGEND)[] = ORIENTATIONS.filter(orientation =>
+    body.reads.some(read => read.alignment?.orientation === orientation),
+  );
+  if (hasStatus('established')) keys.push('established');
+  if (hasStatus('disputed') || listDoubtfulBases(body).length > 0) keys.push('doubtful');
+  if (body.uncoveredRanges.length > 0) keys.push('uncovered');
+  return keys.map(key => MAP_LEGEND[key]);
+}
+
+function listDoubtfulBases({ reads, standingFlagIndexes }: CloneCheck): IndexRange[] {
+  const divergenceIndexes = reads.flatMap(read => read.divergences).map(end => end.referenceIndex);
+  return [...standingFlagIndexes, ...divergenceIndexes].map(start => ({ start, end: start + 1 }));
+}
 
 /** The whole reference, or the chosen feature with a margin. */
 export function getMapViewRange({
@@ -46,7 +64,7 @@ export function getMapViewRange({
 
 /** Draws, from the top: the ruler, features, findings, coverage by strand and an arrow for each read. */
 export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
-  const { reads, differences, standingFlagIndexes, uncoveredRanges } = check.record.body;
+  const { reads, differences, uncoveredRanges } = check.record.body;
   const scale = { viewRange: getMapViewRange(check), widthPx };
   const alignments = reads.flatMap(read => read.alignment ?? []);
   const featureMap = drawLinearMap(check.reference.features, scale);
@@ -79,18 +97,16 @@ export function drawCheckMap(check: JudgedCheck, widthPx: number): MapDrawing {
           check.reference.sequence.length,
         ),
       );
-  const divergenceIndexes = reads.flatMap(read => read.divergences).map(end => end.referenceIndex);
-  const doubtfulBases = [...standingFlagIndexes, ...divergenceIndexes].map(start => ({
-    start,
-    end: start + 1,
-  }));
   return {
     shapes: [
       drawBands('uncovered', uncoveredRanges, trackHeightPx, UNCOVERED_OPACITY),
       ...featureMap.shapes,
       ...drawCoverage(alignments, scale, coverageTopPx),
       ...arrows.shapes,
-      drawBands('doubtful', [...listDifferenceRanges('disputed'), ...doubtfulBases]),
+      drawBands('doubtful', [
+        ...listDifferenceRanges('disputed'),
+        ...listDoubtfulBases(check.record.body),
+      ]),
       drawBands('established', listDifferenceRanges('established')),
     ],
     heightPx: arrows.heightPx,

@@ -33,7 +33,7 @@ export function findSuspectRanges(read: ReadFindings, referenceLength: number): 
 function hasUnlocatedProblem(read: ReadFindings): boolean {
   const { alignment, genotype } = read;
   if (!alignment) return genotype !== null || read.reliableBaseCount >= MINIMUM_FOREIGN_BASE_COUNT;
-  if (!read.fitsElsewhere) return genotype !== null && !genotype.slippage;
+  if (!read.isMultiMapped) return genotype !== null && !genotype.slippage;
   return (
     genotype !== null ||
     alignment.coverage.status === 'partial' ||

@@ -26,7 +26,7 @@ export function findUncoveredRanges(
     );
   const getFlanks = (nextIndex: number) => ({ start: nextIndex - 1, end: nextIndex + 1 });
 
-  for (const index of findUnbridgedJunctions(reads, reference)) setSupport(getFlanks(index), 0);
+  for (const index of findUnspannedJunctions(reads, reference)) setSupport(getFlanks(index), 0);
   for (const { start, end, status } of differences) {
     if (status === 'unresolved') setSupport(start === end ? getFlanks(start) : { start, end }, 0);
   }
@@ -55,16 +55,16 @@ function sumSupport(reads: readonly ReadEvidence[], sequence: string): Uint16Arr
 }
 
 /**
- * Finds where one read ends, another takes over, and none reads well across. Every base there is
- * covered, yet an insertion of any size could lie between the two reads.
+ * Returns the alignment ends that another read continues but none spans by CHANCE_MATCH_LENGTH on
+ * both sides. Every base there is covered, yet an insertion of any size could lie between the reads.
  */
-function findUnbridgedJunctions(
+function findUnspannedJunctions(
   reads: readonly ReadEvidence[],
   { sequence, circular }: Reference,
 ): number[] {
   const baseCount = sequence.length;
   const isRead = (index: number) => reads.some(evidence => getObservation(evidence, index));
-  const isBridged = (index: number) =>
+  const isSpanned = (index: number) =>
     reads.some(({ start, alignment }) => {
       const distance = wrapIndex(index - CHANCE_MATCH_LENGTH - start, baseCount);
       return start + distance + CHANCE_MATCH_LENGTH < getAlignedSpan(alignment).end;
@@ -72,7 +72,7 @@ function findUnbridgedJunctions(
   return reads
     .map(({ alignment }) => getAlignedSpan(alignment).end)
     .filter(end => circular || wrapIndex(end - 1, baseCount) + 1 + CHANCE_MATCH_LENGTH < baseCount)
-    .filter(end => isRead(end) && isRead(end + CHANCE_MATCH_LENGTH) && !isBridged(end));
+    .filter(end => isRead(end) && isRead(end + CHANCE_MATCH_LENGTH) && !isSpanned(end));
 }
 
 function listUnsupportedRanges(support: Uint16Array): IndexRange[] {

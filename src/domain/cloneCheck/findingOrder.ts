@@ -1,5 +1,5 @@
 import { getAnchorIndex } from '../annotation/variant';
-import { isPrimerSite, type Feature } from '../reference/reference';
+import { compareFeatures } from '../reference/rankFeatures';
 import { hasOverlap, mergeRanges } from '../reference/referenceRanges';
 import type { CloneCheck, MergedDifference } from './cloneCheck';
 import type { JudgedCheck } from './judgedCheck';
@@ -8,7 +8,7 @@ const STATUSES_BY_SEVERITY = ['established', 'disputed', 'unresolved', 'overrule
 
 type Findings = Pick<CloneCheck, 'differences' | 'standingFlagIndexes'>;
 
-/** Returns the reference indexes worth a look, in order: differences but for likely miscalls, and standing flags. */
+/** Returns the reference indexes of the standing flags and all but overruled differences, sorted. */
 export function listFindingIndexes({ differences, standingFlagIndexes }: Findings): number[] {
   const differenceIndexes = differences
     .filter(({ status }) => status !== 'overruled')
@@ -36,15 +36,13 @@ export function sortBySeverity(differences: readonly MergedDifference[]): Merged
   );
 }
 
-/** Returns the feature indexes: those that the reads reach first, each group from CDS to primer. */
-export function rankFeatures({ record, reference: { features } }: JudgedCheck): number[] {
+/** Returns the features that overlap a read first, and each group in `compareFeatures` order. */
+export function sortFeatureIndexes({ record, reference: { features } }: JudgedCheck): number[] {
   const readRanges = mergeRanges(
     record.body.reads.flatMap(read => read.alignment?.referenceRanges ?? []),
   );
-  const getTypeRank = (feature: Feature) =>
-    Number(isPrimerSite(feature)) - Number(feature.type === 'CDS');
-  const indexes = [...features.keys()].sort(
-    (first, second) => getTypeRank(features[first]) - getTypeRank(features[second]),
+  const indexes = [...features.keys()].sort((first, second) =>
+    compareFeatures(features[first], features[second]),
   );
   const isReached = (index: number) => hasOverlap(features[index].parts, readRanges);
   return [...indexes.filter(isReached), ...indexes.filter(index => !isReached(index))];

@@ -13,7 +13,7 @@ export interface Observation {
   /** From `effectiveQuals`. A gap has the lower of its two neighbours'. */
   quality: number;
   isFlagged: boolean;
-  /** True beside an unaligned end, where the read may have left the reference already. */
+  /** True beside an unaligned end, within CHANCE_MATCH_LENGTH columns. */
   mayBeChanceMatch: boolean;
 }
 
@@ -52,7 +52,7 @@ export function collectEvidence(aligned: AlignedTrace): ReadEvidence {
   };
 }
 
-/** An edit to one base is the user's ruling on a flag. An edit to an ambiguity code upholds it. */
+/** An edit to A, C, G or T clears the base's flag. An edit to an ambiguity code does not. */
 function hasOpenFlag(read: TraceRead, readIndex: number): boolean {
   const { flag, isEdited } = read.origins[readIndex];
   return flag !== null && !(isEdited && isBase(read.bases[readIndex]));

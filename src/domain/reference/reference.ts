@@ -24,11 +24,6 @@ export interface Feature {
   geneticCodeId: number;
 }
 
-/** Maps often hold dozens of primer sites, which say little about a clone. */
-export function isPrimerSite(feature: Feature): boolean {
-  return feature.type === 'primer_bind' || feature.type === 'primer';
-}
-
 export interface Reference {
   name: string;
   /** Upper-case IUPAC codes. */

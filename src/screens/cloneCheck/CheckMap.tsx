@@ -4,7 +4,11 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
-import { drawCheckMap, getMapViewRange, MAP_LEGEND } from '../../domain/cloneCheck/drawCheckMap';
+import {
+  drawCheckMap,
+  getMapViewRange,
+  listLegendEntries,
+} from '../../domain/cloneCheck/drawCheckMap';
 import { snapToFinding } from '../../domain/cloneCheck/findingOrder';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { toReferenceIndex } from '../../domain/reference/map/linearScale';
@@ -43,7 +47,7 @@ export function CheckMap({ check }: { check: JudgedCheck }) {
           onTap={openStack}
         />
         <View aria-hidden style={styles.legend}>
-          {Object.values(MAP_LEGEND).map(({ label, color }) => (
+          {listLegendEntries(check).map(({ label, color }) => (
             <View key={label} style={styles.legendEntry}>
               <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
               <Text variant="small" color="muted">

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
 import { StatRow } from '../../components/StatRow';
 import { listRemainingTraceIds, type JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
-import { listCheckStats } from '../../domain/cloneCheck/text/describeVerdict';
+import { listCheckStats } from '../../domain/cloneCheck/text/listCheckStats';
 import { useAppDispatch } from '../../state/hooks';
 import type { StackScreenProps } from '../routes';
 import { RecordMenu } from '../shared/RecordMenu';

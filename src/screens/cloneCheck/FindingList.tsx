@@ -20,16 +20,14 @@ import { DifferenceRow, FlagRow, MixedSiteRow, ReadRow, UncoveredRow } from './f
 const TABS = [
   { value: 'differences', label: 'Differences' },
   { value: 'mixed', label: 'Mixed' },
-  { value: 'uncovered', label: 'Uncovered' },
-  { value: 'reads', label: 'Reads' },
+  { value: 'coverage', label: 'Coverage' },
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
 const EMPTY_TITLES: Record<Tab, string> = {
   differences: 'No differences in the bases that were read',
   mixed: 'No mixed sites',
-  uncovered: 'Every base is covered',
-  reads: 'No reads',
+  coverage: 'No reads',
 };
 
 /** A number is the reference index of a flag that is no mixed site. */
@@ -37,11 +35,10 @@ type Finding = number | MergedDifference | AnnotatedMixedSite | IndexRange | Che
 
 /** Returns the table that explains the verdict. */
 function getDecidingTab({ verdict, differences, suspectReads }: Judgement): Tab {
-  if (verdict === 'confirmed') return 'reads';
-  if (verdict === 'notCovered') return 'uncovered';
+  if (verdict === 'confirmed' || verdict === 'notCovered') return 'coverage';
   if (verdict === 'differs' || differences.some(({ status }) => status === 'disputed'))
     return 'differences';
-  return suspectReads.length > 0 ? 'reads' : 'mixed';
+  return suspectReads.length > 0 ? 'coverage' : 'mixed';
 }
 
 /** The check's tables, scrolling below `children`. */
@@ -49,7 +46,8 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
   const [chosenTab, setChosenTab] = useState<Tab>();
   const tab = chosenTab ?? getDecidingTab(check.judgement);
   const [areMiscallsShown, setAreMiscallsShown] = useState(false);
-  const { differences, mixedSites, standingFlagIndexes, uncoveredRanges } = check.judgement;
+  const { differences, mixedSites, standingFlagIndexes, uncoveredRanges, suspectReads } =
+    check.judgement;
   const { reads } = check.record.body;
   const credibleDifferences = differences.filter(({ status }) => status !== 'overruled');
   const miscallCount = differences.length - credibleDifferences.length;
@@ -64,8 +62,11 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
       ...loneFlagIndexes,
       ...mixedSites.filter(site => !standingIndexes.has(site.referenceIndex)),
     ],
-    uncovered: uncoveredRanges,
-    reads,
+    coverage: [
+      ...suspectReads,
+      ...uncoveredRanges,
+      ...reads.filter(read => !suspectReads.includes(read)),
+    ],
   };
 
   function renderFinding(finding: Finding) {

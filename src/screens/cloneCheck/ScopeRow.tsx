@@ -6,7 +6,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useOperation } from '../../components/useOperation';
-import { rankFeatures } from '../../domain/cloneCheck/findingOrder';
+import { sortFeatureIndexes } from '../../domain/cloneCheck/findingOrder';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { describeFeature } from '../../domain/reference/describeReference';
 import { isOutOfDate } from '../../domain/results/savedResult';
@@ -50,7 +50,7 @@ export function ScopeRow({ check }: { check: JudgedCheck }) {
     );
   }
 
-  const options = [null, ...rankFeatures(check)];
+  const options = [null, ...sortFeatureIndexes(check)];
   const isShortList = options.length <= MAXIMUM_SHORT_LIST_LENGTH;
   return (
     <>

@@ -36,7 +36,8 @@ import {
   describeReadProblem,
   ESTIMATED_QUALITY_NOTE,
 } from '../text/describeRead';
-import { formatVerdictTitle, listCheckStats, listVerdictReasons } from '../text/describeVerdict';
+import { formatVerdictTitle, listVerdictReasons } from '../text/describeVerdict';
+import { listCheckStats } from '../text/listCheckStats';
 
 const MAP_WIDTH_PX = 680;
 const MAP_CAPTION =

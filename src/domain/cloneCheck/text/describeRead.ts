@@ -28,7 +28,7 @@ export function describePlacement({
 
 /** Returns null for a read that aligns cleanly. */
 export function describeReadProblem(read: CheckedRead): string | null {
-  const { alignment, baseCount, fitsElsewhere, divergences, genotype } = read;
+  const { alignment, baseCount, isMultiMapped, divergences, genotype } = read;
   const problems: string[] = [];
   if (!alignment) problems.push(baseCount === 0 ? 'No usable sequence' : 'Does not align');
   if (alignment?.coverage.status === 'partial') problems.push('Matches only in part');
@@ -40,7 +40,7 @@ export function describeReadProblem(read: CheckedRead): string | null {
         : `Stops matching at ${position}`,
     );
   }
-  if (fitsElsewhere) problems.push('Fits more than one place');
+  if (isMultiMapped) problems.push('Fits more than one place');
   if (genotype) problems.push(describeGenotype(genotype).title);
   return problems.length > 0 ? problems.join('. ') : null;
 }

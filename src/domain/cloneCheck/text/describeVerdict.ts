@@ -1,12 +1,12 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { formatRanges } from '../../reference/describeReference';
-import { isPrimerSite } from '../../reference/reference';
+import { isPrimerSite } from '../../reference/rankFeatures';
 import { mergeRanges, sumRangeLengths } from '../../reference/referenceRanges';
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatList } from '../../text/formatList';
-import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
+import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
-import { rankFeatures } from '../findingOrder';
+import { sortFeatureIndexes } from '../findingOrder';
 import type { CloneVerdict, Judgement } from '../judgeClone';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 import { describeWithPosition } from './describeDifference';
@@ -31,9 +31,10 @@ export function formatVerdictTitle({ verdict, feature }: Judgement): string {
 
 /** Returns a sentence for each kind of finding, the one that decided the verdict first. */
 export function listVerdictReasons(check: JudgedCheck): string[] {
-  const { verdict, scopeRanges, standingFlagIndexes, uncoveredRanges, suspectReads } =
+  const { verdict, feature, scopeRanges, standingFlagIndexes, uncoveredRanges, suspectReads } =
     check.judgement;
   const reasons = describeDifferences(check);
+  if (verdict === 'differs' && !feature) reasons.push(...describeFeatures(check, 'differs'));
   if (verdict === 'confirmed') {
     reasons.push(
       `All ${formatInteger(sumRangeLengths(scopeRanges))} bases match, each read at Q20 or by two reads.`,
@@ -46,30 +47,44 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
     read => !read.alignment && !suspectReads.includes(read),
   );
   reasons.push(...describeReads(failedReads, check));
-  return [...reasons, ...describeEdits(check), ...describeOtherScopes(check)];
+  if (verdict !== 'differs') reasons.push(...listCaveats(check));
+  if (feature) {
+    const label = CLONE_VERDICT_LABELS[check.judgement.referenceVerdict];
+    reasons.push(`Whole reference: ${label.toLowerCase()}.`);
+  } else if (verdict === 'needsLook' || verdict === 'notCovered') {
+    reasons.push(...describeFeatures(check, 'confirmed'));
+  }
+  return reasons;
 }
 
-/** An edit can turn a real difference into a match. */
-function describeEdits({ record, judgement }: JudgedCheck): string[] {
+/** An edit, or an ambiguity code in the reference, can turn a difference into a match. */
+function listCaveats({ record, reference, judgement }: JudgedCheck): string[] {
+  const caveats: string[] = [];
   const editCount = record.body.reads.reduce((sum, read) => sum + read.editCount, 0);
-  if (judgement.verdict === 'differs' || editCount === 0) return [];
-  return [`The reads include ${formatCount(editCount, 'edit')}.`];
+  if (editCount > 0) caveats.push(`The reads include ${formatCount(editCount, 'edit')}.`);
+  const ambiguousCount = judgement.scopeRanges
+    .map(({ start, end }) => reference.sequence.slice(start, end).replace(/[ACGT]+/g, ''))
+    .join('').length;
+  if (ambiguousCount > 0) {
+    caveats.push(
+      `The reference leaves ${formatCount(ambiguousCount, 'base')} open, as N or another code.`,
+    );
+  }
+  return caveats;
 }
 
-/** Gives the whole reference's verdict beside a feature's, and the features' beside the whole's. */
-function describeOtherScopes(check: JudgedCheck): string[] {
-  const { feature, referenceVerdict, featureVerdicts } = check.judgement;
-  if (feature) return [`Whole reference: ${CLONE_VERDICT_LABELS[referenceVerdict].toLowerCase()}.`];
-  if (referenceVerdict === 'confirmed') return [];
-
-  const listedVerdict = referenceVerdict === 'differs' ? 'differs' : 'confirmed';
-  const names = rankFeatures(check)
-    .filter(index => featureVerdicts[index] === listedVerdict)
-    .map(index => check.reference.features[index])
-    .filter(listedFeature => !isPrimerSite(listedFeature))
-    .map(({ name }) => name);
+/** Names the features with `verdict`. A shared name is confirmed only when all its features are. */
+function describeFeatures(check: JudgedCheck, verdict: 'differs' | 'confirmed'): string[] {
+  const matchingNames = new Set<string>();
+  const otherNames = new Set<string>();
+  for (const index of sortFeatureIndexes(check)) {
+    const feature = check.reference.features[index];
+    if (check.judgement.featureVerdicts[index] !== verdict) otherNames.add(feature.name);
+    else if (!isPrimerSite(feature)) matchingNames.add(feature.name);
+  }
+  const names = [...matchingNames].filter(name => verdict === 'differs' || !otherNames.has(name));
   if (names.length === 0) return [];
-  return [`${CLONE_VERDICT_LABELS[listedVerdict]} in ${formatList(names, MAXIMUM_LISTED_COUNT)}.`];
+  return [`${CLONE_VERDICT_LABELS[verdict]} in ${formatList(names, MAXIMUM_LISTED_COUNT)}.`];
 }
 
 function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck): string[] {
@@ -122,27 +137,4 @@ function describeReads(reads: readonly CheckedRead[], { record }: JudgedCheck): 
       .map(read => getNamedRead(record, read.traceId).name);
     return `${formatList(names, MAXIMUM_LISTED_COUNT)}: ${problem}.`;
   });
-}
-
-export function listCheckStats({
-  record,
-  judgement,
-}: JudgedCheck): { label: string; value: string }[] {
-  const { reads } = record.body;
-  const uncoveredShare =
-    sumRangeLengths(judgement.uncoveredRanges) / sumRangeLengths(judgement.scopeRanges);
-  const differenceCount = judgement.differences.filter(
-    ({ status }) => status === 'established',
-  ).length;
-  return [
-    {
-      label: differenceCount === 1 ? 'Difference' : 'Differences',
-      value: formatInteger(differenceCount),
-    },
-    { label: 'Covered', value: formatPercent(1 - uncoveredShare) },
-    {
-      label: 'Reads aligned',
-      value: `${reads.filter(read => read.alignment).length} of ${reads.length}`,
-    },
-  ];
 }

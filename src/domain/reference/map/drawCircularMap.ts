@@ -2,6 +2,7 @@ import { buildPolygonPath, buildRectanglePath, type Shape } from '../../chromato
 import { getRangeLength } from '../../sequence/indexRange';
 import { formatCount } from '../../text/formatNumbers';
 import type { Feature, FeaturePart, Reference } from '../reference';
+import { rankFeatures } from '../rankFeatures';
 import { createLaneAllocator } from './laneAllocator';
 import {
   createFeatureFills,
@@ -9,7 +10,6 @@ import {
   createLabelRow,
   fitLabel,
   GLYPH_WIDTH_PX,
-  rankFeatures,
   type MapDrawing,
 } from './mapDrawing';
 

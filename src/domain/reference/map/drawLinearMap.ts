@@ -2,6 +2,7 @@ import { buildRectanglePath, type Label, type Shape } from '../../chromatogram/s
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatInteger } from '../../text/formatNumbers';
 import type { Feature } from '../reference';
+import { rankFeatures } from '../rankFeatures';
 import { sumRangeLengths } from '../referenceRanges';
 import { createLaneAllocator } from './laneAllocator';
 import { buildArrowPath, toPixelRanges, type LinearScale } from './linearScale';
@@ -11,7 +12,6 @@ import {
   createLabelRow,
   fitLabel,
   GLYPH_WIDTH_PX,
-  rankFeatures,
   type MapDrawing,
 } from './mapDrawing';
 

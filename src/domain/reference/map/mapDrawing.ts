@@ -6,7 +6,6 @@ import {
   type ShapeColor,
 } from '../../chromatogram/shapes';
 import type { Feature } from '../reference';
-import { sumRangeLengths } from '../referenceRanges';
 
 const FONT_SIZE = 10;
 export const GLYPH_WIDTH_PX = FONT_SIZE * GLYPH_ADVANCE;
@@ -43,21 +42,6 @@ export function fitLabel(text: string, widthPx: number): string {
   return glyphCount < MINIMUM_SHORTENED_LENGTH
     ? ''
     : `${[...text].slice(0, glyphCount - 1).join('')}…`;
-}
-
-/** Coding features first, then longer ones: a crowded map omits the last. */
-export function rankFeatures(features: readonly Feature[]): Feature[] {
-  return features
-    .map(feature => ({
-      feature,
-      isCoding: feature.type === 'CDS',
-      length: sumRangeLengths(feature.parts),
-    }))
-    .sort(
-      (first, second) =>
-        Number(second.isCoding) - Number(first.isCoding) || second.length - first.length,
-    )
-    .map(({ feature }) => feature);
 }
 
 export function createFeatureFills(

@@ -4,7 +4,7 @@ import { reverseComplement } from '../sequence/iupac';
 import { getAlignedSpan } from './alignedSpan';
 
 /** True when the read lies wholly inside an exact repeat, so that its copy is unknown. */
-export function fitsElsewhere(alignment: Alignment, sequence: string): boolean {
+export function hasMultipleMappings(alignment: Alignment, sequence: string): boolean {
   const { start, end } = getAlignedSpan(alignment);
   const alignedBases = sliceCircular(sequence, start, end);
   const searchedBases = sliceCircular(sequence, start + 1, end - 1 + sequence.length);
