@@ -6,7 +6,7 @@ import {
   MUTANT_SEQUENCE,
 } from '../../../test/cloneChecks';
 import { buildFeature } from '../../../test/referenceSamples';
-import { spliceBases } from '../../../test/sequenceMutations';
+import { spliceBases, substituteBase } from '../../../test/sequenceMutations';
 import { buildTestTraceRecord } from '../../../test/traceBuilders';
 
 const REFERENCE = {
@@ -30,7 +30,9 @@ test('names the confirmed features of a partly covered reference, coding ones fi
 });
 
 test('names only the differing features of a reference that differs', () => {
-  expect(listReasons({ calls: MUTANT_SEQUENCE }).at(-1)).toBe('Differs in gene.');
+  expect(listReasons({ calls: substituteBase(MUTANT_SEQUENCE, 250) }).at(-1)).toBe(
+    'Differs in gene.',
+  );
 });
 
 test('gives the verdict of the whole reference beside that of a feature', () => {

@@ -79,5 +79,9 @@ export function describePosition(
   const sites = record.body.mixedSites
     .filter(site => site.referenceIndex === referenceIndex)
     .map(site => `${site.bases.join(' and ')} · ${OTHER_STRAND_LABELS[site.otherStrand]}`);
-  return differences.join('; ') || sites.join('; ') || reference.name;
+  const hasDivergence = record.body.reads.some(read =>
+    read.divergences.some(divergence => divergence.referenceIndex === referenceIndex),
+  );
+  const fallbackText = hasDivergence ? 'A read stops matching here' : reference.name;
+  return differences.join('; ') || sites.join('; ') || fallbackText;
 }

@@ -1,20 +1,20 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { formatRanges } from '../../reference/describeReference';
-import { isPrimerSite } from '../../reference/rankFeatures';
 import { mergeRanges, sumRangeLengths } from '../../reference/referenceRanges';
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { formatList } from '../../text/formatList';
 import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
-import { sortFeatureIndexes } from '../findingOrder';
 import type { CloneVerdict, Judgement } from '../judgeClone';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 import { describeWithPosition } from './describeDifference';
+import { describeConfirmedFeatures, describeDifferingFeatures } from './describeFeatures';
 import { describeReadProblem } from './describeRead';
 
 const MAXIMUM_LISTED_COUNT = 3;
 /** More findings of one kind than this are counted instead. */
 const MAXIMUM_SPELLED_COUNT = 2;
+const CLAUSE_PREFIXES = { inside: ' in ', edge: ', at the ', whole: ', with ' };
 
 export const CLONE_VERDICT_LABELS: Record<CloneVerdict, string> = {
   differs: 'Differs',
@@ -34,7 +34,7 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
   const { verdict, feature, scopeRanges, standingFlagIndexes, uncoveredRanges, suspectReads } =
     check.judgement;
   const reasons = describeDifferences(check);
-  if (verdict === 'differs' && !feature) reasons.push(...describeFeatures(check, 'differs'));
+  if (!feature) reasons.push(...describeDifferingFeatures(check));
   if (verdict === 'confirmed') {
     reasons.push(
       `All ${formatInteger(sumRangeLengths(scopeRanges))} bases match, each read at Q20 or by two reads.`,
@@ -52,7 +52,7 @@ export function listVerdictReasons(check: JudgedCheck): string[] {
     const label = CLONE_VERDICT_LABELS[check.judgement.referenceVerdict];
     reasons.push(`Whole reference: ${label.toLowerCase()}.`);
   } else if (verdict === 'needsLook' || verdict === 'notCovered') {
-    reasons.push(...describeFeatures(check, 'confirmed'));
+    reasons.push(...describeConfirmedFeatures(check));
   }
   return reasons;
 }
@@ -73,20 +73,6 @@ function listCaveats({ record, reference, judgement }: JudgedCheck): string[] {
   return caveats;
 }
 
-/** Names the features with `verdict`. A shared name is confirmed only when all its features are. */
-function describeFeatures(check: JudgedCheck, verdict: 'differs' | 'confirmed'): string[] {
-  const matchingNames = new Set<string>();
-  const otherNames = new Set<string>();
-  for (const index of sortFeatureIndexes(check)) {
-    const feature = check.reference.features[index];
-    if (check.judgement.featureVerdicts[index] !== verdict) otherNames.add(feature.name);
-    else if (!isPrimerSite(feature)) matchingNames.add(feature.name);
-  }
-  const names = [...matchingNames].filter(name => verdict === 'differs' || !otherNames.has(name));
-  if (names.length === 0) return [];
-  return [`${CLONE_VERDICT_LABELS[verdict]} in ${formatList(names, MAXIMUM_LISTED_COUNT)}.`];
-}
-
 function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck): string[] {
   const established = judgement.differences.filter(({ status }) => status === 'established');
   const disputed = judgement.differences.filter(({ status }) => status === 'disputed');
@@ -99,8 +85,8 @@ function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck
       `${formatInteger(established.length)} differences. The first is ${listAll([established[0]])}.`,
     );
   } else if (established.length > 0) {
-    const meaning = established.length === 1 ? describeAnnotation(established[0].annotation) : '';
-    sentences.push(`${listAll(established)}${meaning && ` in ${meaning}`}.`);
+    const meaning = established.length === 1 ? formatAnnotationClause(established[0]) : '';
+    sentences.push(`${listAll(established)}${meaning}.`);
   }
   if (disputed.length > 0) {
     const subject =
@@ -110,6 +96,11 @@ function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck
     sentences.push(`Good reads disagree on ${subject}.`);
   }
   return sentences;
+}
+
+function formatAnnotationClause({ annotation }: MergedDifference): string {
+  if (annotation.length === 0) return '';
+  return CLAUSE_PREFIXES[annotation[0].extent] + describeAnnotation(annotation);
 }
 
 function describeFlags(referenceIndexes: readonly number[]): string {
