@@ -49,6 +49,8 @@ export default defineConfig(({ mode, command }) => ({
     command === 'build' && createWorkletPlugin(LIBRARY_WORKLET_FILTER),
   ],
   optimizeDeps: {
+    // The dependency scan does not follow workers.
+    include: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: {
       resolve: { extensions },
       plugins: [createWorkletPlugin(LIBRARY_WORKLET_FILTER)],
