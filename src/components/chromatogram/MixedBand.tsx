@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { toViewportPx } from '../../domain/chromatogram/camera';
 import { FLAG_ROW_HEIGHT } from '../../domain/chromatogram/chromatogramRows';
 import type { ChromatogramScene } from '../../domain/chromatogram/drawChromatogram';
 import { getSpanOfCalls } from '../../domain/chromatogram/layoutQueries';
@@ -12,6 +11,7 @@ import { useTheme } from '../theme/theme';
 import { SPACING } from '../theme/tokens';
 import { SpanOverlay } from './SpanOverlay';
 import type { Viewport } from './useViewport';
+import { useViewportPx } from './useViewportPx';
 
 interface MixedBandProps {
   scene: ChromatogramScene;
@@ -22,16 +22,14 @@ interface MixedBandProps {
 /** Marks a mixed stretch in the flags' row. Its label stays in view while any of the band is. */
 export function MixedBand({ scene, viewport, mixedStretch }: MixedBandProps) {
   const { colors } = useTheme();
-  const { camera } = viewport;
-  const { widthPx } = viewport.bounds;
   const { startX, endX } = getSpanOfCalls(scene.layout, mixedStretch);
   const top = scene.rows.curveTop;
   const [labelWidth, setLabelWidth] = useState(0);
-  const labelStyle = useAnimatedStyle(() => {
-    const leftPx = Math.max(0, toViewportPx(startX, camera.get(), widthPx));
-    const rightPx = toViewportPx(endX, camera.get(), widthPx);
-    return { transform: [{ translateX: Math.min(leftPx, rightPx - labelWidth) }] };
-  });
+  const startPx = useViewportPx(viewport, startX);
+  const endPx = useViewportPx(viewport, endX, labelWidth);
+  const labelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: Math.min(startPx.get(), endPx.get() - labelWidth) }],
+  }));
   return (
     <>
       <SpanOverlay

@@ -1,37 +1,30 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { toViewportPx } from '../../domain/chromatogram/camera';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { Viewport } from './useViewport';
-
-type Edge = number | SharedValue<number>;
+import { useViewportPx, type LayoutX } from './useViewportPx';
 
 interface SpanOverlayProps {
   viewport: Viewport;
-  startX: Edge;
-  endX: Edge;
+  startX: LayoutX;
+  endX: LayoutX;
   /** The colour, and the vertical position when it is not the full height. */
   style: ViewStyle;
   testID: string;
 }
 
-function readEdge(edge: Edge): number {
-  'worklet';
-  return typeof edge === 'number' ? edge : edge.get();
-}
-
 /** Tints a span of the layout. It moves by transform alone, without a layout pass or a redraw. */
 export function SpanOverlay({ viewport, startX, endX, style, testID }: SpanOverlayProps) {
-  const { camera } = viewport;
+  const startPx = useViewportPx(viewport, startX);
+  const endPx = useViewportPx(viewport, endX);
   const { widthPx } = viewport.bounds;
   const spanStyle = useAnimatedStyle(() => {
-    const leftPx = clamp(toViewportPx(readEdge(startX), camera.get(), widthPx), 0, widthPx);
-    const rightPx = clamp(toViewportPx(readEdge(endX), camera.get(), widthPx), 0, widthPx);
+    const spanWidthPx = endPx.get() - startPx.get();
     // Android cannot decompose a zero scale, so an empty span is moved out of view instead.
-    const isEmpty = rightPx - leftPx < 0.5;
+    const isEmpty = spanWidthPx < 0.5;
     return {
       transform: [
-        { translateX: isEmpty ? widthPx : leftPx },
-        { scaleX: isEmpty ? 1 : (rightPx - leftPx) / widthPx },
+        { translateX: isEmpty ? widthPx : startPx.get() },
+        { scaleX: isEmpty ? 1 : spanWidthPx / widthPx },
       ],
     };
   });

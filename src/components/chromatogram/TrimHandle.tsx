@@ -7,11 +7,12 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getPxPerUnit, toViewportPx } from '../../domain/chromatogram/camera';
+import { getPxPerUnit } from '../../domain/chromatogram/camera';
 import { useTheme } from '../theme/theme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/tokens';
 import { buildAdjustableProps, type Adjustable } from './buildAdjustableProps';
 import type { Viewport } from './useViewport';
+import { useViewportPx } from './useViewportPx';
 
 const LINE_WIDTH = 2;
 const TARGET_HEIGHT = 64;
@@ -38,7 +39,6 @@ export function TrimHandle({
 }: TrimHandleProps) {
   const fillStyle = { backgroundColor: useTheme().colors.accent };
   const { camera } = viewport;
-  const { widthPx } = viewport.bounds;
   const isPressed = useSharedValue(false);
   const dragStart = useSharedValue({ x: 0, absolutePx: 0 });
 
@@ -61,15 +61,8 @@ export function TrimHandle({
     onFinalize: () => isPressed.set(false),
   });
 
-  const positionStyle = useAnimatedStyle(() => {
-    const centerPx = toViewportPx(x.get(), camera.get(), widthPx);
-    // A handle that is out of view rests just beyond the edge, where it needs no further updates.
-    return {
-      transform: [
-        { translateX: clamp(centerPx, -MINIMUM_TOUCH_SIZE, widthPx + MINIMUM_TOUCH_SIZE) },
-      ],
-    };
-  });
+  const centerPx = useViewportPx(viewport, x, MINIMUM_TOUCH_SIZE);
+  const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: centerPx.get() }] }));
   const pressStyle = useAnimatedStyle(() => ({
     transform: [{ scale: isPressed.get() ? PRESSED_SCALE : 1 }],
   }));
