@@ -27,7 +27,7 @@ interface TileLayerProps {
 export const TileLayer = memo(function TileLayer({ scene, viewport }: TileLayerProps) {
   const { camera, drawnCamera, bounds } = viewport;
   const { widthPx } = bounds;
-  const drawn = clampCamera(
+  const tileCamera = clampCamera(
     useSyncExternalStore(drawnCamera.subscribe, drawnCamera.getSnapshot),
     bounds,
   );
@@ -40,19 +40,22 @@ export const TileLayer = memo(function TileLayer({ scene, viewport }: TileLayerP
 
   // A new scene or zoom invalidates every tile. Those out of view follow in a background render.
   const deferredScene = useDeferredValue<ChromatogramScene | null>(scene, null);
-  const deferredZoom = useDeferredValue(drawn.zoom);
-  const isUrgentRender = deferredScene !== scene || deferredZoom !== drawn.zoom;
+  const deferredZoom = useDeferredValue(tileCamera.zoom);
+  const isUrgentRender = deferredScene !== scene || deferredZoom !== tileCamera.zoom;
 
   return (
     <Animated.View aria-hidden testID="tile-layer" style={[styles.layer, cameraStyle]}>
-      <View collapsable={false} style={[styles.layer, { transform: [{ scaleX: 1 / drawn.zoom }] }]}>
-        {listTileIndexes(drawn, widthPx).map((tileIndex, slot) => (
+      <View
+        collapsable={false}
+        style={[styles.layer, { transform: [{ scaleX: 1 / tileCamera.zoom }] }]}
+      >
+        {listTileIndexes(tileCamera, widthPx).map((tileIndex, slot) => (
           <Tile
             key={slot}
             scene={scene}
             tileIndex={tileIndex}
-            zoom={drawn.zoom}
-            isDeferred={isUrgentRender && !isTileNearViewport(tileIndex, drawn, widthPx)}
+            zoom={tileCamera.zoom}
+            isDeferred={isUrgentRender && !isTileNearViewport(tileIndex, tileCamera, widthPx)}
           />
         ))}
       </View>

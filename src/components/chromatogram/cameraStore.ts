@@ -5,9 +5,9 @@ export interface CameraStore {
   getSnapshot(): Camera;
   subscribe(listener: () => void): () => void;
   /** Publishes a camera chosen on the JS thread and returns the new generation. */
-  jump(camera: Camera): number;
+  jumpToCamera(camera: Camera): number;
   /** Publishes a camera from the UI thread, unless a later jump has superseded its `generation`. */
-  follow(camera: Camera, generation: number): void;
+  followCamera(camera: Camera, generation: number): void;
 }
 
 export function createCameraStore(initialCamera: Camera): CameraStore {
@@ -26,12 +26,12 @@ export function createCameraStore(initialCamera: Camera): CameraStore {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    jump(camera) {
+    jumpToCamera(camera) {
       currentGeneration++;
       publishCamera(camera);
       return currentGeneration;
     },
-    follow(camera, generation) {
+    followCamera(camera, generation) {
       if (generation === currentGeneration) publishCamera(camera);
     },
   };

@@ -56,7 +56,7 @@ export function useViewport(
     return clampCamera({ centerX: centerX.get(), zoom: zoom.get() }, bounds);
   }, [bounds, centerX, zoom]);
 
-  const { follow: followCamera } = drawnCamera;
+  const { followCamera } = drawnCamera;
   const requestRedraw = useCallback(() => {
     'worklet';
     const request = { camera: getCamera(), generation: lastRequest.get().generation };
@@ -73,7 +73,7 @@ export function useViewport(
 
   return useMemo(() => {
     function jumpTo(target: Camera) {
-      const generation = drawnCamera.jump(target);
+      const generation = drawnCamera.jumpToCamera(target);
       scheduleOnUI(() => {
         'worklet';
         lastRequest.set({ camera: target, generation });

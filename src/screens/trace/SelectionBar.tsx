@@ -31,9 +31,9 @@ export function SelectionBar({ view: { trace, layout }, selection }: SelectionBa
   const reviewItems = useAppSelector(state => selectReviewItems(state, trace.id));
   if (selection.pendingEnd)
     return <Bar title={PROMPTS[selection.pendingEnd]} onClear={selection.clear} />;
-  if (!selection.current) return null;
+  if (!selection.range) return null;
 
-  const letters = listSelectedLetters(layout, selection.current);
+  const letters = listSelectedLetters(layout, selection.range);
   const [first] = letters;
   const firstNumber = formatReadPosition(first);
   if (letters.length === 1) {

@@ -74,11 +74,11 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
           {trace.mixedStretch && (
             <MixedBand scene={scene} viewport={viewport} mixedStretch={trace.mixedStretch} />
           )}
-          {selection.current && (
+          {selection.range && (
             <SpanOverlay
               testID="selection"
               viewport={viewport}
-              {...getSelectionSpan(layout, selection.current)}
+              {...getSelectionSpan(layout, selection.range)}
               style={styles.selection}
             />
           )}

@@ -115,7 +115,7 @@ export const TraceViewer = memo(function TraceViewer({
         control={editSheet}
         trace={trace}
         orientation={orientation}
-        position={selection.current?.head}
+        position={selection.range?.head}
         onPositionChange={selection.showBase}
       />
       <FindSheet

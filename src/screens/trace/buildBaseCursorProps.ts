@@ -19,9 +19,7 @@ export function buildBaseCursorProps(
 ) {
   const keptLetters = findLettersOfCalls(layout, trace.keptRange);
   const firstKeptIndex = getRangeLength(keptLetters) > 0 ? keptLetters.start : 0;
-  const index = selection.current
-    ? findLetterIndex(layout, selection.current.head)
-    : firstKeptIndex;
+  const index = selection.range ? findLetterIndex(layout, selection.range.head) : firstKeptIndex;
   const letter = layout.letters[index];
   return buildAdjustableProps({
     label: 'Chromatogram',

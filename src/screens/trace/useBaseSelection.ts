@@ -25,19 +25,19 @@ export function useBaseSelection(
   initialFocus: ReadPosition | undefined,
   openEditSheet: () => void,
 ) {
-  const [current, setCurrent] = useState<Selection | null>(
+  const [range, setRange] = useState<Selection | null>(
     initialFocus ? { anchor: initialFocus, head: initialFocus } : null,
   );
   /** While it is set, a tap chooses this end of a stretch instead of editing. */
   const [pendingEnd, setPendingEnd] = useState<keyof Selection | null>(null);
   /** The first base of a stretch stays selected while the user looks for its last. */
-  const pendingAnchor = pendingEnd === 'head' ? current?.anchor : undefined;
+  const pendingAnchor = pendingEnd === 'head' ? range?.anchor : undefined;
 
   const findPositionAt = (x: number) => getLetterPosition(findNearestLetter(layout, x));
 
   function selectStretch(anchor: ReadPosition, head: ReadPosition) {
     const next = { anchor, head };
-    setCurrent(previous => (previous && areSelectionsEqual(previous, next) ? previous : next));
+    setRange(previous => (previous && areSelectionsEqual(previous, next) ? previous : next));
   }
 
   function showCalls(callRange: IndexRange) {
@@ -62,7 +62,7 @@ export function useBaseSelection(
   }
 
   return {
-    current,
+    range,
     pendingEnd,
     showBase,
     showCalls,
@@ -73,11 +73,11 @@ export function useBaseSelection(
       setPendingEnd(null);
     },
     startStretch() {
-      setCurrent(null);
+      setRange(null);
       setPendingEnd('anchor');
     },
     clear() {
-      setCurrent(null);
+      setRange(null);
       setPendingEnd(null);
     },
   };

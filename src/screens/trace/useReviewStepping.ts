@@ -31,7 +31,7 @@ export function useReviewStepping(
       layout,
       getVisibleSpan(viewport.getCamera(), viewport.bounds.widthPx),
     );
-    const head = selection.current?.head;
+    const head = selection.range?.head;
     if (head && containsIndex(visibleRange, findLetterIndex(layout, head))) return head;
     const outsideIndex = direction === 'next' ? visibleRange.start - 1 : visibleRange.end;
     // Stepping wraps around, so the last base serves as the one before the first.

@@ -22,7 +22,7 @@ interface ControlPanelProps {
 /** The controls between the chromatogram and the toolbar. */
 export function ControlPanel({ view, selection, arrangement, overview }: ControlPanelProps) {
   const stepReview = useReviewStepping(view, selection);
-  const isSelecting = selection.current !== null || selection.pendingEnd !== null;
+  const isSelecting = selection.range !== null || selection.pendingEnd !== null;
   const legend = (
     <ChannelToggles hiddenChannels={view.hiddenChannels} onChange={view.setHiddenChannels} />
   );

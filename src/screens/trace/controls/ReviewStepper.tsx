@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
-import { MINIMUM_TOUCH_SIZE, RADII, SPACING } from '../../../components/theme/tokens';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../../../components/theme/tokens';
 import type { StepDirection } from '../../../domain/edits/editPositions';
 
 const FULL_WIDTH = 184;
@@ -61,13 +61,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomLeftRadius: RADII.control,
   },
   next: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'space-around',
-    paddingRight: SPACING.xs,
     borderLeftWidth: 0,
     borderTopRightRadius: RADII.control,
     borderBottomRightRadius: RADII.control,
   },
   pressed: { backgroundColor: colors.pressed },
-  label: { fontSize: 13 },
+  label: { flexShrink: 1, fontSize: 13 },
 }));

@@ -17,14 +17,12 @@ export const ZoomButtons = memo(function ZoomButtons({ viewport }: { viewport: V
       <IconButton
         label="Zoom out"
         icon={ZoomOut}
-        color="muted"
         isDisabled={zoom <= MINIMUM_ZOOM}
         onPress={() => zoomBy(1 / ZOOM_FACTOR)}
       />
       <IconButton
         label="Zoom in"
         icon={ZoomIn}
-        color="muted"
         isDisabled={zoom >= MAXIMUM_ZOOM}
         onPress={() => zoomBy(ZOOM_FACTOR)}
       />

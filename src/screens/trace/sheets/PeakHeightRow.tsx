@@ -66,7 +66,13 @@ function HeightMeter({ channel, height, maximumHeight }: HeightMeterProps) {
           />
         </View>
       </View>
-      <Text variant="small" color="muted" maxFontSizeMultiplier={MAXIMUM_KEY_FONT_SCALE}>
+      <Text
+        variant="small"
+        color="muted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAXIMUM_KEY_FONT_SCALE}
+      >
         {heightText}
       </Text>
     </View>
