@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { Button } from '../../src/components/Button';
 import { MenuSheet } from '../../src/components/sheets/MenuSheet';
 import { useSheet } from '../../src/components/sheets/useSheet';
@@ -27,6 +27,16 @@ test("Android's back button closes a sheet", async () => {
   await fireEvent(screen.getByTestId('modal'), 'requestClose');
   expect(screen.queryByRole('heading', { name: 'Menu' })).toBeNull();
 });
+
+test.each([true, false])(
+  'after a tap on the backdrop, the sheet is open only if the keyboard was: %s',
+  async isKeyboardVisible => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isKeyboardVisible);
+    await openMenu();
+    await fireEvent.press(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+    expect(screen.queryByTestId('modal') !== null).toBe(isKeyboardVisible);
+  },
+);
 
 test.each(['ios', 'android'])(
   'on %s a menu item runs only after its sheet has closed',

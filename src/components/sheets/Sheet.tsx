@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +42,9 @@ export function Sheet(props: SheetProps) {
   const { control, title, onShow } = props;
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  // A tap outside the keyboard is usually meant to hide it, and must not discard the typed text.
+  const dismissKeyboardOrSheet = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : control.close();
   return (
     <Modal
       aria-label={title}
@@ -50,10 +61,11 @@ export function Sheet(props: SheetProps) {
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.backdrop}>
         <Pressable
+          testID="sheet-backdrop"
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={control.close}
+          onPress={dismissKeyboardOrSheet}
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView
