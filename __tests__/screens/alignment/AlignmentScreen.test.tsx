@@ -122,6 +122,13 @@ test('a mixed site opens onto the peaks of both strands', async () => {
   expect(await screen.findAllByRole('button', { name: /^Open in trace mouse1_/ })).toHaveLength(2);
 });
 
+test('a difference at a mixed site says that it is mixed', async () => {
+  await openAlignment(buildSubstitutionTrace({ mixedPeaks: [{ position: 100, secondary: 'C' }] }));
+  expect(
+    await screen.findByRole('button', { name: /^101, Substitution, C → T, .*Mixed C\/T/ }),
+  ).toBeOnTheScreen();
+});
+
 test('a heterozygous indel opens on the allele that has it', async () => {
   await openAlignment(buildDeletionTrace());
   expect(await screen.findByRole('radio', { name: /^Allele 2/ })).toBeChecked();

@@ -6,7 +6,7 @@ import {
   formatSecondPeak,
   formatSiteBases,
 } from '../../domain/alignmentReport/findingTables';
-import { OTHER_STRAND_LABELS } from '../../domain/genotype/mixedSites';
+import { OTHER_STRAND_LABELS, type MixedSite } from '../../domain/genotype/mixedSites';
 import { AlignmentBlockRow } from './AlignmentBlockRow';
 import { FindingRow, type FindingRowControls } from './FindingRow';
 import { TableCells } from './TableCells';
@@ -39,6 +39,7 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
           {...controls}
           refPos={refPos}
           label={CHANGE_TYPE_LABELS[type]}
+          badge={item.site && buildSiteBadge(item.site, `Mixed ${formatSiteBases(item.site)}`)}
           referenceBases={ref}
           readBases={read}
           quality={item.hasQuality ? q : null}
@@ -49,13 +50,12 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
     }
     case 'mixedSite': {
       const { site } = item;
-      const evidence = OTHER_STRAND_LABELS[site.otherStrand];
       return (
         <FindingRow
           {...controls}
           refPos={site.referenceIndex + 1}
           label={formatSecondPeak(site)}
-          badge={{ label: evidence, tone: site.otherStrand === 'mixed' ? 'accent' : 'neutral' }}
+          badge={buildSiteBadge(site, OTHER_STRAND_LABELS[site.otherStrand])}
           referenceBases={site.referenceBase}
           readBases={formatSiteBases(site)}
           quality={null}
@@ -67,6 +67,10 @@ export function ResultRow({ item, ...controls }: { item: ResultItem } & FindingR
     case 'block':
       return <AlignmentBlockRow block={item.block} />;
   }
+}
+
+function buildSiteBadge({ otherStrand }: MixedSite, label: string) {
+  return { label, tone: otherStrand === 'mixed' ? 'accent' : 'neutral' } as const;
 }
 
 const styles = StyleSheet.create({

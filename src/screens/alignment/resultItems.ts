@@ -16,7 +16,12 @@ export type ResultTab = 'differences' | 'mixedSites' | 'text';
 export type ResultItem = { key: string } & (
   | { kind: 'columnHeadings'; labels: readonly string[] }
   | { kind: 'noDifferences' }
-  | { kind: 'difference'; difference: DifferenceFinding; hasQuality: boolean }
+  | {
+      kind: 'difference';
+      difference: DifferenceFinding;
+      hasQuality: boolean;
+      site?: MixedSiteFinding;
+    }
   | { kind: 'mixedSite'; site: MixedSiteFinding }
   | { kind: 'block'; block: AlignmentBlock }
 );
@@ -41,7 +46,7 @@ export function listResultItems(
 ): ResultItem[] {
   switch (tab) {
     case 'differences':
-      return listDifferenceItems(view);
+      return listDifferenceItems(view, body.mixedSites);
     case 'mixedSites':
       return listMixedSiteItems(body.mixedSites);
     case 'text':
@@ -53,7 +58,10 @@ export function listResultItems(
   }
 }
 
-function listDifferenceItems({ differences, hasQualities, allele }: AlignmentView): ResultItem[] {
+function listDifferenceItems(
+  { differences, hasQualities, allele }: AlignmentView,
+  sites: readonly MixedSiteFinding[],
+): ResultItem[] {
   if (differences.length === 0) return [{ key: 'none', kind: 'noDifferences' }];
   const labels = ['Position', 'Type', 'Ref → read', hasQualities ? 'Q' : ''];
   // An allele's indel is the headline, so its row comes first.
@@ -71,8 +79,15 @@ function listDifferenceItems({ differences, hasQualities, allele }: AlignmentVie
       kind: 'difference',
       difference,
       hasQuality: hasQualities,
+      site: findMixedSite(difference, sites),
     })),
   ];
+}
+
+/** Without its mixed site, a heterozygote's taller peak would read as a plain substitution. */
+function findMixedSite({ type, refPos }: DifferenceFinding, sites: readonly MixedSiteFinding[]) {
+  if (type !== 'sub' && type !== 'amb') return undefined;
+  return sites.find(site => site.referenceIndex === refPos - 1);
 }
 
 function listMixedSiteItems(sites: readonly MixedSiteFinding[]): ResultItem[] {
