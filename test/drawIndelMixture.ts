@@ -52,6 +52,8 @@ export function drawIndelMixture(random: Random, source: CalledSignal, cleanRang
 
   return {
     signal,
+    /** The index in the calls at which the alleles diverge. */
+    breakpoint: start,
     reference: isDeletion ? longer : shorter,
     expected: isDeletion
       ? { shift: -length, refPos: gapStart + 1 }

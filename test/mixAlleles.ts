@@ -1,6 +1,9 @@
 import { BASES } from '../src/domain/sequence/iupac';
 import type { CalledSignal } from '../src/domain/trace/measureTrace';
 
+// Each lookup of a global is slow in Jest's sandbox, and these run for every sample.
+const { floor, max, min, round } = Math;
+
 export interface MixtureAllele {
   /** The calls of the source whose peaks make up this allele, in order. */
   sourceIndexes: readonly number[];
@@ -22,23 +25,23 @@ export function listIndexesWithout(baseCount: number, start = 0, length = 0): nu
  * summed. The sum is then base-called again.
  */
 export function mixAlleles(source: CalledSignal, alleles: readonly MixtureAllele[]): CalledSignal {
-  const baseCount = Math.min(...alleles.map(allele => allele.sourceIndexes.length));
+  const baseCount = min(...alleles.map(allele => allele.sourceIndexes.length));
   const gridPeaks = source.peaks.slice(0, baseCount);
   const [A, C, G, T] = BASES.map(() => new Int16Array(gridPeaks.at(-1) + 1));
   const channels = { A, C, G, T };
 
   for (const { sourceIndexes, share, mobilityOffset = 0 } of alleles) {
     for (let baseIndex = 0; baseIndex < baseCount - 1; baseIndex++) {
-      const hasParted = sourceIndexes[baseIndex] !== alleles[0].sourceIndexes[baseIndex];
+      const hasDiverged = sourceIndexes[baseIndex] !== alleles[0].sourceIndexes[baseIndex];
       const [start, end] = gridPeaks.slice(baseIndex, baseIndex + 2);
       for (let sampleIndex = start; sampleIndex < end; sampleIndex++) {
-        const phase = (sampleIndex - start) / (end - start) - (hasParted ? mobilityOffset : 0);
+        const phase = (sampleIndex - start) / (end - start) - (hasDiverged ? mobilityOffset : 0);
         const nearestOffset = phase < 0.5 ? 0 : 1;
         const sourcePosition = sourceIndexes[baseIndex + nearestOffset] + phase - nearestOffset;
         const sourceSample = interpolateAt(source.peaks, sourcePosition);
         for (const base of BASES) {
           const height = share * interpolateAt(source.channels[base], sourceSample);
-          channels[base][sampleIndex] += Math.round(height);
+          channels[base][sampleIndex] += round(height);
         }
       }
     }
@@ -49,16 +52,16 @@ export function mixAlleles(source: CalledSignal, alleles: readonly MixtureAllele
     channels,
     calls: calls.map(call => call.base).join(''),
     peaks: calls.map(call => call.sampleIndex),
-    quals: calls.map((call, index) => Math.min(source.quals[index], call.isMixed ? 10 : Infinity)),
+    quals: calls.map((call, index) => min(source.quals[index], call.isMixed ? 10 : Infinity)),
   };
 }
 
 function interpolateAt(values: ArrayLike<number>, position: number): number {
-  const index = Math.max(0, Math.min(Math.floor(position), values.length - 2));
+  const index = max(0, min(floor(position), values.length - 2));
   return values[index] + (position - index) * (values[index + 1] - values[index]);
 }
 
-function callTallestPeak(channels: CalledSignal['channels'], gridPeak: number) {
+export function callTallestPeak(channels: CalledSignal['channels'], gridPeak: number) {
   const [base, secondBase] = [...BASES].sort(
     (first, second) => channels[second][gridPeak] - channels[first][gridPeak],
   );

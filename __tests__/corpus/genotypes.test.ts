@@ -1,5 +1,6 @@
+import { prepareReference } from '../../src/domain/alignment/prepareReference';
 import { buildAlignmentBody } from '../../src/domain/alignmentReport/buildAlignmentBody';
-import { listHeadlines } from '../../src/domain/alignmentReport/listHeadlines';
+import { describeOutcome } from '../../src/domain/alignmentReport/listHeadlines';
 import { splitAlleles } from '../../src/domain/genotype/splitAlleles';
 import { areCodesCompatible, IUPAC_CODES, mergeCodes } from '../../src/domain/sequence/iupac';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
@@ -39,7 +40,7 @@ test.each([
   ['sangerseqR/heterozygous.scf', 'sangerseqR/exampleref.fasta', '10-base deletion at 231'],
 ])('%s on %s has a heterozygous %s', (tracePath, referencePath, indel) => {
   const body = alignCorpusTrace(`traces/${tracePath}`, `traces/${referencePath}`);
-  expect(listHeadlines(body)[0].title).toBe(`Heterozygous ${indel}`);
+  expect(describeOutcome(body)).toBe(`Heterozygous ${indel}`);
 });
 
 test("Indigo's second allele is compatible with the published one", async () => {
@@ -99,4 +100,19 @@ describe('reads without a heterozygous indel', () => {
   test.each(cases)('%s has no genotype headline on %s', (tracePath, referencePath) => {
     expect(alignCorpusTrace(tracePath, referencePath).genotypes).toEqual([]);
   });
+
+  test.each(cases)(
+    '%s is not split at a false mixed stretch on %s',
+    async (tracePath, referencePath) => {
+      const { trace } = loadCorpusTrace(tracePath);
+      const reference = runTaskSync(prepareReference(readCorpusSequence(referencePath)));
+      const end = trace.calls.length;
+      const splitStarts = [];
+      for (let start = trace.keptRange.start + 60; start < trace.keptRange.end; start += 20) {
+        const split = await splitAlleles({ ...trace, mixedStretch: { start, end } }, reference);
+        if (split) splitStarts.push(start);
+      }
+      expect(splitStarts).toEqual([]);
+    },
+  );
 });

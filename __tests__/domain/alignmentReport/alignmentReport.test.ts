@@ -92,6 +92,22 @@ describe('headlines', () => {
     );
   });
 
+  test('a mixed site on one strand is named', () => {
+    expect(listHeadlines(buildRecord(buildHeterozygousForwardTrace()).body)).toMatchObject([
+      { title: '1 mixed site', detail: 'Seen on one strand only: C/T at 101.' },
+    ]);
+  });
+
+  test.each([4, 7])('a distant %p-base deletion in the other allele is not hidden', length => {
+    const testTrace = buildMixedTrace([
+      spliceBases(GENE_SEQUENCE, 290, length),
+      DELETION_ALLELES[1],
+    ]);
+    expect(buildRecord(testTrace).summary.outcome).toMatch(
+      /^Heterozygous 7-base deletion at 201; Possible further indel near read base 29\d$/,
+    );
+  });
+
   test('a heterozygous indel replaces the identity as the outcome', () => {
     expect(buildRecord(buildDeletionTrace()).summary.outcome).toBe(
       'Heterozygous 7-base deletion at 201',

@@ -1,3 +1,4 @@
+import type { AlignableReference } from '../../../src/domain/alignment/prepareReference';
 import { callGenotype } from '../../../src/domain/genotype/callGenotype';
 import { describeGenotype } from '../../../src/domain/genotype/describeGenotype';
 import { splitAlleles } from '../../../src/domain/genotype/splitAlleles';
@@ -5,6 +6,7 @@ import { createRandom, drawSequence } from '../../../src/domain/sample/random';
 import { GAP, reverseComplement } from '../../../src/domain/sequence/iupac';
 import { runTaskSync, TaskCancelledError } from '../../../src/domain/tasks/task';
 import { buildMixedTrace, buildTraceFromSignal } from '../../../test/buildMixedTrace';
+import { miscountCalls } from '../../../test/miscountCalls';
 import { rotateSequence, spliceBases, substituteBase } from '../../../test/sequenceMutations';
 import { simulateMixedRead } from '../../../test/simulateMixedRead';
 
@@ -15,10 +17,10 @@ const RIGHT_FLANK = 'CGTCTGGCTCGTGCTTCGCT' + drawSequence(random, 380);
 const REFERENCE = LEFT_FLANK + RIGHT_FLANK;
 const DELETION_ALLELE = spliceBases(REFERENCE, 200, 7);
 
-const splitMixture = (sequences, reference: Parameters<typeof splitAlleles>[1] = REFERENCE) =>
+const splitMixture = (sequences, reference: AlignableReference = REFERENCE) =>
   splitAlleles(simulateMixedRead(sequences), reference);
 
-function describeTrace(trace, reference = REFERENCE) {
+function describeTrace(trace, reference: AlignableReference = REFERENCE) {
   return describeGenotype(runTaskSync(callGenotype(trace, reference, 0.33)));
 }
 
@@ -69,6 +71,32 @@ describe('splitAlleles', () => {
     const buildAllele = unitCount => LEFT_FLANK + 'GT'.repeat(unitCount) + RIGHT_FLANK;
     const split = await splitMixture([buildAllele(12), buildAllele(15)], buildAllele(10));
     expect(split.alleles.map(allele => allele.shift)).toEqual([4, 10]);
+  });
+
+  test('returns null when the read ends in a repeat that fits two sizes', async () => {
+    const unit = RIGHT_FLANK.slice(0, 50);
+    const reference = LEFT_FLANK + unit.repeat(6) + RIGHT_FLANK.slice(50);
+    // Within the repeat, this 20-base insertion reads like a 30-base deletion.
+    const alleles = [reference, spliceBases(reference, 200, 0, unit.slice(30))];
+    expect(
+      await splitMixture(
+        alleles.map(allele => allele.slice(0, 400)),
+        reference,
+      ),
+    ).toBeNull();
+  });
+
+  test('does not take a homozygous indel in a false mixed stretch for two alleles', async () => {
+    const { trace } = buildMixedTrace([spliceBases(REFERENCE, 200, 0, 'T')]);
+    const mixedStretch = { start: 165, end: trace.calls.length };
+    expect(await splitAlleles({ ...trace, mixedStretch }, REFERENCE)).toBeNull();
+  });
+
+  test('does not take a 1-base deletion with a doubled call for an insertion', async () => {
+    const signal = simulateMixedRead([REFERENCE, spliceBases(REFERENCE, 200, 1)]);
+    expect(
+      await splitAlleles(miscountCalls(signal, { start: 199, end: 202 }, 1), REFERENCE),
+    ).toBeNull();
   });
 
   test('finds a deletion that is longer than the clean part of the read', async () => {
@@ -147,11 +175,33 @@ describe('describeGenotype', () => {
     );
   });
 
-  test('says "near" when a weak peak decides the position', () => {
-    const signal = simulateMixedRead([REFERENCE, spliceBases(REFERENCE, 200, 1)]);
-    const weakPeak = signal.channels.G.subarray(signal.peaks[200] - 6, signal.peaks[200] + 7);
-    weakPeak.set(weakPeak.map(height => height / 6));
-    expect(describeTrace(buildTraceFromSignal(signal).trace).title).toMatch(/deletion near 20\d$/);
+  describe('when a weak peak decides the position', () => {
+    function buildTraceWithWeakPeak() {
+      const signal = simulateMixedRead([REFERENCE, spliceBases(REFERENCE, 200, 1)]);
+      const weakPeak = signal.channels.G.subarray(signal.peaks[200] - 6, signal.peaks[200] + 7);
+      weakPeak.set(weakPeak.map(height => height / 6));
+      return buildTraceFromSignal(signal).trace;
+    }
+
+    test('states the range', () => {
+      expect(describeTrace(buildTraceWithWeakPeak()).title).toBe(
+        'Heterozygous 1-base deletion starting between 201 and 203',
+      );
+    });
+
+    test('states a range across the origin', () => {
+      const reference = { sequence: rotateSequence(REFERENCE, 201), circular: true };
+      expect(describeTrace(buildTraceWithWeakPeak(), reference).title).toBe(
+        'Heterozygous 1-base deletion starting between 600 and 2',
+      );
+    });
+  });
+
+  test('states a range beside an ambiguity code in the reference', () => {
+    const reference = spliceBases(REFERENCE, 197, 1, 'N');
+    expect(describeMixture([REFERENCE, DELETION_ALLELE], reference).title).toBe(
+      'Heterozygous 7-base deletion starting between 196 and 208',
+    );
   });
 
   test.each([

@@ -1,8 +1,8 @@
 import type { LargeEvent, UnalignedEnd } from '../alignment/alignment';
 import { groupBy } from '../batches/groupBy';
-import { describeGenotype } from '../genotype/describeGenotype';
+import { describeFurtherIndel, describeGenotype } from '../genotype/describeGenotype';
 import type { MixedSite } from '../genotype/mixedSites';
-import type { AlignmentBody } from '../results/alignmentRecord';
+import type { AlignmentBody, GenotypeFinding } from '../results/alignmentRecord';
 import { formatCount, formatInteger, formatPercent } from '../text/formatNumbers';
 import {
   formatReadSpan,
@@ -37,6 +37,7 @@ export function listHeadlines(body: AlignmentBody): Headline[] {
   if (!view) return [NO_ALIGNMENT_HEADLINE, ...genotypeHeadlines];
   return [
     ...genotypeHeadlines,
+    ...describeFurtherIndels(body),
     ...describePartialMatch(view),
     ...describeLargeEvents(view),
     ...(view.allele ? [] : describeMixedSites(body.mixedSites)),
@@ -63,10 +64,22 @@ export function describeOutcome(body: AlignmentBody): string {
 function describeGenotypes(body: AlignmentBody): Headline[] {
   return groupBy(body.genotypes, genotype => describeGenotype(genotype).title).map(genotypes => {
     const { title, detail } = describeGenotype(genotypes[0]);
-    const traceNames = genotypes.map(({ traceId }) => getTraceName(body, traceId));
-    const prefix = body.positions ? '' : `Seen in ${traceNames.join(' and ')}. `;
-    return { tone: 'warning', title, detail: prefix + detail };
+    return { tone: 'warning', title, detail: formatTracePrefix(body, genotypes) + detail };
   });
+}
+
+function describeFurtherIndels(body: AlignmentBody): Headline[] {
+  return body.genotypes.flatMap(genotype => {
+    if (!genotype.split?.mayHaveFurtherIndel) return [];
+    const { title, detail } = describeFurtherIndel(genotype.split);
+    return { tone: 'warning', title, detail: formatTracePrefix(body, [genotype]) + detail };
+  });
+}
+
+/** Names the reads of a consensus that show `genotypes`. Empty when a single read was aligned. */
+function formatTracePrefix(body: AlignmentBody, genotypes: readonly GenotypeFinding[]): string {
+  if (body.positions) return '';
+  return `Seen in ${genotypes.map(({ traceId }) => getTraceName(body, traceId)).join(' and ')}. `;
 }
 
 function formatUnalignedEnds(view: AlignmentView, kind: UnalignedEnd['kind']): string {
@@ -125,15 +138,18 @@ function describeMixedSites(allSites: readonly MixedSite[]): Headline[] {
   const sites = allSites.filter(site => site.otherStrand !== 'clean');
   if (sites.length === 0) return [];
   const confirmedSites = sites.filter(site => site.otherStrand === 'mixed');
+  const unconfirmedSites = sites.filter(site => site.otherStrand !== 'mixed');
+  const sentences = [
+    confirmedSites.length > 0 && `Both strands show ${formatSites(confirmedSites)}.`,
+    unconfirmedSites.length > 0 && `Seen on one strand only: ${formatSites(unconfirmedSites)}.`,
+  ];
   const title = formatCount(sites.length, 'mixed site');
-  return [{ tone: 'accent', title, detail: describeConfirmedSites(confirmedSites) }];
+  return [{ tone: 'accent', title, detail: sentences.filter(Boolean).join(' ') }];
 }
 
-function describeConfirmedSites(sites: readonly MixedSite[]): string {
-  if (sites.length === 0) return 'Seen on one strand only.';
-  if (sites.length > MAXIMUM_NAMED_SITE_COUNT) return `Both strands show ${sites.length} of them.`;
-  const descriptions = sites.map(
-    site => `${formatSiteBases(site)} at ${formatInteger(site.referenceIndex + 1)}`,
-  );
-  return `Both strands show ${descriptions.join(', ')}.`;
+function formatSites(sites: readonly MixedSite[]): string {
+  if (sites.length > MAXIMUM_NAMED_SITE_COUNT) return formatCount(sites.length, 'site');
+  return sites
+    .map(site => `${formatSiteBases(site)} at ${formatInteger(site.referenceIndex + 1)}`)
+    .join(', ');
 }

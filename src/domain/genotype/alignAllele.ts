@@ -1,16 +1,14 @@
-import type { Alignment, SequenceChange } from '../alignment/alignment';
+import type { SequenceChange } from '../alignment/alignment';
 import { alignReadTask } from '../alignment/alignRead';
 import { listChanges } from '../alignment/listChanges';
 import type { PreparedReference } from '../alignment/prepareReference';
-import { GAP, isBase } from '../sequence/iupac';
+import { GAP } from '../sequence/iupac';
 import { RELIABLE_QUALITY } from '../sequence/read';
 import type { Task } from '../tasks/task';
 import type { Allele } from './genotype';
 import { getIndelEnd, type AlleleModel } from './readTemplate';
 
-const AMBIGUITY_RADIUS = 5;
-const DIFFERENCE_RADIUS = 20;
-const MAXIMUM_NEARBY_DIFFERENCE_COUNT = 3;
+export type AlignedAllele = Omit<Allele, 'share' | 'refPosBounds'>;
 
 /**
  * Aligns an allele like any read, so that its indel is placed by the same rules. Returns null
@@ -20,34 +18,14 @@ export function* alignAllele(
   sequence: string,
   model: AlleleModel,
   reference: PreparedReference,
-): Task<Omit<Allele, 'share'> | null> {
+): Task<AlignedAllele | null> {
   const quals = new Array<number>(sequence.length).fill(RELIABLE_QUALITY);
   const alignment = yield* alignReadTask({ bases: sequence, quals }, reference);
   if (!alignment) return null;
   const { readRange } = alignment;
   if (readRange.start >= model.breakpoint || readRange.end <= getIndelEnd(model)) return null;
   const indels = model.shift === 0 ? [] : findIndels(listChanges(alignment), model);
-  if (!indels) return null;
-  const isPositionCertain = indels.every(indel => hasPlainContext(alignment, indel));
-  return { sequence, shift: model.shift, indels, isPositionCertain, alignment };
-}
-
-/**
- * An ambiguity code in the reference or among the inserted bases can move a gap.
- * Several differences near a gap suggest two events, which one gap describes only roughly.
- */
-function hasPlainContext({ referenceRow, diffs }: Alignment, indel: SequenceChange): boolean {
-  const start = indel.column;
-  const end = start + indel.columnCount;
-  const nearbyDifferences = diffs.filter(({ column }) => {
-    const distance = Math.max(start - column, column - end + 1);
-    return distance > 0 && distance <= DIFFERENCE_RADIUS;
-  });
-  const context = referenceRow.slice(Math.max(0, start - AMBIGUITY_RADIUS), end + AMBIGUITY_RADIUS);
-  return (
-    nearbyDifferences.length <= MAXIMUM_NEARBY_DIFFERENCE_COUNT &&
-    [...(context + indel.read)].every(code => code === GAP || isBase(code))
-  );
+  return indels && { sequence, shift: model.shift, indels, alignment };
 }
 
 /** Takes gaps in order of distance from the breakpoint until they add up to the shift. */

@@ -1,4 +1,6 @@
+import { wrapIndex } from '../alignment/circularRanges';
 import { formatInteger } from '../text/formatNumbers';
+import { formatReadPosition } from '../trace/readPosition';
 import type { Allele, AlleleSplit, Genotype } from './genotype';
 
 export interface GenotypeHeadline {
@@ -24,7 +26,7 @@ export function describeGenotype({ mixedStart, split, slippage }: Genotype): Gen
     return {
       title: `Mixed from base ${baseNumber} on, and could not be resolved`,
       detail:
-        'No two alleles of this reference explain the peaks. The sample may hold more than one template. Do not rely on the calls after that base.',
+        'No two alleles of this reference explain the peaks. The sample may hold more than one template, or a call near that base may be missed or doubled. Do not rely on the calls after that base.',
     };
   }
   return describeSplit(split);
@@ -33,15 +35,24 @@ export function describeGenotype({ mixedStart, split, slippage }: Genotype): Gen
 function describeSplit(split: AlleleSplit): GenotypeHeadline {
   const indels = listIndels(split);
   const frameEffects = split.alleles.filter(hasIndel).map(describeFrameEffect);
-  const positionNote = split.alleles.every(allele => allele.isPositionCertain)
-    ? ''
-    : ' The position may be a few bases off.';
+  const positionNote = split.alleles.some(allele => allele.refPosBounds)
+    ? ' The peaks leave the exact position open. The table shows the likeliest.'
+    : '';
   return {
     title:
       indels.length === 1
         ? `Heterozygous ${indels[0]}`
         : `An indel in each allele: ${indels.join(' and ')}`,
     detail: `If in a coding sequence: ${frameEffects.join(' and ')}.${positionNote}`,
+  };
+}
+
+/** Without this, a sample with two distant indels would seem to have an intact allele. */
+export function describeFurtherIndel({ positions }: AlleleSplit): GenotypeHeadline {
+  return {
+    title: `Possible further indel near read base ${formatReadPosition(positions[positions.length - 1])}`,
+    detail:
+      'One allele seems to shift again there, so there may be no intact allele. The alleles are shown only up to that base.',
   };
 }
 
@@ -53,13 +64,22 @@ function listIndels(split: AlleleSplit): string[] {
   return split.alleles.filter(hasIndel).map(describeAlleleIndel);
 }
 
-/** Returns text such as "7-base deletion at 1,234", or "no indel". */
-export function describeAlleleIndel({ shift, indels, isPositionCertain }: Allele): string {
-  if (shift === 0) return 'no indel';
+/** Returns text such as "7-base deletion at 1,234". `allele.shift` must not be 0. */
+export function describeAlleleIndel(allele: Allele): string {
+  const { shift, indels } = allele;
   const isComplex = indels.length > 1 || indels[0].type === 'replacement';
   const size = `${isComplex ? 'net ' : ''}${formatInteger(Math.abs(shift))}-base`;
-  const position = `${isPositionCertain ? 'at' : 'near'} ${formatInteger(indels[0].refPos)}`;
-  return `${size} ${shift < 0 ? 'deletion' : 'insertion'} ${position}`;
+  return `${size} ${shift < 0 ? 'deletion' : 'insertion'} ${describePosition(allele)}`;
+}
+
+function describePosition({ indels, refPosBounds, alignment }: Allele): string {
+  if (!refPosBounds) return `at ${formatInteger(indels[0].refPos)}`;
+  const [lowest, highest] = refPosBounds.map(refPos =>
+    formatInteger(wrapIndex(refPos - 1, alignment.referenceLength) + 1),
+  );
+  return refPosBounds[1] === refPosBounds[0] + 1
+    ? `at ${lowest} or ${highest}`
+    : `starting between ${lowest} and ${highest}`;
 }
 
 export function describeFrameEffect({ shift }: Allele): string {

@@ -12,8 +12,11 @@ export interface Allele {
   shift: number;
   /** The gaps of `alignment` that add up to `shift`: none for 0, and several for a complex indel. */
   indels: SequenceChange[];
-  /** False when a weak peak decides where the indel lies, so that it may be a few bases away. */
-  isPositionCertain: boolean;
+  /**
+   * The lowest and highest `refPos` that the peaks allow for the first indel. Null when they allow
+   * only its own. On a circle, either may lie beyond the origin.
+   */
+  refPosBounds: readonly [number, number] | null;
   /** Of `sequence`. Its qualities are nominal, since a base caller's describe the mixture. */
   alignment: Alignment;
 }
@@ -25,6 +28,8 @@ export interface AlleleSplit {
   alleles: readonly [Allele, Allele];
   /** The trace position of each base of either allele's `sequence`. */
   positions: readonly ReadPosition[];
+  /** True when one allele seems to shift again where `positions` end. */
+  mayHaveFurtherIndel: boolean;
 }
 
 export interface Homopolymer {

@@ -1,5 +1,4 @@
 import type { IndexRange } from '../sequence/indexRange';
-import type { Orientation } from '../sequence/read';
 import { BREAKPOINT_RADIUS } from './findShifts';
 import { scoreChannelPair, type PeakEvidence } from './peakEvidence';
 import {
@@ -12,8 +11,11 @@ import {
 const ROUND_COUNT = 2;
 /** Scores closer than this differ only by rounding. */
 const SCORE_EPSILON = 1e-6;
-/** Added to every score, these act like a threshold for a peak of about 1.6, 1 and 0.5 times. */
-const SCORE_OFFSETS = [-1.5, 0, 2];
+
+/** Consecutive breakpoints with one score. Beside a repeat, they all give the same allele. */
+export interface BreakpointRun extends IndexRange {
+  score: number;
+}
 
 /** Optimises each allele's breakpoint in turn, with the other's held fixed. */
 export function locateIndels(
@@ -24,7 +26,7 @@ export function locateIndels(
 ): AlleleModelPair {
   const locateIndel = (shift: number, otherModel: AlleleModel) => ({
     shift,
-    breakpoint: findBestBreakpoints(evidence, template, shift, otherModel).end - 1,
+    breakpoint: rankBreakpoints(evidence, template, shift, otherModel)[0].end - 1,
   });
   let first = { shift: firstShift, breakpoint: evidence.mixedIndex };
   let second = locateIndel(secondShift, first);
@@ -36,32 +38,16 @@ export function locateIndels(
   return [first, second];
 }
 
-/** True when the breakpoint that is leftmost on the reference does not depend on a doubtful peak. */
-export function isBreakpointStable(
-  evidence: PeakEvidence,
-  template: ReadTemplate,
-  [model, otherModel]: readonly [AlleleModel, AlleleModel],
-  orientation: Orientation,
-): boolean {
-  if (model.shift === 0) return true;
-  const breakpoints = SCORE_OFFSETS.map(offset => {
-    const scores = evidence.scores.map(score => score + offset);
-    const best = findBestBreakpoints({ ...evidence, scores }, template, model.shift, otherModel);
-    return orientation === 'fwd' ? best.start : best.end;
-  });
-  return new Set(breakpoints).size === 1;
-}
-
 /**
- * Slides the breakpoint along the read. A step changes the expected base at each end of the indel
- * only. Beside a repeat, several breakpoints give the same allele and so the same score.
+ * Slides the breakpoint along the read, and lists the results best first. A step changes the
+ * expected base at each end of the indel only.
  */
-function findBestBreakpoints(
+export function rankBreakpoints(
   evidence: PeakEvidence,
   template: ReadTemplate,
   shift: number,
   otherModel: AlleleModel,
-): IndexRange {
+): BreakpointRun[] {
   const scoreBase = (breakpoint: number, readIndex: number) =>
     scoreChannelPair(
       evidence,
@@ -72,19 +58,16 @@ function findBestBreakpoints(
   const { mixedIndex, baseCount } = evidence;
   const firstBreakpoint = Math.max(0, mixedIndex - BREAKPOINT_RADIUS);
   const lastBreakpoint = Math.min(mixedIndex + BREAKPOINT_RADIUS, baseCount - Math.max(0, shift));
-  const best = { start: firstBreakpoint, end: firstBreakpoint + 1 };
-  let bestScore = 0;
+  const runs = [{ start: firstBreakpoint, end: firstBreakpoint + 1, score: 0 }];
   let score = 0;
   for (let breakpoint = firstBreakpoint + 1; breakpoint <= lastBreakpoint; breakpoint++) {
     const previous = breakpoint - 1;
     for (const readIndex of shift > 0 ? [previous, previous + shift] : [previous]) {
       score += scoreBase(breakpoint, readIndex) - scoreBase(previous, readIndex);
     }
-    if (score > bestScore + SCORE_EPSILON) {
-      bestScore = score;
-      best.start = breakpoint;
-    }
-    if (score > bestScore - SCORE_EPSILON) best.end = breakpoint + 1;
+    const lastRun = runs[runs.length - 1];
+    if (Math.abs(score - lastRun.score) < SCORE_EPSILON) lastRun.end++;
+    else runs.push({ start: breakpoint, end: breakpoint + 1, score });
   }
-  return best;
+  return runs.sort((first, second) => second.score - first.score);
 }

@@ -68,6 +68,10 @@ function computePeakThreshold(secondShares: readonly number[], mixedIndex: numbe
   return minorShare * Math.min(Math.max(ratio, THRESHOLD_RATIO.minimum), THRESHOLD_RATIO.maximum);
 }
 
+export function hasPeak({ scores }: PeakEvidence, readIndex: number, channel: number): boolean {
+  return channel !== UNKNOWN_CHANNEL && scores[readIndex * CHANNEL_COUNT + channel] > 0;
+}
+
 /** Returns the log odds that two alleles' channels, either of which may be unknown, are the peaks. */
 export function scoreChannelPair(
   evidence: PeakEvidence,

@@ -14,12 +14,13 @@ import { buildTraceRead, type TraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { keptRange } from '../trimming/keptRange';
 import { alignAllele } from './alignAllele';
+import { boundIndelPosition } from './boundIndelPosition';
 import { callAlleleBases } from './callAlleleBases';
 import { fitAllelePair } from './fitAllelePair';
 import { findMixedStretch } from './findMixedStretch';
 import type { Allele, AlleleSplit } from './genotype';
+import { hasFurtherShift } from './hasFurtherShift';
 import { hasMiscountedPeak } from './hasMiscountedPeak';
-import { isBreakpointStable } from './locateIndels';
 import { measureFirstShare } from './measureFirstShare';
 import { buildPeakEvidence } from './peakEvidence';
 import { buildReadTemplate, type Anchor } from './readTemplate';
@@ -75,9 +76,7 @@ export function* splitAllelesTask(
   const template = buildReadTemplate(prepared, anchor, read.bases.length);
   yield 0.4;
   const fit = fitAllelePair(evidence, template);
-  if (!fit) return null;
-  // A missed or doubled call shifts both alleles at once, which would read as an indel in each.
-  if (fit.models[0].shift !== 0 && hasMiscountedPeak(trace, read, fit.models)) return null;
+  if (!fit || hasMiscountedPeak(trace, read, fit.models)) return null;
   yield 0.5;
 
   const sequences = callAlleleBases(read, evidence, template, fit);
@@ -87,23 +86,27 @@ export function* splitAllelesTask(
     const task = alignAllele(sequences[index], model, prepared);
     const aligned = yield* scaleProgress(task, 0.6 + 0.2 * index, 0.8 + 0.2 * index);
     if (!aligned) return null;
-    const models = [model, fit.models[1 - index]] as const;
     alleles.push({
       ...aligned,
       share: index === 0 ? firstShare : 1 - firstShare,
-      isPositionCertain:
-        aligned.isPositionCertain &&
-        isBreakpointStable(evidence, template, models, anchor.orientation),
+      refPosBounds: boundIndelPosition(aligned, fit.models[1 - index], {
+        evidence,
+        template,
+        anchor,
+      }),
     });
   }
 
+  yield 1;
   const [first, second] = alleles;
+  const turnsCleanAgain = trace.mixedStretch.end < trace.calls.length;
   return {
     shift: second.shift - first.shift,
     alleles: [first, second],
     positions: read.origins
       .slice(0, fit.end)
       .map(({ baseIndex, insertionOffset }) => ({ baseIndex, insertionOffset })),
+    mayHaveFurtherIndel: hasFurtherShift(evidence, template, fit, turnsCleanAgain),
   };
 }
 
