@@ -95,8 +95,8 @@ describe('run details', () => {
     expect(decodeTrace(buildAbifBytes({ calls: 'ACGT', run })).run).toEqual(run);
   });
 
-  test('reads text that is not UTF-8 as Latin-1', () => {
-    expect(decodeWithTags({ SMPL1: encodeText('Müller') }).run.sampleName).toBe('Müller');
+  test('replaces a byte that is not valid UTF-8', () => {
+    expect(decodeWithTags({ SMPL1: encodeText('Müller') }).run.sampleName).toBe('M\ufffdller');
   });
 
   test('prefers HCFG 3 to MODL 1', () => {

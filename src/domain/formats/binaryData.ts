@@ -39,12 +39,3 @@ export function swapByteOrder16(bytes: Uint8Array): ArrayBuffer {
 export function decodeLatin1(bytes: Uint8Array): string {
   return strFromU8(bytes, true);
 }
-
-/** Neither format declares an encoding: current instruments write UTF-8 and older ones Latin-1. */
-export function decodeMetadataText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return decodeLatin1(bytes);
-  }
-}

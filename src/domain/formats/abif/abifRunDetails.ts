@@ -1,5 +1,5 @@
 import type { RunDetails } from '../../trace/decodedTrace';
-import { createDataView, decodeMetadataText } from '../binaryData';
+import { createDataView } from '../binaryData';
 import { formatRunDate, normalizeRunText } from '../traceFields';
 import type { AbifDirectory, AbifTag } from './abifDirectory';
 import { ELEMENT_TYPES } from './abifLayout';
@@ -31,7 +31,7 @@ function readText(tag: AbifTag | undefined): string | undefined {
     tag.elementType === ELEMENT_TYPES.pascalString
       ? tag.data.subarray(1, 1 + tag.data[0])
       : tag.data.subarray(0, MAXIMUM_TEXT_BYTE_LENGTH);
-  return normalizeRunText(decodeMetadataText(textBytes).split('\0')[0]);
+  return normalizeRunText(new TextDecoder().decode(textBytes).split('\0')[0]);
 }
 
 function readDate(tag: AbifTag | undefined): string | undefined {

@@ -1,5 +1,4 @@
 import type { RunDetails } from '../../trace/decodedTrace';
-import { decodeMetadataText } from '../binaryData';
 import { formatRunDate, normalizeRunText } from '../traceFields';
 
 /** Real comment sections are under 2 KB. Text beyond this limit is not parsed. */
@@ -7,7 +6,7 @@ const MAXIMUM_COMMENTS_BYTE_LENGTH = 65_536;
 
 /** Reads the comment section's KEY=value lines. Converters reuse ABIF's tag names as keys. */
 export function readScfRunDetails(commentBytes: Uint8Array): RunDetails {
-  const text = decodeMetadataText(commentBytes.subarray(0, MAXIMUM_COMMENTS_BYTE_LENGTH));
+  const text = new TextDecoder().decode(commentBytes.subarray(0, MAXIMUM_COMMENTS_BYTE_LENGTH));
   const lines = text.split('\0')[0].split(/[\r\n]+/);
 
   function findValue(key: string): string | undefined {
