@@ -47,7 +47,7 @@ test('shows a deleted source, and no longer offers to settle', async () => {
 
 test('renames the record', async () => {
   await openRecord(await startWithRecord());
-  await pressButton('More actions');
+  await pressButton('More');
   await pressButton('Rename');
   await typeText('Name', 'Isolate 7');
   await pressButton('Save name');
@@ -56,9 +56,9 @@ test('renames the record', async () => {
 
 test('deletes the record after a confirmation', async () => {
   await openRecord(await startWithRecord());
-  await pressButton('More actions');
+  await pressButton('More');
   await pressButton('Delete');
   await screen.findByText(/^Its alignments are deleted with it/);
-  await pressButton('Delete');
+  await pressButton('Delete consensus');
   expect(await screen.findByText('No saved consensus yet')).toBeOnTheScreen();
 });

@@ -1,21 +1,29 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { StatRow } from '../../components/StatRow';
-import type { ByRole, Conflict } from '../../domain/consensus/consensus';
+import {
+  READ_ROLES,
+  type ByRole,
+  type Conflict,
+  type ReadRole,
+} from '../../domain/consensus/consensus';
 import {
   listConsensusStats,
   listConsensusWarnings,
 } from '../../domain/consensus/describeConsensus';
-import type { ConsensusDraft } from '../../domain/results/consensusRecord';
+import { getSourcesByRole, type ConsensusDraft } from '../../domain/results/consensusRecord';
 import type { ResolvedSource } from '../../domain/results/savedResult';
 import { formatInteger } from '../../domain/text/formatNumbers';
 import { ConflictCard } from './conflicts/ConflictCard';
 import { ConflictRow, ConflictTableHeader } from './conflicts/ConflictRow';
 import { useConflictReview } from './conflicts/useConflictReview';
+import { ConsensusDetails } from './ConsensusDetails';
+import { ReadRow } from './ReadRow';
 import { listBlockStarts, SequenceBlock, SequenceLegend } from './SequenceBlock';
 
 /** A row of the conflict table, or the index of the first base of a sequence block. */
@@ -26,17 +34,21 @@ interface ConsensusResultProps {
   sourceStatuses?: ByRole<ResolvedSource['status']>;
   /** True while `draft` is about to be replaced, after a change to a read. */
   isUpdating: boolean;
-  header: ReactNode;
-  footer?: ReactNode;
+  /** Scrolls above the two reads. */
+  notice?: ReactNode;
+  onPressRead: (role: ReadRole) => void;
 }
 
-/** A consensus, saved or not: its figures, then either its conflicts or its sequence. */
-export function ConsensusResult({
+/**
+ * A consensus, saved or not: its reads and figures, then either its conflicts or its sequence.
+ * Memoised, because its screen renders once for each step of a merge.
+ */
+export const ConsensusResult = memo(function ConsensusResult({
   draft,
   sourceStatuses = { forward: 'current', reverse: 'current' },
   isUpdating,
-  header,
-  footer,
+  notice,
+  onPressRead,
 }: ConsensusResultProps) {
   const { body } = draft;
   const [pane, setPane] = useState(body.conflicts.length > 0 ? 'conflicts' : 'sequence');
@@ -45,11 +57,15 @@ export function ConsensusResult({
   const paneOffset = useRef(0);
   const blockStarts = useMemo(() => listBlockStarts(body.sequence), [body]);
 
-  function showConflict(conflict: Conflict) {
-    setPane('conflicts');
-    review.selectConflict(conflict);
-    listRef.current?.scrollToOffset({ offset: paneOffset.current, animated: true });
-  }
+  const { selectConflict } = review;
+  const showConflict = useCallback(
+    (conflict: Conflict) => {
+      setPane('conflicts');
+      selectConflict(conflict);
+      listRef.current?.scrollToOffset({ offset: paneOffset.current, animated: true });
+    },
+    [selectConflict],
+  );
 
   function renderItem(item: ResultItem) {
     return typeof item === 'number' ? (
@@ -59,7 +75,7 @@ export function ConsensusResult({
         consensus={body}
         conflict={item}
         isSelected={item === review.conflict}
-        onPress={() => showConflict(item)}
+        onPress={showConflict}
       />
     );
   }
@@ -72,7 +88,18 @@ export function ConsensusResult({
       renderRow={renderItem}
       header={
         <>
-          {header}
+          {notice}
+          <Card>
+            {READ_ROLES.map(role => (
+              <ReadRow
+                key={role}
+                readRole={role}
+                name={getSourcesByRole(draft)[role].name}
+                status={sourceStatuses[role]}
+                onPress={() => onPressRead(role)}
+              />
+            ))}
+          </Card>
           {listConsensusWarnings(body).map(({ message, detail }) => (
             <Notice key={message} tone="warning" title={message} detail={detail} />
           ))}
@@ -106,7 +133,7 @@ export function ConsensusResult({
           )}
         </>
       }
-      footer={footer}
+      footer={<ConsensusDetails draft={draft} />}
     />
   );
-}
+});

@@ -1,6 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { saveConsensus } from '../../actions/consensus/saveConsensus';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -16,7 +14,7 @@ import type { ConsensusDraft } from '../../domain/results/consensusRecord';
 import type { TraceSummary } from '../../domain/trace/traceRecord';
 import { differentSamplesAllowed, readsPicked } from '../../state/consensusSlice';
 import { useAppDispatch } from '../../state/hooks';
-import { useAppNavigation, type TabParams } from '../routes';
+import { useAppNavigation } from '../routes';
 import { QueryStatus } from '../shared/QueryStatus';
 import { TracePickerSheet } from '../shared/TracePickerSheet';
 import { ConsensusResult } from './ConsensusResult';
@@ -24,24 +22,13 @@ import { ReadPairPicker } from './ReadPairPicker';
 import { SavedConsensusList } from './SavedConsensusList';
 import { usePickedPair } from './usePickedPair';
 
-export function ConsensusScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabParams, 'Consensus'>) {
+export function ConsensusScreen() {
   const dispatch = useAppDispatch();
   const stackNavigation = useAppNavigation();
   const showToast = useToast();
   const { traces, query, outcome, isStale, operation, mergePair } = usePickedPair();
   const saveOperation = useOperation();
   const pickerSheet = useSheet<ReadRole>();
-
-  const { forwardId, reverseId } = route.params ?? {};
-  useEffect(() => {
-    if (forwardId === undefined) return;
-    dispatch(readsPicked({ forward: forwardId, reverse: reverseId }));
-    // Cleared so that the same pair can be preset again after the user has picked another.
-    navigation.setParams({ forwardId: undefined, reverseId: undefined });
-  }, [dispatch, forwardId, navigation, reverseId]);
 
   const clearPair = () => dispatch(readsPicked({}));
   const openRecord = (consensusId: string) =>
@@ -110,7 +97,7 @@ export function ConsensusScreen({
       footer={draft && saveOperation.error && <ErrorNotice error={saveOperation.error} />}
     >
       {draft ? (
-        <ConsensusResult draft={draft} isUpdating={isStale} header={header} />
+        <ConsensusResult draft={draft} isUpdating={isStale} onPressRead={pickerSheet.open} />
       ) : (
         <SavedConsensusList header={header} onOpen={openRecord} />
       )}

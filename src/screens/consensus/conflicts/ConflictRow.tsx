@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { BaseText } from '../../../components/BaseText';
 import { Text } from '../../../components/Text';
@@ -35,10 +36,15 @@ interface ConflictRowProps {
   consensus: Consensus;
   conflict: Conflict;
   isSelected: boolean;
-  onPress: () => void;
+  onPress: (conflict: Conflict) => void;
 }
 
-export function ConflictRow({ consensus, conflict, isSelected, onPress }: ConflictRowProps) {
+export const ConflictRow = memo(function ConflictRow({
+  consensus,
+  conflict,
+  isSelected,
+  onPress,
+}: ConflictRowProps) {
   const styles = useStyles();
   const calls = READ_ROLES.map(role => ({ role, ...getConflictCall(consensus, conflict, role) }));
   // Contains the visible text in its order, so that voice control can find the row.
@@ -52,7 +58,7 @@ export function ConflictRow({ consensus, conflict, isSelected, onPress }: Confli
     <Pressable
       role="button"
       aria-label={accessibleName}
-      onPress={onPress}
+      onPress={() => onPress(conflict)}
       style={({ pressed }) => [
         styles.cells,
         styles.row,
@@ -76,7 +82,7 @@ export function ConflictRow({ consensus, conflict, isSelected, onPress }: Confli
       </View>
     </Pressable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   cells: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
@@ -30,7 +31,7 @@ interface ReadPeaksProps {
  * One read's peaks around `columnRange`. A tap opens its trace at that base. The button overlays
  * the excerpt instead of wrapping it, because a failed excerpt renders a button of its own.
  */
-export function ReadPeaks(props: ReadPeaksProps) {
+export const ReadPeaks = memo(function ReadPeaks(props: ReadPeaksProps) {
   const { readRole, traceId, status, columnPositions, columnRange, qualityText } = props;
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -79,7 +80,7 @@ export function ReadPeaks(props: ReadPeaksProps) {
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   peaks: { paddingVertical: SPACING.xs },

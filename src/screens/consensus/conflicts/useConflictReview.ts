@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   settleConflict,
   undoSettlement,
@@ -41,19 +41,29 @@ export function useConflictReview(draft: ConsensusDraft) {
   const conflict = settlement ? undefined : findConflictFrom(conflicts, selection.columnIndex);
   const columnIndex = conflict?.columnIndex ?? selection.columnIndex;
   const columnEnd = settlement?.code === GAP ? columnIndex : columnIndex + 1;
+  const columnRange = useMemo(
+    () => ({ start: columnIndex, end: columnEnd }),
+    [columnEnd, columnIndex],
+  );
+
+  const { clearError } = operation;
+  const selectConflict = useCallback(
+    (target: Conflict) => {
+      clearError();
+      setSelection({ columnIndex: target.columnIndex });
+    },
+    [clearError],
+  );
 
   return {
     conflict,
     settlement,
     /** Empty when the settlement removed the column. */
-    columnRange: { start: columnIndex, end: columnEnd },
+    columnRange,
     previousConflict: conflicts.filter(other => other.columnIndex < columnIndex).pop(),
     nextConflict: conflicts.find(other => other.columnIndex >= columnEnd),
     operation,
-    selectConflict(target: Conflict) {
-      operation.clearError();
-      setSelection({ columnIndex: target.columnIndex });
-    },
+    selectConflict,
     settleAs: (target: Conflict, code: string) =>
       operation.run(async () => {
         const readChanges = await dispatch(settleConflict(draft, target, code));
