@@ -83,14 +83,9 @@ describe('names', () => {
     expect(await listNames([{ name: 'Müller_样品.ab1', bytes }])).toEqual(['Müller_样品.ab1']);
   });
 
-  test('decodes other bytes as code page 437', async () => {
-    const name = Buffer.from('M\x81ller_5\xe6l_\xe1\xfe', 'latin1');
-    expect(await listNames([{ name, bytes }])).toEqual(['Müller_5µl_ß■']);
-  });
-
-  test('prefers the Unicode path field', async () => {
-    const extraField = Buffer.from([0x75, 0x70, 7, 0, 1, 0, 0, 0, 0, ...Buffer.from('Ж')]);
-    expect(await listNames([{ name: Buffer.from([0x86]), bytes, extraField }])).toEqual(['Ж']);
+  test('replaces a byte that is not valid UTF-8', async () => {
+    const name = Buffer.from('M\x81ller_F.ab1', 'latin1');
+    expect(await listNames([{ name, bytes }])).toEqual(['M\ufffdller_F.ab1']);
   });
 
   test('converts backslashes', async () => {

@@ -1,6 +1,5 @@
 import { createDataView } from '../formats/binaryData';
 import { formatInteger } from '../text/formatNumbers';
-import { decodeEntryName } from './decodeEntryName';
 import { readExactBytes, SIGNATURES, ZipError, type ByteSource, type ZipEntry } from './zipFormat';
 
 const END_RECORD_LENGTH = 22;
@@ -14,13 +13,9 @@ const MAXIMUM_MEAN_HEADER_LENGTH = 512;
 /** A 32-bit field with this value is stored in the zip64 extra field instead. */
 const ZIP64_PLACEHOLDER = 0xffffffff;
 const ZIP64_FIELD_ID = 0x0001;
-const UNICODE_NAME_FIELD_ID = 0x7075;
-/** A version byte and a checksum precede the name in that field. */
-const UNICODE_NAME_OFFSET = 5;
 const ENCRYPTED_FLAG = 0x0001;
 
 interface DirectoryLocation {
-  diskNumber: number;
   entryCount: number;
   byteLength: number;
   offset: number;
@@ -34,13 +29,7 @@ export async function readZipDirectory(
   source: ByteSource,
   maximumEntryCount: number,
 ): Promise<ZipEntry[]> {
-  const { diskNumber, entryCount, byteLength, offset } = await locateDirectory(source);
-  if (diskNumber !== 0) {
-    throw new ZipError(
-      'damagedArchive',
-      'It is one part of a split zip. Zip the files again as one.',
-    );
-  }
+  const { entryCount, byteLength, offset } = await locateDirectory(source);
   if (entryCount > maximumEntryCount) {
     const limitText = formatInteger(maximumEntryCount);
     throw new ZipError('archiveTooLarge', `It holds more than ${limitText} files.`);
@@ -73,7 +62,6 @@ async function locateDirectory(source: ByteSource): Promise<DirectoryLocation> {
     return readZip64EndRecord(source, getUint64(tail, locatorOffset + 8));
   }
   return {
-    diskNumber: tail.getUint16(recordOffset + 4, true),
     entryCount: tail.getUint16(recordOffset + 10, true),
     byteLength: tail.getUint32(recordOffset + 12, true),
     offset: tail.getUint32(recordOffset + 16, true),
@@ -92,7 +80,6 @@ async function readZip64EndRecord(source: ByteSource, offset: number): Promise<D
   const record = bytes && createDataView(bytes);
   if (record?.getUint32(0, true) !== SIGNATURES.zip64EndRecord) throw createDirectoryError();
   return {
-    diskNumber: record.getUint32(16, true),
     entryCount: getUint64(record, 32),
     byteLength: getUint64(record, 40),
     offset: getUint64(record, 48),
@@ -108,17 +95,14 @@ function parseDirectoryHeader(bytes: Uint8Array): { entry: ZipEntry; headerLengt
   const extraEnd = nameEnd + header.getUint16(30, true);
   const headerLength = extraEnd + header.getUint16(32, true);
 
-  const extraFields = parseExtraFields(bytes.subarray(nameEnd, extraEnd));
-  const unicodeName = extraFields.get(UNICODE_NAME_FIELD_ID)?.subarray(UNICODE_NAME_OFFSET);
-  const nameBytes = unicodeName?.length
-    ? unicodeName
-    : bytes.subarray(DIRECTORY_HEADER_LENGTH, nameEnd);
+  const name = new TextDecoder().decode(bytes.subarray(DIRECTORY_HEADER_LENGTH, nameEnd));
   const [byteLength, compressedByteLength, localHeaderOffset] = resolveZip64Values(
     [header.getUint32(24, true), header.getUint32(20, true), header.getUint32(42, true)],
-    extraFields.get(ZIP64_FIELD_ID),
+    findZip64Field(bytes.subarray(nameEnd, extraEnd)),
   );
   const entry = {
-    name: decodeEntryName(nameBytes),
+    // Some Windows tools write backslashes.
+    name: name.replace(/\\/g, '/'),
     byteLength,
     compressedByteLength,
     compressionMethod: header.getUint16(10, true),
@@ -129,16 +113,16 @@ function parseDirectoryHeader(bytes: Uint8Array): { entry: ZipEntry; headerLengt
   return { entry, headerLength };
 }
 
-function parseExtraFields(bytes: Uint8Array): Map<number, Uint8Array> {
+function findZip64Field(bytes: Uint8Array): Uint8Array | undefined {
   const view = createDataView(bytes);
-  const fieldById = new Map<number, Uint8Array>();
   let offset = 0;
   while (offset + 4 <= bytes.length) {
     const fieldEnd = offset + 4 + view.getUint16(offset + 2, true);
-    fieldById.set(view.getUint16(offset, true), bytes.subarray(offset + 4, fieldEnd));
+    if (view.getUint16(offset, true) === ZIP64_FIELD_ID)
+      return bytes.subarray(offset + 4, fieldEnd);
     offset = fieldEnd;
   }
-  return fieldById;
+  return undefined;
 }
 
 /** Replaces each placeholder in `values` with the next 64-bit integer of `zip64Field`. */

@@ -55,16 +55,15 @@ export const SIGNATURES = {
   endRecord: 0x06054b50,
   zip64EndRecord: 0x06064b50,
   zip64Locator: 0x07064b50,
-  splitMarker: 0x08074b50,
 };
 
 export const ZIP_SIGNATURE_LENGTH = 4;
 
-/** True when `leadingBytes` start an archive, including an empty or a split one. */
+/** True when `leadingBytes` start an archive, including an empty one. */
 export function hasZipSignature(leadingBytes: Uint8Array): boolean {
   if (leadingBytes.length < ZIP_SIGNATURE_LENGTH) return false;
   const signature = createDataView(leadingBytes).getUint32(0, true);
-  return [SIGNATURES.localHeader, SIGNATURES.endRecord, SIGNATURES.splitMarker].includes(signature);
+  return signature === SIGNATURES.localHeader || signature === SIGNATURES.endRecord;
 }
 
 /** Returns null when the requested bytes do not lie wholly inside `source`. */
