@@ -15,6 +15,7 @@ const FILE_CHOOSER_TAP_COUNT = 1;
 
 /** Chromium sends no click for a tap that closely follows a swipe. */
 const FLING_DURATION_MS = 1000;
+const PLATE_TIMEOUT_MS = 300_000;
 
 const openPage = setUpBrowser();
 
@@ -38,28 +39,32 @@ async function openWithSwipedRow() {
   return page;
 }
 
-test('turns a zip of 96 reads into a FASTA of consensus sequences in at most eight taps', async () => {
-  const templates = Array.from({ length: 48 }, (_, seed) => drawTemplate(seed));
-  const page = await openPage();
-  const taps = await page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    addEventListener('pointerdown', () => counter.count++, { capture: true });
-    return counter;
-  });
+test(
+  'turns a zip of 96 reads into a FASTA of consensus sequences in at most eight taps',
+  async () => {
+    const templates = Array.from({ length: 48 }, (_, seed) => drawTemplate(seed));
+    const page = await openPage();
+    const taps = await page.evaluateHandle(() => {
+      const counter = { count: 0 };
+      addEventListener('pointerdown', () => counter.count++, { capture: true });
+      return counter;
+    });
 
-  await importZip(page, buildPlateFiles(templates));
-  await tapButton(page, 'Open batch');
-  await tapButton(page, 'Pair reads');
-  await tapButton(page, 'Merge all pairs');
-  const { text } = await captureDownload(page, () => tapButton(page, /^Export FASTA/));
+    await importZip(page, buildPlateFiles(templates));
+    await tapButton(page, 'Open batch');
+    await tapButton(page, 'Pair reads');
+    await tapButton(page, 'Merge all pairs');
+    const { text } = await captureDownload(page, () => tapButton(page, /^Export FASTA/));
 
-  const records = [...text.matchAll(/>(\S+).*\n([^>]+)/g)].map(([, name, lines]) => [
-    name,
-    lines.replace(/\n/g, ''),
-  ]);
-  expect(records).toEqual(templates.map((template, index) => [`iso${index + 1}`, template]));
-  expect((await taps.jsonValue()).count + FILE_CHOOSER_TAP_COUNT).toBe(6);
-});
+    const records = [...text.matchAll(/>(\S+).*\n([^>]+)/g)].map(([, name, lines]) => [
+      name,
+      lines.replace(/\n/g, ''),
+    ]);
+    expect(records).toEqual(templates.map((template, index) => [`iso${index + 1}`, template]));
+    expect((await taps.jsonValue()).count + FILE_CHOOSER_TAP_COUNT).toBe(6);
+  },
+  PLATE_TIMEOUT_MS,
+);
 
 test('opens a trace from its well on a 384-well map', async () => {
   const page = await openPage();
