@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import * as referenceActions from '../../../src/actions/references/saveReference';
 import { createRandom, drawSequence } from '../../../src/domain/sample/random';
 import {
   findTraceRow,
@@ -67,4 +68,13 @@ test('marks generated traces as samples', async () => {
   await renderApp();
   await generateSampleData();
   expect(screen.getAllByText('Sample')).toHaveLength(2);
+});
+
+test('opens the picker while the sample reference is still being saved', async () => {
+  const device = await renderApp();
+  const pickFiles = jest.spyOn(device.services.picker, 'pickFiles');
+  jest.spyOn(referenceActions, 'saveReference').mockReturnValueOnce(() => new Promise(() => {}));
+  await generateSampleData();
+  await pressButton('Import');
+  expect(pickFiles).toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Dna from 'lucide-react-native/icons/dna';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -16,14 +17,22 @@ interface LibraryMenuProps {
 export function LibraryMenu({ hasTraces, onSelect, onGenerateSampleData }: LibraryMenuProps) {
   const navigation = useAppNavigation();
   const sheet = useSheet();
-  const selectItem: MenuItem = {
-    label: 'Select traces',
-    description: 'Rename, delete, trim, pair, check or export',
-    icon: SquareCheck,
-    onSelect,
-  };
+  const traceItems: MenuItem[] = [
+    {
+      label: 'Select traces',
+      description: 'Rename, delete, trim, pair, check or export',
+      icon: SquareCheck,
+      onSelect,
+    },
+    {
+      label: 'Check a clone',
+      description: 'Compare reads with a map or sequence',
+      icon: ClipboardCheck,
+      onSelect: () => navigation.navigate('NewCloneCheck', {}),
+    },
+  ];
   const items: MenuItem[] = [
-    ...(hasTraces ? [selectItem] : []),
+    ...(hasTraces ? traceItems : []),
     { label: 'References', icon: Dna, onSelect: () => navigation.navigate('References') },
     { label: 'Generate sample data', icon: FlaskConical, onSelect: onGenerateSampleData },
   ];

@@ -38,7 +38,8 @@ function formatSubtitle(trace: TraceSummary): string {
 
 export function LibraryScreen({ navigation }: { navigation: BottomTabNavigationProp<TabParams> }) {
   const dispatch = useAppDispatch();
-  const operation = useOperation();
+  const importOperation = useOperation();
+  const sampleOperation = useOperation();
   const selection = useSelection();
   const listRef = useRef<FlashListRef<TraceSummary>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
@@ -68,8 +69,8 @@ export function LibraryScreen({ navigation }: { navigation: BottomTabNavigationP
     filter.batchId !== undefined && !batches.some(({ id }) => id === filter.batchId);
   if (isFilteredBatchDeleted) setFilter({ ...filter, batchId: undefined });
 
-  const startImport = () => operation.run(() => dispatch(pickAndImportFiles()));
-  const startSampleImport = () => operation.run(() => dispatch(generateSampleData()));
+  const startImport = () => importOperation.run(() => dispatch(pickAndImportFiles()));
+  const startSampleImport = () => sampleOperation.run(() => dispatch(generateSampleData()));
   const startSelection = () => selection.select([]);
 
   function renderEmptyState() {
@@ -106,7 +107,7 @@ export function LibraryScreen({ navigation }: { navigation: BottomTabNavigationP
       listRef={listRef}
       listHeader={
         <>
-          <ErrorNotice error={operation.error} />
+          <ErrorNotice error={importOperation.error ?? sampleOperation.error} />
           <ImportStatus />
           {hasTraces && (
             <LibraryControls
