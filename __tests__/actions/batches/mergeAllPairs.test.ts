@@ -52,6 +52,19 @@ describe('outcomes', () => {
     expect(await listRecords()).toMatchObject([{ id: outcome.consensusId, name: 's1' }]);
   });
 
+  test('a merge names a read that is not good, in its note and its FASTA header', async () => {
+    const shortForward = buildReadFile('s1_F', TEMPLATE.slice(180, 260));
+    const warningText = expect.stringContaining('forward read: short');
+    expect(await importAndMerge([shortForward, REVERSE])).toMatchObject([
+      {
+        status: 'merged',
+        hasWarning: true,
+        note: warningText,
+        sequence: { description: warningText },
+      },
+    ]);
+  });
+
   test('the only usable read is a single, in the direction of a consensus', async () => {
     expect(await importAndMerge([buildFailedReadFile('s1_F'), REVERSE])).toMatchObject([
       { status: 'single', sequence: { name: 's1', bases: TEMPLATE.slice(200) } },
@@ -116,7 +129,11 @@ describe('running again', () => {
     const [{ source }] = await importAndMerge([FORWARD, RELATED_REVERSE]);
     await app.dispatch(forceMergePair(source));
     expect(await mergeAll()).toMatchObject([
-      { status: 'merged', sequence: { description: expect.stringContaining('merged anyway') } },
+      {
+        status: 'merged',
+        hasWarning: true,
+        sequence: { description: expect.stringContaining('possibly different samples') },
+      },
     ]);
   });
 });

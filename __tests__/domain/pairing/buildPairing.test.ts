@@ -2,7 +2,7 @@ import { buildPairing } from '../../../src/domain/pairing/buildPairing';
 import { applyPairChange, NO_CORRECTIONS } from '../../../src/domain/pairing/pairCorrections';
 
 function createTrace(name, verdictKind = 'good', keptLength = 700) {
-  return { id: name, name, keptLength, verdict: { kind: verdictKind } };
+  return { id: name, name, keptLength, run: {}, verdict: { kind: verdictKind } };
 }
 
 const TRACES = ['a_F', 'a_R', 'b_F', 'b_R'].map(name => createTrace(name));
@@ -38,6 +38,25 @@ test('pairs the longer of two good repeats', () => {
 test('does not guess when many reads in both directions share a name', () => {
   const names = ['x_F_A01', 'x_R_B01', 'x_F_C01', 'x_R_D01', 'x_F_E01', 'x_R_F01'];
   expect(describePairing(names.map(name => createTrace(name)))).toEqual(names);
+});
+
+test('does not guess between reads with the same name', () => {
+  const traces = [A_FORWARD, { ...A_FORWARD, id: 'other' }, A_REVERSE];
+  expect(describePairing(traces)).toEqual(['a_F', 'a_F', 'a_R']);
+});
+
+test.each([
+  ['P01_16S_F', 'P02_16S_R', []],
+  ['Ecoli_K12_F', 'Ecoli_B21_R', []],
+  ['TP53_E10_F', 'TP53_E10_R', ['TP53_E10']],
+  ['A01_P01_F', 'B01_P01_R', ['P01']],
+  ['S1_F_G07', 'S1_R_H07', ['S1']],
+])('%s from well A1 and %s from well B1 give the samples %j', (forward, reverse, samples) => {
+  const traces = [
+    { ...createTrace(forward), run: { well: 'A1' } },
+    { ...createTrace(reverse), run: { well: 'B1' } },
+  ];
+  expect(buildPairing(traces, NO_CORRECTIONS).pairs.map(pair => pair.sample)).toEqual(samples);
 });
 
 test('keeps the part of a name before a slash', () => {

@@ -42,6 +42,12 @@ test.each([
   ['S1', 'S1_F_2026-03-14_A01', 'S1_R_2026-03-15_B01'],
   ['S1', '20260314_S1_F', '20260315_S1_R'],
   ['S1', 'S1_F_A01_2026-03-14-09-15-02', 'S1_R_B01_2026-03-14-11-40-57'],
+  ['S1', 'S1_FP', 'S1_RP'],
+  ['S1', 'F_S1', 'R_S1'],
+  ['R_solani', 'R_solani_ITS1', 'R_solani_ITS4'],
+  ['S1', 'S1_F_EF01234567', 'S1_R_EF01234590'],
+  ['S1', 'S1-27F_A01_015', 'S1-1492R_B01_013'],
+  ['lab_S1', 'lab_4012346_S1_27F', 'lab_4012347_S1_1492R'],
   ['Müller+', 'Müller+_F', 'Müller+_R'],
 ])('finds sample "%s" in %s and %s', (sample, forward, reverse) => {
   expect(pairByName([forward, reverse])).toEqual([
@@ -57,6 +63,14 @@ test.each([
   ['names that differ in two numbers', ['1_clone_5_F', '2_clone_6_R']],
   ['a read with two possible mates', ['clone_1_F', 'clone_2_R', 'clone_3_R']],
   ['a read with a possible mate for each of its numbers', ['x_1_1_F', 'x_1_2_R', 'x_2_1_R']],
+  ['two numbered samples', ['Patient-12_F', 'Patient-47_R']],
+  ['numbers that do not count mates in turn', ['clone_2_F', 'clone_3_R']],
+  ['numbered samples after the direction', ['fwd_clone_12', 'rev_clone_47']],
+  ['samples that resemble wells', ['mouse_A1_F', 'mouse_B2_R']],
+  ['samples that resemble primers', ['plant_T7_F', 'plant_T3_R']],
+  ['sample numbers joined to the direction', ['iso_10F', 'iso_11F', 'iso_12R']],
+  ['primers of different loci', ['S1_LCO1490', 'S1_ITS4']],
+  ['the initials of two genera', ['F_solani_ITS1', 'R_solani_ITS1']],
   ['words that merely end in f or r', ['half', 'halr']],
 ])('does not pair %s', (_description, names) => {
   expect(listPairs(names)).toEqual([]);
@@ -80,6 +94,17 @@ test('keeps a number that other names pair with', () => {
   expect(listPairs(['clone_1_F', 'clone_1_R', 'clone_2_F', 'clone_3_R'])).toEqual([
     ['clone_1', 'clone_1_F', 'clone_1_R'],
   ]);
+});
+
+test('drops a counter that recurs in several pairs', () => {
+  expect(listPairs(['1_wt_F', '2_ko_F', '49_wt_R', '50_ko_R'])).toEqual([
+    ['wt', '1_wt_F', '49_wt_R'],
+    ['ko', '2_ko_F', '50_ko_R'],
+  ]);
+});
+
+test('keeps a read of another primer set out of a complete pair', () => {
+  expect(listPairs(['S1_F1', 'S1_R1', 'S1_F2'])).toEqual([['S1_1', 'S1_F1', 'S1_R1']]);
 });
 
 test('keeps a sample number that is joined to the direction', () => {

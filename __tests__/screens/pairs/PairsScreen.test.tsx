@@ -31,12 +31,12 @@ async function exportHeaders(device) {
 
 test('keeps a correction with its batch', async () => {
   await openPairs([FORWARD, REVERSE]);
-  await pressButton(/^s1, forward s1_F/);
+  await pressButton(/^s1, s1_F/);
   await pressButton('Swap forward and reverse');
-  await screen.findByRole('button', { name: /^s1, forward s1_R/ });
+  await screen.findByRole('button', { name: /^s1, s1_R/ });
   await pressButton('Back');
   await pressButton('Pair reads');
-  expect(await screen.findByRole('button', { name: /^s1, forward s1_R/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^s1, s1_R/ })).toBeOnTheScreen();
 });
 
 test('merges selected reads that the user pairs by hand', async () => {
@@ -73,7 +73,9 @@ test('merges reads that look like different samples on request', async () => {
   await pressButton('Merge all pairs');
   await pressButton(/^s1, These reads look like different samples/);
   await pressButton('Merge anyway');
-  expect(await exportHeaders(device)).toEqual([expect.stringContaining('merged anyway')]);
+  expect(await exportHeaders(device)).toEqual([
+    expect.stringContaining('possibly different samples'),
+  ]);
 });
 
 test('withdraws the results when a read changes', async () => {

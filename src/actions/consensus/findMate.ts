@@ -1,5 +1,5 @@
-import { groupReadsBySample } from '../../domain/pairing/pairByName';
-import { parseReadName } from '../../domain/pairing/parseReadName';
+import { groupTracesBySample } from '../../domain/pairing/pairByName';
+import { parseTraceName } from '../../domain/pairing/parseReadName';
 import type { TraceSummary } from '../../domain/trace/traceRecord';
 import type { Stores } from '../../storage/repository';
 
@@ -19,7 +19,7 @@ async function findMateInBatch(
   batchId: string | undefined,
 ): Promise<TraceSummary | null> {
   const candidateById = new Map([[trace.id, trace]]);
-  for (const searchText of listSearchTexts(trace.name)) {
+  for (const searchText of listSearchTexts(trace)) {
     const matches = await stores.traceSummaries.list(
       { searchText, batchId },
       'date',
@@ -28,7 +28,7 @@ async function findMateInBatch(
     matches.forEach(match => candidateById.set(match.id, match));
   }
 
-  const groups = groupReadsBySample([...candidateById.values()], candidate => candidate.name);
+  const groups = groupTracesBySample([...candidateById.values()]);
   const containsTrace = (reads: TraceSummary[]) => reads.some(read => read.id === trace.id);
   const mates = groups.flatMap(({ forward, reverse }) => {
     if (containsTrace(forward)) return reverse;
@@ -38,8 +38,8 @@ async function findMateInBatch(
 }
 
 /** Mates differ in at most one sample token, so they share one of the two longest. */
-function listSearchTexts(name: string): string[] {
-  const tokens = parseReadName(name).sampleTokens.map(token => token.text);
+function listSearchTexts(trace: TraceSummary): string[] {
+  const tokens = parseTraceName(trace).sampleTokens.map(token => token.text);
   tokens.sort((first, second) => second.length - first.length);
   return tokens.length === 0 ? [''] : tokens.slice(0, 2);
 }

@@ -1,5 +1,5 @@
 import type { TraceSummary } from '../trace/traceRecord';
-import { groupReadsBySample, type SampleGroup } from './pairByName';
+import { groupTracesBySample, type SampleGroup } from './pairByName';
 import type { PairCorrections, ReadPair } from './pairCorrections';
 
 /** More reads than this in both directions suggest one name for many samples, not repeats. */
@@ -54,8 +54,7 @@ export function getPairingFingerprint({ pairs, singles }: Pairing): string {
 
 /** Of a sample's repeats in one direction, the best is paired and the others stay single. */
 function findNamedPairs(traces: readonly TraceSummary[]): ReadPair[] {
-  // A slash in a trace's name, as in "1/10 dilution", is not a directory separator.
-  return groupReadsBySample(traces, trace => trace.name.replace(/[/\\]/g, ':'))
+  return groupTracesBySample(traces)
     .filter(isOneSample)
     .map(group => {
       const forward = group.forward.reduce(pickBetterRead);
@@ -64,9 +63,12 @@ function findNamedPairs(traces: readonly TraceSummary[]): ReadPair[] {
     });
 }
 
+/** Reads with the very same name may come from different orders that reuse a sample name. */
 function isOneSample({ forward, reverse }: SampleGroup<TraceSummary>): boolean {
   const possiblePairCount = Math.min(forward.length, reverse.length);
-  return possiblePairCount >= 1 && possiblePairCount <= MAXIMUM_REPEAT_COUNT;
+  const names = [...forward, ...reverse].map(trace => trace.name);
+  const areNamesDistinct = new Set(names).size === names.length;
+  return areNamesDistinct && possiblePairCount >= 1 && possiblePairCount <= MAXIMUM_REPEAT_COUNT;
 }
 
 function pickBetterRead(first: TraceSummary, second: TraceSummary): TraceSummary {

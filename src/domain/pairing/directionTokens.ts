@@ -9,13 +9,15 @@ export function buildTokenPattern(source: string): RegExp {
   return new RegExp(`${TOKEN_START}(?:${source})${TOKEN_END}`, 'gi');
 }
 
-const FORWARD_WORD = '(?:forward|forw|fwd|for|fw|f)';
-const REVERSE_WORD = '(?:reverse|rev|rvs|rv|r)';
+const FORWARD_WORD = '(?:forward|forw|fwd|for|fw|fp|f)';
+const REVERSE_WORD = '(?:reverse|rev|rvs|rv|rp|r)';
 const VECTOR_PREFIX = `(?:m13|cmv|bgh)${SEPARATOR}?`;
 /** As in M13F(-21), M13R-48 and M13R-pUC. */
 const VECTOR_SUFFIX = '(?:_?-(?:puc|2[014679]|4[013789])){0,2}';
 /** As in 8F, 27F and 1492R. */
 const PRIMER_POSITION = '(?:[89]|\\d{2,4})';
+/** As in F_oxysporum_ITS1. It is a direction only in a name without a primer. */
+const GENUS_INITIAL = `^[fr]${SEPARATOR}`;
 
 /** Primers that are named without a direction word. `locus` separates two amplicons of a sample. */
 const NAMED_PRIMERS = [
@@ -40,7 +42,7 @@ function buildDirectionPattern(forward: string, reverse: string, locus = ''): Di
 }
 
 function buildExplicitSource(word: string): string {
-  return `${VECTOR_PREFIX}${word}${VECTOR_SUFFIX}|${PRIMER_POSITION}?${word}`;
+  return `${VECTOR_PREFIX}${word}${VECTOR_SUFFIX}|(?!${GENUS_INITIAL})${PRIMER_POSITION}?${word}`;
 }
 
 /** In order of precedence: T3 or F1 is part of the sample's name when a plain F or R is present. */
@@ -49,6 +51,7 @@ const DIRECTION_PATTERNS: DirectionPattern[] = [
   ...NAMED_PRIMERS.map(({ forward, reverse, locus }) =>
     buildDirectionPattern(forward, reverse, locus),
   ),
+  buildDirectionPattern('^f', '^r'),
   buildDirectionPattern(`${FORWARD_WORD}[1-9]`, `${REVERSE_WORD}[1-9]`),
   // A suffix without a separator, as in 11cF, 16SR and seqRev. Case matters: "primer" is no match.
   {
@@ -60,6 +63,8 @@ const DIRECTION_PATTERNS: DirectionPattern[] = [
   },
 ];
 
+const NUMBERED_PRIMER_PATTERN = new RegExp(`^(?:${FORWARD_WORD}|${REVERSE_WORD})(\\d)$`, 'i');
+
 export interface DirectionToken {
   direction: Orientation;
   /** Offset of `text` in the name. */
@@ -67,8 +72,10 @@ export interface DirectionToken {
   text: string;
   /** The 27 of 27F, or ''. */
   leadingNumber: string;
-  /** The locus of a named primer, the 2 of F2, or ''. */
-  primerSet: string;
+  /** The locus of a named primer, or ''. */
+  locus: string;
+  /** The 2 of F2, or ''. */
+  primerNumber: string;
 }
 
 /** Returns the last token of the highest precedence, or null when `name` states no direction. */
@@ -82,7 +89,8 @@ export function findDirectionToken(name: string): DirectionToken | null {
       index: match.index,
       text,
       leadingNumber: /^\d+/.exec(text)?.[0] ?? '',
-      primerSet: locus || (/(?<=[a-z])\d$/i.exec(text)?.[0] ?? ''),
+      locus,
+      primerNumber: NUMBERED_PRIMER_PATTERN.exec(text)?.[1] ?? '',
     };
   }
   return null;

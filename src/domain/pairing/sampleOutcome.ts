@@ -13,7 +13,7 @@ import type { Orientation } from '../sequence/read';
 import type { TraceRecord, TraceSummary } from '../trace/traceRecord';
 import { VERDICT_LABELS } from '../verdicts/readVerdict';
 import type { ReadPair } from './pairCorrections';
-import { parseReadName } from './parseReadName';
+import { parseTraceName } from './parseReadName';
 
 /** A shorter kept region is usually a chance run of fair qualities in a failed reaction. */
 const MINIMUM_SINGLE_READ_LENGTH = 50;
@@ -35,6 +35,8 @@ export interface SampleOutcome {
   status: SampleStatus;
   /** Text for the user. */
   note: string;
+  /** True for a merge that was forced, or that used a read with a verdict other than good. */
+  hasWarning?: boolean;
   /** Present for 'merged' and 'single'. */
   sequence?: FastaRecord;
   /** Present for 'merged'. */
@@ -45,13 +47,17 @@ export interface SampleOutcome {
 
 export function buildMergedOutcome(pair: ReadPair, consensus: ConsensusRecord): SampleOutcome {
   const { description, bases } = buildConsensusExport(consensus, 'fwd');
-  const forcedText = consensus.summary.isForced ? ' (merged anyway)' : '';
+  const readWarnings = READ_ROLES.filter(role => pair[role].verdict.kind !== 'good').map(
+    role => `${role} read: ${VERDICT_LABELS[pair[role].verdict.kind].toLowerCase()}`,
+  );
+  const warnings = consensus.summary.isForced ? ['merged anyway', ...readWarnings] : readWarnings;
   return {
     sample: pair.sample,
     source: pair,
     status: 'merged',
-    note: describeConsensusSummary(consensus.summary) + forcedText,
-    sequence: { name: pair.sample, description: description + forcedText, bases },
+    note: [describeConsensusSummary(consensus.summary), ...warnings].join(' · '),
+    hasWarning: warnings.length > 0,
+    sequence: { name: pair.sample, description: [description, ...readWarnings].join(', '), bases },
     consensusId: consensus.id,
   };
 }
@@ -103,7 +109,7 @@ export function buildRefusedOutcome(
 
 export function buildUnpairedOutcome(source: TraceSummary, trace: TraceRecord): SampleOutcome {
   const sample = trace.name;
-  const sequence = buildSingleSequence(sample, trace, parseReadName(trace.name).direction ?? 'fwd');
+  const sequence = buildSingleSequence(sample, trace, parseTraceName(trace).direction ?? 'fwd');
   return sequence
     ? { sample, source, status: 'single', note: 'Not part of a pair', sequence }
     : {

@@ -5,7 +5,7 @@ import { Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
-import { formatNameList } from '../../domain/batches/formatNameList';
+import { formatList } from '../../domain/text/formatList';
 import {
   getTraceInWell,
   listWells,
@@ -69,7 +69,7 @@ export function PlateView({ plate, selectedVerdict }: PlateViewProps) {
           <Text variant="captionStrong">
             {repeatWells.length > 0 ? 'To repeat: ' : 'No well to repeat'}
           </Text>
-          {formatNameList(repeatWells, MAXIMUM_LISTED_WELL_COUNT)}
+          {formatList(repeatWells, MAXIMUM_LISTED_WELL_COUNT)}
         </Text>
       </View>
       {tappedWell && selectedTrace && (

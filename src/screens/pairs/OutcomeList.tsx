@@ -5,7 +5,6 @@ import { Notice } from '../../components/Notice';
 import { StatRow } from '../../components/StatRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { Tone } from '../../components/theme/tones';
-import { formatNameList } from '../../domain/batches/formatNameList';
 import { countOutcomes, splitByInclusion } from '../../domain/pairing/describeOutcomes';
 import { isReadPair } from '../../domain/pairing/pairCorrections';
 import {
@@ -14,6 +13,7 @@ import {
   type SampleOutcome,
   type SampleStatus,
 } from '../../domain/pairing/sampleOutcome';
+import { formatList } from '../../domain/text/formatList';
 import { formatCount, formatInteger } from '../../domain/text/formatNumbers';
 
 const MAXIMUM_LISTED_NAME_COUNT = 4;
@@ -24,9 +24,18 @@ const TONE_BY_STATUS: Record<Exclude<SampleStatus, 'merged'>, Tone> = {
   unusable: 'neutral',
 };
 
-function getStatusBadge(status: SampleStatus) {
+function getOutcomeBadge({ status, hasWarning }: SampleOutcome) {
+  if (hasWarning) return { label: 'Check', tone: 'warning' as const };
   if (status === 'merged') return undefined;
   return { label: SAMPLE_STATUS_LABELS[status], tone: TONE_BY_STATUS[status] };
+}
+
+/** Samples without a consensus come first, then merges with a warning. */
+function compareOutcomes(first: SampleOutcome, second: SampleOutcome): number {
+  return (
+    SAMPLE_STATUSES.indexOf(second.status) - SAMPLE_STATUSES.indexOf(first.status) ||
+    Number(second.hasWarning ?? false) - Number(first.hasWarning ?? false)
+  );
 }
 
 interface OutcomeListProps {
@@ -36,7 +45,6 @@ interface OutcomeListProps {
   onOpen: (outcome: SampleOutcome) => void;
 }
 
-/** Samples without a consensus come first. */
 export function OutcomeList({
   outcomes,
   includeSingles,
@@ -50,18 +58,17 @@ export function OutcomeList({
     label: SAMPLE_STATUS_LABELS[status],
     value: formatInteger(countOutcomes(outcomes, status)),
   }));
-  const getRank = (outcome: SampleOutcome) => SAMPLE_STATUSES.indexOf(outcome.status);
 
   return (
     <CardList
-      items={[...outcomes].sort((first, second) => getRank(second) - getRank(first))}
+      items={[...outcomes].sort(compareOutcomes)}
       getKey={({ source }) => (isReadPair(source) ? source.forward.id : source.id)}
       renderRow={outcome => (
         <ListRow
           title={outcome.sample}
           isName
           subtitle={outcome.note}
-          badge={getStatusBadge(outcome.status)}
+          badge={getOutcomeBadge(outcome)}
           onPress={() => onOpen(outcome)}
         />
       )}
@@ -72,7 +79,7 @@ export function OutcomeList({
             <Notice
               tone="warning"
               title={`${formatCount(omittedSamples.length, 'sample is', 'samples are')} not in the FASTA`}
-              detail={formatNameList(omittedSamples, MAXIMUM_LISTED_NAME_COUNT)}
+              detail={formatList(omittedSamples, MAXIMUM_LISTED_NAME_COUNT)}
             />
           )}
           {countOutcomes(outcomes, 'single') > 0 && (

@@ -69,7 +69,7 @@ export function PairEditor({ control, filter, onChange }: PairEditorProps) {
 
   function listSingleItems(trace: TraceSummary): MenuItem[] {
     const pickMate = (role: ReadRole) =>
-      picker.open({ sample: getSampleName(trace.name), role, otherRead: trace });
+      picker.open({ sample: getSampleName(trace), role, otherRead: trace });
     return [
       { label: 'Pair with a reverse read', icon: ArrowLeft, onSelect: () => pickMate('reverse') },
       { label: 'Pair with a forward read', icon: ArrowRight, onSelect: () => pickMate('forward') },

@@ -16,13 +16,14 @@ const ICON_BY_ROLE = { forward: ArrowRight, reverse: ArrowLeft };
 
 export function PairRow({ pair, onPress }: { pair: ReadPair; onPress: () => void }) {
   const styles = useStyles();
-  const readDescriptions = READ_ROLES.map(
-    role => `${role} ${pair[role].name}, ${VERDICT_LABELS[pair[role].verdict.kind]}`,
+  // The name starts with the visible text in its order, so that voice control can find the row.
+  const readTexts = [pair.forward, pair.reverse].flatMap(({ name, verdict }) =>
+    verdict.kind === 'good' ? [name] : [name, VERDICT_LABELS[verdict.kind]],
   );
   return (
     <Pressable
       role="button"
-      aria-label={[pair.sample, ...readDescriptions].join(', ')}
+      aria-label={[pair.sample, ...readTexts, 'forward then reverse'].join(', ')}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -9,7 +9,7 @@ import { OperationStatus } from '../../../components/OperationStatus';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetControl } from '../../../components/sheets/useSheet';
 import { useOperation } from '../../../components/useOperation';
-import { formatNameList } from '../../../domain/batches/formatNameList';
+import { formatList } from '../../../domain/text/formatList';
 import { formatCount } from '../../../domain/text/formatNumbers';
 import { ALL_ROWS } from '../../../storage/sql';
 import { useAppDispatch } from '../../../state/hooks';
@@ -77,7 +77,7 @@ function BulkExportForm({ control, traceIds, scopeName }: BulkExportSheetProps) 
         <Notice
           tone="warning"
           title={`${formatCount(emptyNames.length, 'trace has', 'traces have')} no usable sequence`}
-          detail={`FASTA and FASTQ leave out ${formatNameList(emptyNames, MAXIMUM_LISTED_NAME_COUNT)}.`}
+          detail={`FASTA and FASTQ leave out ${formatList(emptyNames, MAXIMUM_LISTED_NAME_COUNT)}.`}
         />
       )}
       <OperationStatus operation={operation} label="Preparing the file" />
