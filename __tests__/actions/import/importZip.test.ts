@@ -6,6 +6,7 @@ import {
   listLogDetails,
   listTraceNames,
   listTraces,
+  runImport,
   runZipImport,
 } from '../../../test/importActions';
 import { startTestApp } from '../../../test/testDevice';
@@ -43,6 +44,18 @@ async function listBatchIds() {
 test('puts every trace in a batch named after the zip', async () => {
   const { batches } = await runZipImport(app, FILES);
   expect(batches).toMatchObject([{ name: 'plate7' }]);
+  expect(await listBatchIds()).toEqual(Array(4).fill(batches[0].id));
+});
+
+test('adds a duplicate without a batch to the batch of the zip', async () => {
+  await runImport(app, [FILES[0]]);
+  const { batches } = await runZipImport(app, FILES);
+  expect(await listBatchIds()).toEqual(Array(4).fill(batches[0].id));
+});
+
+test('leaves a duplicate in its own batch', async () => {
+  const { batches } = await runZipImport(app, FILES);
+  await runZipImport(app, [FILES[0]]);
   expect(await listBatchIds()).toEqual(Array(4).fill(batches[0].id));
 });
 

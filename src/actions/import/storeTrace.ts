@@ -5,6 +5,8 @@ import { formatCount } from '../../domain/text/formatNumbers';
 import { buildTraceRecord } from '../../domain/trace/buildTraceRecord';
 import { TRACE_FORMAT_LABELS, type DecodedTrace } from '../../domain/trace/decodedTrace';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
+import type { Stores } from '../../storage/repository';
+import { requireTrace } from '../storage/requireTrace';
 import type { ImportContext } from './importContext';
 import type { SourceFile } from './withSourceFiles';
 
@@ -42,13 +44,14 @@ export async function storeTrace(
     throwIfCancelled(context);
     const existing = await stores.traceSummaries.findDuplicate(trace.fileName, trace.sha256);
     if (existing) {
+      if (batch && existing.batchId === null) await addToBatch(stores, existing.id, batch);
       return {
         status: 'duplicate',
         fileName,
         record: { kind: 'trace', id: existing.id, name: existing.name },
       };
     }
-    if (batch && !(await stores.batches.get(batch.id))) await stores.batches.put(batch);
+    if (batch) await ensureBatch(stores, batch);
     await stores.traces.insert(trace);
     await stores.channels.insert(trace.id, decoded.channels);
     await stores.log.append({
@@ -58,6 +61,19 @@ export async function storeTrace(
     });
     return { status: 'imported', fileName, record: { kind: 'trace', id: trace.id, name } };
   });
+}
+
+async function ensureBatch({ batches }: Stores, batch: Batch): Promise<void> {
+  if (!(await batches.get(batch.id))) await batches.put(batch);
+}
+
+/** A read that was first imported alone would otherwise be missing from its plate and its pair. */
+async function addToBatch(stores: Stores, traceId: string, batch: Batch): Promise<void> {
+  const trace = await requireTrace(stores, traceId);
+  await ensureBatch(stores, batch);
+  await stores.traces.update({ ...trace, batchId: batch.id });
+  const detail = `${trace.fileName}: already in the library, added to batch ${batch.name}`;
+  await stores.log.append({ action: 'import', targetId: traceId, detail });
 }
 
 function describeImport(trace: TraceRecord, batch: Batch | null): string {
