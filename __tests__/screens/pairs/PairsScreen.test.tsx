@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildFailedReadFile,
   buildPairFiles,
@@ -78,8 +78,8 @@ test('merges reads that look like different samples on request', async () => {
   ]);
 });
 
-test('withdraws the results when a read changes', async () => {
-  await openPairs([FORWARD, buildFailedReadFile('s1_R')]);
+test('updates the results when a read changes', async () => {
+  const device = await openPairs([FORWARD, buildFailedReadFile('s1_R')]);
   await pressButton('Merge all pairs');
   await pressButton(/^s1, Only the forward read/);
   await pressButton(/^s1_F,/);
@@ -88,5 +88,7 @@ test('withdraws the results when a read changes', async () => {
   await typeText('First kept base', '50');
   await pressButton('Apply trim');
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: /^Merge again/ })).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await exportHeaders(device)).toEqual(['>s1 single read s1_F, bases 50-400']),
+  );
 });

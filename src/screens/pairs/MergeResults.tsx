@@ -23,6 +23,8 @@ import { OutcomeSheet } from './OutcomeSheet';
 interface MergeResultsProps {
   scopeName: string;
   outcomes: readonly SampleOutcome[];
+  /** True while `outcomes` are about to be replaced, after a change to a read. */
+  isUpdating: boolean;
   onOutcomesChange: (outcomes: readonly SampleOutcome[]) => void;
   onEdit: (item: ReadPair | TraceSummary) => void;
   onShowPairs: () => void;
@@ -31,6 +33,7 @@ interface MergeResultsProps {
 export function MergeResults({
   scopeName,
   outcomes,
+  isUpdating,
   onOutcomesChange,
   onEdit,
   onShowPairs,
@@ -66,7 +69,12 @@ export function MergeResults({
       actions={
         <>
           <IconButton label="Edit pairs" icon={Pencil} onPress={onShowPairs} />
-          <IconButton label="Export table as CSV" icon={Table} onPress={shareTable} />
+          <IconButton
+            label="Export table as CSV"
+            icon={Table}
+            isDisabled={isUpdating}
+            onPress={shareTable}
+          />
         </>
       }
       footer={
@@ -76,7 +84,7 @@ export function MergeResults({
             label={`Export FASTA (${formatCount(sequenceCount, 'sequence')})`}
             icon={Share}
             isDisabled={sequenceCount === 0}
-            isBusy={operation.isRunning}
+            isBusy={operation.isRunning || isUpdating}
             onPress={shareFasta}
           />
         </>

@@ -1,5 +1,4 @@
 import GitMerge from 'lucide-react-native/icons/git-merge';
-import { mergeAllPairs } from '../../actions/batches/mergeAllPairs';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { OperationStatus } from '../../components/OperationStatus';
@@ -8,7 +7,6 @@ import { useSheet } from '../../components/sheets/useSheet';
 import { useOperation } from '../../components/useOperation';
 import type { PairChange, ReadPair } from '../../domain/pairing/pairCorrections';
 import type { TraceSummary } from '../../domain/trace/traceRecord';
-import { useAppDispatch } from '../../state/hooks';
 import type { StackScreenProps } from '../routes';
 import { QueryStatus } from '../shared/QueryStatus';
 import { MergeResults } from './MergeResults';
@@ -19,11 +17,9 @@ import { usePairing } from './usePairing';
 
 /** Shows the pairs for correction, then the outcome of merging them. */
 export function PairsScreen({ navigation, route }: StackScreenProps<'Pairs'>) {
-  const dispatch = useAppDispatch();
-  const mergeOperation = useOperation();
   const correctionOperation = useOperation();
   const { query, filter, pairing, scopeName, applyChange } = usePairing(route.params);
-  const { outcomes, isOutOfDate, setOutcomes, clearOutcomes } = useMergeOutcomes(pairing);
+  const merge = useMergeOutcomes(pairing, scopeName);
   const editorSheet = useSheet<ReadPair | TraceSummary>();
 
   if (!pairing) {
@@ -34,40 +30,35 @@ export function PairsScreen({ navigation, route }: StackScreenProps<'Pairs'>) {
     );
   }
 
-  const startMerge = () =>
-    mergeOperation.run(async options =>
-      setOutcomes(await dispatch(mergeAllPairs(pairing, scopeName, options))),
-    );
-
   function correctPairing(change: PairChange) {
-    mergeOperation.cancel();
-    clearOutcomes();
+    merge.clearOutcomes();
     correctionOperation.run(() => applyChange(change));
   }
 
   const footer = (
     <>
       <ErrorNotice error={correctionOperation.error} />
-      <OperationStatus operation={mergeOperation} label="Merging" />
+      <OperationStatus operation={merge.operation} label="Merging" />
       <Button
-        label={isOutOfDate ? 'Merge again with your changes' : 'Merge all pairs'}
+        label="Merge all pairs"
         icon={GitMerge}
         isDisabled={pairing.pairs.length === 0}
-        isBusy={mergeOperation.isRunning}
-        onPress={startMerge}
+        isBusy={merge.operation.isRunning}
+        onPress={merge.startMerge}
       />
     </>
   );
 
   return (
     <>
-      {outcomes ? (
+      {merge.outcomes ? (
         <MergeResults
           scopeName={scopeName}
-          outcomes={outcomes}
-          onOutcomesChange={setOutcomes}
+          outcomes={merge.outcomes}
+          isUpdating={merge.isOutOfDate}
+          onOutcomesChange={merge.setOutcomes}
           onEdit={editorSheet.open}
-          onShowPairs={clearOutcomes}
+          onShowPairs={merge.clearOutcomes}
         />
       ) : (
         <Screen
