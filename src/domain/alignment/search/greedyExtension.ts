@@ -4,7 +4,7 @@ import { MATCH_SCORE, scoreGap } from '../scoring';
 import type { SearchTarget } from './searchTarget';
 
 const PAIRS_PER_STEP = 200;
-const LOOKAHEAD_LENGTH = 16;
+const LOOKAHEAD_LENGTH = 12;
 const SHORT_SHIFTS = [1, -1, 2, -2, 3, -3];
 /** When gaps are compared, none counts as worse than this, or a long one would never be taken. */
 const LOWEST_COMPARED_GAP_SCORE = scoreGap(6);
