@@ -67,6 +67,7 @@ test.each([
   ['numbers that do not count mates in turn', ['clone_2_F', 'clone_3_R']],
   ['numbered samples after the direction', ['fwd_clone_12', 'rev_clone_47']],
   ['samples that resemble wells', ['mouse_A1_F', 'mouse_B2_R']],
+  ['names that are only a well and a marker gene', ['P01_16S_F', 'P02_16S_R']],
   ['samples that resemble primers', ['plant_T7_F', 'plant_T3_R']],
   ['sample numbers joined to the direction', ['iso_10F', 'iso_11F', 'iso_12R']],
   ['primers of different loci', ['S1_LCO1490', 'S1_ITS4']],

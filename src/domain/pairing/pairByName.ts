@@ -15,6 +15,9 @@ export interface SampleGroup<Read> {
 /** The positions of two mated primers, such as 27F and 1492R, differ by at least this much. */
 const MINIMUM_AMPLICON_LENGTH = 100;
 
+/** A marker gene does not name a sample, so the P01 of P01_16S_F must. */
+const MARKER_GENE_PATTERN = /^(1[268]S|2[38]S|CO[I1]|ITS[12]?|cytb|rbcL|matK)$/i;
+
 const QUALIFIERS = ['locus', 'leadingNumber', 'well', 'primerNumber', 'date'] as const;
 type Qualifier = (typeof QUALIFIERS)[number];
 
@@ -61,7 +64,9 @@ function splitByQualifier(group: NamedRead[], qualifier: Qualifier): NamedRead[]
 function identifiesSample(qualifier: Qualifier, subgroups: NamedRead[][]): boolean {
   const pairs = subgroups.filter(hasBothDirections);
   const isSharedByMates = pairs.some(([read]) => read[qualifier] !== '');
-  const isUnnamed = subgroups[0][0].sampleTokens.length === 0;
+  const isUnnamed = subgroups[0][0].sampleTokens.every(({ text }) =>
+    MARKER_GENE_PATTERN.test(text),
+  );
   switch (qualifier) {
     case 'locus':
       return subgroups.length > 1;
