@@ -23,7 +23,7 @@ function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps) {
     label: route.name,
     icon: ICON_BY_TAB[route.name as keyof TabParams],
     isSelected: index === state.index,
-    onPress: () => navigation.navigate(route.name, route.params),
+    onPress: () => navigation.navigate(route.name),
   }));
   return <Toolbar role="tablist" items={items} />;
 }

@@ -10,7 +10,7 @@ import type { ReadPosition } from '../domain/trace/readPosition';
 
 export type TabParams = {
   Library: undefined;
-  Consensus: { forwardId: string; reverseId: string } | undefined;
+  Consensus: undefined;
   Log: undefined;
   Settings: undefined;
 };

@@ -4,10 +4,17 @@ import { MAXIMUM_REFERENCE_LENGTH } from '../reference/reference';
 import { GAP, IUPAC_CODES } from '../sequence/iupac';
 import { MIXED_PEAK_SHARE_RULE, QUALITY_GAP_RULE } from '../settings/settings';
 import type { NumberRule } from '../text/parseNumber';
+import { compareReadPositions, type ReadPosition } from '../trace/readPosition';
 import { MINIMUM_MEAN_Q_RULE, MOTT_LIMIT_RULE, WINDOW_SIZE_RULE } from '../trimming/trimSettings';
 
 function createRuleSchema({ minimum, maximum, isInteger }: NumberRule) {
   return (isInteger ? z.int() : z.number()).check(z.gte(minimum), z.lte(maximum));
+}
+
+function arePositionsAscending(positions: readonly ReadPosition[]): boolean {
+  return positions
+    .slice(1)
+    .every((position, index) => compareReadPositions(positions[index], position) < 0);
 }
 
 const INDEX = z.int().check(z.gte(0));
@@ -60,15 +67,17 @@ export const TRACE_SCHEMA = z.object({
   trim: TRIM_SCHEMA,
   keptRange: z.object(RANGE_FIELDS),
   edits: z.readonly(
-    z.array(
-      z.object({
-        baseIndex: INDEX,
-        insertionOffset: INDEX,
-        originalBase: CODE_OR_GAP,
-        newBase: CODE_OR_GAP,
-        editedAt: z.int(),
-      }),
-    ),
+    z
+      .array(
+        z.object({
+          baseIndex: INDEX,
+          insertionOffset: INDEX,
+          originalBase: CODE_OR_GAP,
+          newBase: CODE_OR_GAP,
+          editedAt: z.int(),
+        }),
+      )
+      .check(z.refine(arePositionsAscending)),
   ),
 });
 
