@@ -167,6 +167,13 @@ describe("the other strand's evidence", () => {
     expect((await alignAndRead(forward)).body.mixedSites).toMatchObject([{ otherStrand }]);
   });
 
+  test('never comes from a name that differs only before a slash', async () => {
+    const forward = await insertTrace(buildHeterozygousForwardTrace({ name: 'wt/ex2_F' }));
+    await insertTrace(buildHeterozygousReverseTrace({ name: 'ko/ex2_R' }));
+    const { mixedSites } = (await alignAndRead(forward)).body;
+    expect(mixedSites).toMatchObject([{ otherStrand: 'notRead' }]);
+  });
+
   test('comes from the partner in a saved consensus, whatever its name', async () => {
     const forward = await insertTrace(buildHeterozygousForwardTrace());
     await insertConsensus(

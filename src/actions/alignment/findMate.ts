@@ -1,4 +1,4 @@
-import { groupReadsBySample } from '../../domain/pairing/pairByName';
+import { groupTracesBySample } from '../../domain/pairing/pairByName';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
 import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
@@ -28,7 +28,7 @@ async function findConsensusPartnerId({ consensuses }: Stores, traceId: string) 
 
 async function findNamedMateId({ traceSummaries }: Stores, traceId: string, filter: TraceFilter) {
   const summaries = await traceSummaries.list(filter, 'name', ALL_ROWS);
-  const pair = groupReadsBySample(summaries, summary => summary.name)
+  const pair = groupTracesBySample(summaries)
     .filter(({ forward, reverse }) => forward.length === 1 && reverse.length === 1)
     .map(({ forward, reverse }) => [forward[0].id, reverse[0].id])
     .find(ids => ids.includes(traceId));

@@ -31,10 +31,6 @@ export function groupTracesBySample(traces: readonly TraceSummary[]): SampleGrou
   return groupBySample(traces, parseTraceName);
 }
 
-export function groupReadsBySample<Read>(reads: readonly Read[], getName: (read: Read) => string) {
-  return groupBySample(reads, read => parseReadName(getName(read)));
-}
-
 function groupBySample<Read>(
   reads: readonly Read[],
   parseName: (read: Read) => ParsedReadName,

@@ -1,5 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
-import { findMate } from '../../actions/consensus/findMate';
+import { suggestMate } from '../../actions/consensus/suggestMate';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { READ_ROLES, type ByRole, type ReadRole } from '../../domain/consensus/consensus';
@@ -18,7 +18,7 @@ export function ReadPairPicker({ traces, onBrowse, onPick }: ReadPairPickerProps
   const emptyRole = READ_ROLES.find(role => !traces[role]);
   const singleTrace = emptyRole && (traces.forward ?? traces.reverse);
   const { data: mate } = useQuery(
-    async stores => singleTrace && findMate(stores, singleTrace),
+    async stores => singleTrace && suggestMate(stores, singleTrace),
     [singleTrace],
   );
   return (

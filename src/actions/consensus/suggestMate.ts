@@ -7,7 +7,10 @@ import type { Stores } from '../../storage/repository';
 const CANDIDATE_PAGE = { offset: 0, limit: 400 };
 
 /** Returns the one trace that pairs with `trace` by name, preferring its own batch, or null. */
-export async function findMate(stores: Stores, trace: TraceSummary): Promise<TraceSummary | null> {
+export async function suggestMate(
+  stores: Stores,
+  trace: TraceSummary,
+): Promise<TraceSummary | null> {
   const batchMate = trace.batchId ? await findMateInBatch(stores, trace, trace.batchId) : null;
   return batchMate ?? findMateInBatch(stores, trace, undefined);
 }

@@ -1,4 +1,4 @@
-import { findMate } from '../../../src/actions/consensus/findMate';
+import { suggestMate } from '../../../src/actions/consensus/suggestMate';
 import { insertTestTrace } from '../../../test/insertTestTrace';
 import { startTestApp } from '../../../test/testDevice';
 
@@ -16,6 +16,6 @@ test.each([
   for (const [index, otherName] of otherNames.entries()) {
     await insertTestTrace(device, { name: otherName, calls: 'A'.repeat(index + 1) });
   }
-  const mate = await readStores(stores => findMate(stores, trace));
+  const mate = await readStores(stores => suggestMate(stores, trace));
   expect(mate?.name).toBe(expectedName);
 });
