@@ -8,8 +8,10 @@ async function openDatabase() {
   const pool = await sqlite.installOpfsSAHPoolVfs({ preserveOnInitFailure: true });
   const database = new pool.OpfsSAHPoolDb('/dyeline.sqlite');
   database.exec('PRAGMA foreign_keys = ON');
-  // In a private window each file access is a round trip to the browser process.
-  database.exec('PRAGMA page_size = 16384; PRAGMA locking_mode = EXCLUSIVE');
+  // These minimise file accesses, each of which is an inter-process call in a private window.
+  database.exec(
+    'PRAGMA page_size = 16384; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL',
+  );
   return database;
 }
 
