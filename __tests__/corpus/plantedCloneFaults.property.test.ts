@@ -1,9 +1,8 @@
 import { listAlignmentColumns } from '../../src/domain/alignment/alignmentColumns';
 import { listAffectedRanges } from '../../src/domain/annotation/variant';
 import { buildConsensus } from '../../src/domain/consensus/buildConsensus';
-import { mergeRanges } from '../../src/domain/reference/referenceRanges';
 import { createRandom, drawInteger, drawSequence } from '../../src/domain/sample/random';
-import { containsIndex, getRangeLength } from '../../src/domain/sequence/indexRange';
+import { containsIndex, getRangeLength, mergeRanges } from '../../src/domain/sequence/indexRange';
 import { reverseComplement } from '../../src/domain/sequence/iupac';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { getKeptRead } from '../../src/domain/trace/getKeptRead';

@@ -31,3 +31,8 @@ export function describeError(error: unknown): ErrorDescription {
     detail: error instanceof Error ? error.message : String(error),
   };
 }
+
+/** Returns an error's message and cause as running text. */
+export function formatFailure({ message, detail }: ErrorDescription): string {
+  return detail === undefined ? message : `${message.replace(/\.$/, '')}. ${detail}`;
+}

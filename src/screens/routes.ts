@@ -4,7 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ResultSource } from '../domain/results/savedResult';
+import type { SourceKey } from '../domain/results/savedResult';
 import type { Orientation } from '../domain/sequence/read';
 import type { ReadPosition } from '../domain/trace/readPosition';
 
@@ -19,7 +19,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Trace: { traceId: string; focus?: ReadPosition; orientation?: Orientation };
   /** Chooses a reference for one read. */
-  Align: { source: Pick<ResultSource, 'kind' | 'id'> };
+  Align: { source: SourceKey };
   Alignment: { alignmentId: string };
   ConsensusRecord: { consensusId: string };
   Batch: { batchId: string };

@@ -1,5 +1,6 @@
+import type { CloneCheck } from '../domain/cloneCheck/cloneCheck';
 import type { AlignmentBody, AlignmentSummary } from '../domain/results/alignmentRecord';
-import type { CloneCheckBody, CloneCheckSummary } from '../domain/results/cloneCheckRecord';
+import type { CloneCheckSummary } from '../domain/results/cloneCheckRecord';
 import type { ConsensusBody, ConsensusSummary } from '../domain/results/consensusRecord';
 import type { BatchStore } from './stores/batchStore';
 import type { ChannelStore } from './stores/channelStore';
@@ -19,7 +20,7 @@ export interface Stores {
   references: ReferenceStore;
   alignments: ResultStore<AlignmentSummary, AlignmentBody>;
   consensuses: ResultStore<ConsensusSummary, ConsensusBody>;
-  cloneChecks: ResultStore<CloneCheckSummary, CloneCheckBody>;
+  cloneChecks: ResultStore<CloneCheckSummary, CloneCheck>;
   log: LogStore;
   orphanFiles: OrphanFileStore;
   settings: SettingsStore;

@@ -1,9 +1,9 @@
+import { createRandom, drawInteger, drawSequence } from '../../../src/domain/sample/random';
 import {
   sliceCircular,
   splitAtOrigin,
   wrapIndex,
-} from '../../../src/domain/alignment/circularRanges';
-import { createRandom, drawInteger, drawSequence } from '../../../src/domain/sample/random';
+} from '../../../src/domain/sequence/circularRanges';
 import { reverseComplement } from '../../../src/domain/sequence/iupac';
 import { checkAndJudge } from '../../../test/cloneChecks';
 import { getRunCount } from '../../../test/propertyRuns';

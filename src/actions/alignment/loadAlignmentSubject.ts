@@ -1,9 +1,7 @@
-import {
-  toResultSource,
-  type AlignmentSubject,
-} from '../../domain/alignmentReport/buildAlignmentBody';
-import type { ConsensusRecord } from '../../domain/results/consensusRecord';
-import { isOutOfDate, type ResultSource } from '../../domain/results/savedResult';
+import type { AlignmentSubject } from '../../domain/alignmentReport/buildAlignmentBody';
+import { canRefreshConsensus } from '../../domain/results/consensusRecord';
+import type { ResultSource, SourceKey } from '../../domain/results/savedResult';
+import { toResultSource } from '../../domain/results/toResultSource';
 import type { TaskOptions } from '../../domain/tasks/task';
 import { getKeptRead } from '../../domain/trace/getKeptRead';
 import { UserError } from '../../domain/userError';
@@ -14,8 +12,6 @@ import { refreshConsensus } from '../consensus/refreshConsensus';
 import { requireConsensus } from '../consensus/requireConsensus';
 import { requireTrace } from '../storage/requireTrace';
 import { findMate } from './findMate';
-
-export type SourceKey = Pick<ResultSource, 'kind' | 'id'>;
 
 interface LoadedSubject {
   source: ResultSource;
@@ -31,13 +27,9 @@ export function loadAlignmentSubject(
     const { mixedPeakShare } = selectSettings(getState());
     if (kind === 'trace') return repository.read(stores => loadTrace(stores, id, mixedPeakShare));
     const consensus = await repository.read(stores => requireConsensus(stores, id));
-    if (needsMergingAgain(consensus)) await dispatch(refreshConsensus(id, options));
+    if (canRefreshConsensus(consensus)) await dispatch(refreshConsensus(id, options));
     return repository.read(stores => loadConsensus(stores, id));
   };
-}
-
-export function needsMergingAgain(consensus: ConsensusRecord): boolean {
-  return isOutOfDate(consensus) && consensus.sources.every(source => source.status !== 'deleted');
 }
 
 export async function requireSource(stores: Stores, { kind, id }: SourceKey): Promise<void> {

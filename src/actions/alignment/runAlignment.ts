@@ -1,6 +1,7 @@
 import { buildAlignmentBody } from '../../domain/alignmentReport/buildAlignmentBody';
 import { describeOutcome } from '../../domain/alignmentReport/listHeadlines';
 import type { Reference, ReferenceChoice } from '../../domain/reference/reference';
+import type { SourceKey } from '../../domain/results/savedResult';
 import { runTask, throwIfCancelled, type TaskOptions } from '../../domain/tasks/task';
 import { alignmentSaved } from '../../state/alignmentSlice';
 import { selectSettings } from '../../state/settingsSlice';
@@ -9,7 +10,7 @@ import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { storeReference } from '../references/storeReference';
 import { commitChange } from '../storage/commitChange';
-import { loadAlignmentSubject, requireSource, type SourceKey } from './loadAlignmentSubject';
+import { loadAlignmentSubject, requireSource } from './loadAlignmentSubject';
 
 /**
  * Aligns a trace or a saved consensus, then saves and logs the result, which replaces any earlier

@@ -1,6 +1,6 @@
 import type { ShareOutcome } from '../../device/services';
-import { makeNamesUnique } from '../../domain/batches/makeNamesUnique';
 import { formatFasta } from '../../domain/exports/formatFasta';
+import { makeNamesUnique } from '../../domain/exports/makeNamesUnique';
 import {
   formatOutcomeCounts,
   formatOutcomeCsv,

@@ -3,8 +3,8 @@ import { MAXIMUM_READ_COUNT } from '../../domain/cloneCheck/cloneCheck';
 import { summarizeCheck } from '../../domain/cloneCheck/judgedCheck';
 import { suggestCheckName } from '../../domain/cloneCheck/suggestCheckName';
 import type { ReferenceChoice } from '../../domain/reference/reference';
+import { toResultSource } from '../../domain/results/toResultSource';
 import { runTask, throwIfCancelled, type TaskOptions } from '../../domain/tasks/task';
-import { getReadFingerprint } from '../../domain/trace/traceRead';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
 import { UserError } from '../../domain/userError';
 import { selectSettings } from '../../state/settingsSlice';
@@ -61,12 +61,7 @@ export function runCloneCheck(
           createdAt: Date.now(),
           referenceId,
           fingerprint: null,
-          sources: traces.map(trace => ({
-            kind: 'trace',
-            id: trace.id,
-            name: trace.name,
-            fingerprint: getReadFingerprint(trace),
-          })),
+          sources: traces.map(toResultSource),
           summary: summarizeCheck(body, choice.reference, previous?.summary.featureIndex ?? null),
           body,
         });

@@ -1,5 +1,6 @@
+import type { CloneCheck } from '../../domain/cloneCheck/cloneCheck';
 import { CLONE_VERDICT_LABELS } from '../../domain/cloneCheck/text/describeVerdict';
-import type { CloneCheckBody, CloneCheckSummary } from '../../domain/results/cloneCheckRecord';
+import type { CloneCheckSummary } from '../../domain/results/cloneCheckRecord';
 import type { ResultDraft } from '../../domain/results/savedResult';
 import { formatCount } from '../../domain/text/formatNumbers';
 import type { Stores } from '../../storage/repository';
@@ -7,7 +8,7 @@ import type { Stores } from '../../storage/repository';
 /** Writes a check and logs its verdict. Call it inside a transaction. */
 export async function storeCheck(
   stores: Stores,
-  check: ResultDraft<CloneCheckSummary, CloneCheckBody>,
+  check: ResultDraft<CloneCheckSummary, CloneCheck>,
 ): Promise<void> {
   const { id, name, sources, summary } = check;
   await stores.cloneChecks.put(check);

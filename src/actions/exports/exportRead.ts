@@ -5,12 +5,12 @@ import {
   getExportOrientation,
   type ExportFormat,
   type ExportOptions,
-  type ExportSource,
 } from '../../domain/exports/exportOptions';
 import { formatFasta } from '../../domain/exports/formatFasta';
 import { formatFastq } from '../../domain/exports/formatFastq';
 import { formatQualityCsv } from '../../domain/exports/formatQualityCsv';
 import type { AlignmentRecord } from '../../domain/results/alignmentRecord';
+import type { SourceKey } from '../../domain/results/savedResult';
 import type { Orientation } from '../../domain/sequence/read';
 import { throwIfCancelled, type TaskOptions } from '../../domain/tasks/task';
 import { UserError } from '../../domain/userError';
@@ -38,7 +38,7 @@ interface ExportInput {
 
 /** Shares a trace or a consensus in one format. */
 export function exportRead(
-  source: ExportSource,
+  source: SourceKey,
   options: ExportOptions,
   taskOptions: TaskOptions = {},
 ): AppThunk<ShareOutcome> {
@@ -68,7 +68,7 @@ export function exportRead(
   };
 }
 
-async function loadCurrentAlignment(stores: Stores, source: ExportSource, options: ExportOptions) {
+async function loadCurrentAlignment(stores: Stores, source: SourceKey, options: ExportOptions) {
   if (options.format !== 'alignmentReport' && options.format !== 'pdf') return null;
   const alignment = await findExportAlignment(stores, source.id, options.alignmentId);
   return alignment && !alignment.isOutOfDate ? alignment.record : null;

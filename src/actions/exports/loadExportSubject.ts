@@ -2,13 +2,14 @@ import {
   buildConsensusExport,
   listConsensusQualityRows,
 } from '../../domain/exports/consensusExport';
-import type { ExportOptions, ExportSource } from '../../domain/exports/exportOptions';
+import type { ExportOptions } from '../../domain/exports/exportOptions';
 import type { FastqRecord } from '../../domain/exports/formatFastq';
 import type { QualityRow } from '../../domain/exports/formatQualityCsv';
 import { buildTraceExport, listTraceQualityRows } from '../../domain/exports/traceExport';
 import type { Html } from '../../domain/reports/html';
 import { renderTraceReport } from '../../domain/reports/renderTraceReport';
 import type { ConsensusRecord } from '../../domain/results/consensusRecord';
+import type { SourceKey } from '../../domain/results/savedResult';
 import type { Settings } from '../../domain/settings/settings';
 import { runTask, type TaskOptions } from '../../domain/tasks/task';
 import type { TraceRecord } from '../../domain/trace/traceRecord';
@@ -31,7 +32,7 @@ export interface ExportSubject {
 
 export async function loadExportSubject(
   stores: Stores,
-  source: ExportSource,
+  source: SourceKey,
   options: ExportOptions,
   settings: Settings,
 ): Promise<ExportSubject> {

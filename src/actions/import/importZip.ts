@@ -8,7 +8,6 @@ import {
   createFailure,
   createNonTraceOutcome,
   createReport,
-  formatFailure,
   formatImportHeadline,
   listExceptionCounts,
   listOutcomes,
@@ -17,7 +16,7 @@ import {
 import { planZipImport } from '../../domain/batches/planZipImport';
 import { createCheckpoint, TaskCancelledError } from '../../domain/tasks/task';
 import { formatInteger } from '../../domain/text/formatNumbers';
-import { describeError, UserError } from '../../domain/userError';
+import { describeError, formatFailure, UserError } from '../../domain/userError';
 import { importProgressed } from '../../state/importSlice';
 import type { ImportContext } from './importContext';
 import { importZipRead, type ZipContext } from './importZipRead';

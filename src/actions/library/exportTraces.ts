@@ -1,8 +1,8 @@
 import type { ShareOutcome } from '../../device/services';
 import { formatSummaryCsv } from '../../domain/batches/formatSummaryCsv';
-import { makeNamesUnique } from '../../domain/batches/makeNamesUnique';
 import { formatFasta } from '../../domain/exports/formatFasta';
 import { formatFastq, type FastqRecord } from '../../domain/exports/formatFastq';
+import { makeNamesUnique } from '../../domain/exports/makeNamesUnique';
 import { buildTraceExport } from '../../domain/exports/traceExport';
 import { createCheckpoint, type TaskOptions } from '../../domain/tasks/task';
 import { formatCount } from '../../domain/text/formatNumbers';

@@ -1,6 +1,6 @@
 import type { Reference } from '../reference/reference';
+import { sliceCircular } from '../sequence/circularRanges';
 import type { Task } from '../tasks/task';
-import { sliceCircular } from './circularRanges';
 import { buildWordIndex, type WordIndex } from './search/wordIndex';
 
 const COMPARISONS_PER_STEP = 10_000;

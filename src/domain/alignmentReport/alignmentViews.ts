@@ -3,6 +3,7 @@ import { describeAlleleIndel, describeFrameEffect } from '../genotype/describeGe
 import type { Allele } from '../genotype/genotype';
 import type { AlignmentBody, DifferenceFinding } from '../results/alignmentRecord';
 import type { IndexRange } from '../sequence/indexRange';
+import { ORIENTATION_LABELS } from '../sequence/read';
 import { formatInteger, formatPercent, formatRange } from '../text/formatNumbers';
 import { formatReadPosition, type ReadPosition } from '../trace/readPosition';
 
@@ -64,7 +65,7 @@ export function listViewFigures({ alignment, allele, positions }: AlignmentView)
   return [
     { label: 'Identity', value: formatPercent(alignment.identity, 1) },
     share,
-    { label: 'Orientation', value: alignment.orientation === 'fwd' ? 'Forward' : 'Reverse' },
+    { label: 'Orientation', value: ORIENTATION_LABELS[alignment.orientation] },
   ];
 }
 

@@ -9,12 +9,12 @@ import { findMixedSites, type AlignedTrace, type MixedSite } from '../genotype/m
 import type { Reference } from '../reference/reference';
 import type { AlignmentBody, GenotypeFinding, MixedSiteFinding } from '../results/alignmentRecord';
 import { getSourcesByRole, type ConsensusRecord } from '../results/consensusRecord';
-import type { ResultSource } from '../results/savedResult';
+import { toResultSource } from '../results/toResultSource';
 import { RELIABLE_QUALITY } from '../sequence/read';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { scaleProgress, type Task } from '../tasks/task';
 import { getKeptRead } from '../trace/getKeptRead';
-import { getReadFingerprint } from '../trace/traceRead';
+import { pickReadPosition } from '../trace/readPosition';
 import type { TraceRecord } from '../trace/traceRecord';
 import { listDifferenceFindings, type TraceMapping } from './listDifferenceFindings';
 
@@ -62,10 +62,7 @@ function* analyzeTrace(
     site.observations.some(({ traceId, state }) => traceId === trace.id && state === 'mixed'),
   );
 
-  const positions = read.origins.map(({ baseIndex, insertionOffset }) => ({
-    baseIndex,
-    insertionOffset,
-  }));
+  const positions = read.origins.map(pickReadPosition);
   const mapping: TraceMapping = { traceId: trace.id, orientation: 'fwd', positions };
   return {
     alignment,
@@ -155,8 +152,4 @@ function annotateSite(site: MixedSite, reference: Reference): MixedSiteFinding {
     .filter(base => base !== site.referenceBase)
     .flatMap(base => annotateVariants(reference, [{ ...range, bases: base }]).flat());
   return { ...site, annotation };
-}
-
-export function toResultSource(trace: TraceRecord): ResultSource {
-  return { kind: 'trace', id: trace.id, name: trace.name, fingerprint: getReadFingerprint(trace) };
 }

@@ -1,5 +1,5 @@
 import type { LargeEvent, UnalignedEnd } from '../alignment/alignment';
-import { groupBy } from '../batches/groupBy';
+import { groupBy } from '../collections/groupBy';
 import { describeFurtherIndel, describeGenotype } from '../genotype/describeGenotype';
 import type { MixedSite } from '../genotype/mixedSites';
 import type { AlignmentBody, GenotypeFinding } from '../results/alignmentRecord';

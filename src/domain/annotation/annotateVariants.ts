@@ -1,8 +1,12 @@
 import { isPrimerSite } from '../reference/rankFeatures';
 import type { Feature, Reference } from '../reference/reference';
-import { hasOverlap, intersectRanges, sumRangeLengths } from '../reference/referenceRanges';
 import { isKnownGeneticCode } from '../sequence/geneticCodes';
-import { getRangeLength } from '../sequence/indexRange';
+import {
+  getRangeLength,
+  hasOverlap,
+  intersectRanges,
+  sumRangeLengths,
+} from '../sequence/indexRange';
 import { locateVariant } from './featureCoordinates';
 import { findIndelEffect, findSubstitutionEffect, type CodingEffect } from './findCodingEffect';
 import { countEquivalentShifts, getVariantType, listAffectedRanges, type Variant } from './variant';

@@ -1,7 +1,11 @@
-import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
 import type { Feature, FeaturePart } from '../reference/reference';
-import { intersectRanges } from '../reference/referenceRanges';
-import { containsIndex, getRangeLength, type IndexRange } from '../sequence/indexRange';
+import { splitAtOrigin, wrapIndex } from '../sequence/circularRanges';
+import {
+  containsIndex,
+  getRangeLength,
+  intersectRanges,
+  type IndexRange,
+} from '../sequence/indexRange';
 
 /** A variant in a feature's own coordinates: its joined parts, read 5' to 3'. */
 export interface FeatureLocation {

@@ -1,18 +1,16 @@
 import type { Feature } from '../reference/reference';
-import { sumRangeLengths } from '../reference/referenceRanges';
 import {
+  CODON_LENGTH,
   isStartCodon,
   STANDARD_GENETIC_CODE_ID,
   STOP,
   translateCodon,
   UNKNOWN_AMINO_ACID,
 } from '../sequence/geneticCodes';
-import { getRangeLength } from '../sequence/indexRange';
+import { getRangeLength, sumRangeLengths } from '../sequence/indexRange';
 import { complementCode, reverseComplement } from '../sequence/iupac';
 import { findReferenceBase, type FeatureLocation } from './featureCoordinates';
 import type { Variant } from './variant';
-
-const CODON_LENGTH = 3;
 
 interface Codon {
   bases: string;

@@ -1,5 +1,5 @@
 import type { SequenceChange } from '../alignment/alignment';
-import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
+import { splitAtOrigin, wrapIndex } from '../sequence/circularRanges';
 import type { IndexRange } from '../sequence/indexRange';
 import { GAP } from '../sequence/iupac';
 

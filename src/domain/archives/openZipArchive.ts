@@ -1,6 +1,6 @@
 import { createDataView } from '../formats/binaryData';
 import { runTask, type TaskOptions } from '../tasks/task';
-import { formatByteLimit } from './formatByteLimit';
+import { formatByteLimit } from '../text/formatByteLimit';
 import { readZipDirectory } from './readZipDirectory';
 import { createEntryError, isSupportedCompression, unpackEntry } from './unpackEntry';
 import {

@@ -1,6 +1,6 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
-import { formatByteLimit } from '../archives/formatByteLimit';
+import { formatByteLimit } from '../text/formatByteLimit';
 import { formatInteger } from '../text/formatNumbers';
 import { UserError } from '../userError';
 import { BACKUP_LIMITS, BACKUP_MANIFEST_NAME, BACKUP_VERSION } from './backupFormat';

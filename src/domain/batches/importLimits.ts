@@ -1,7 +1,7 @@
-import { BYTES_PER_GIGABYTE, formatByteLimit } from '../archives/formatByteLimit';
 import type { ZipLimits } from '../archives/zipFormat';
 import { TraceFormatError } from '../formats/traceFormatError';
 import { MAXIMUM_TRACE_BYTES } from '../formats/traceLimits';
+import { BYTES_PER_GIGABYTE, formatByteLimit } from '../text/formatByteLimit';
 import { UserError } from '../userError';
 import { hasTraceExtension } from './fileNames';
 

@@ -86,8 +86,3 @@ export function listExceptionCounts(report: ImportReport): string[] {
     .filter(([count]) => count > 0)
     .map(([count, label]) => `${formatInteger(count)} ${label}`);
 }
-
-/** Returns an error's message and cause as running text. */
-export function formatFailure({ message, detail }: ErrorDescription): string {
-  return detail === undefined ? message : `${message.replace(/\.$/, '')}. ${detail}`;
-}

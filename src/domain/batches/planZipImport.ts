@@ -1,6 +1,6 @@
 import type { ZipEntry } from '../archives/zipFormat';
+import { groupBy } from '../collections/groupBy';
 import { buildDisplayName, hasTraceExtension, removeDirectory, removeExtension } from './fileNames';
-import { groupBy } from './groupBy';
 
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$)/;
 const COMPANION_FILE =

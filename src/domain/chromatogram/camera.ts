@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import type { Span } from './chromatogramLayout';
 
 // The Babel plugin turns each worklet into a constant, so one must be defined before its callers.
@@ -56,7 +57,7 @@ export function getCenterLimits(
 export function clampCamera({ centerX, zoom }: Camera, bounds: ViewportBounds): Camera {
   'worklet';
   const limits = getCenterLimits(zoom, bounds);
-  return { centerX: Math.min(Math.max(centerX, limits[0]), limits[1]), zoom };
+  return { centerX: clamp(centerX, limits[0], limits[1]), zoom };
 }
 
 /** Multiplies the zoom by `factor` and keeps the point at `focalPx` where it is. */
@@ -67,7 +68,7 @@ export function zoomCamera(
   bounds: ViewportBounds,
 ): Camera {
   'worklet';
-  const zoom = Math.min(Math.max(camera.zoom * factor, MINIMUM_ZOOM), MAXIMUM_ZOOM);
+  const zoom = clamp(camera.zoom * factor, MINIMUM_ZOOM, MAXIMUM_ZOOM);
   const focalX = toLayoutX(focalPx, camera, bounds.widthPx);
   const centerX = focalX + ((camera.centerX - focalX) * camera.zoom) / zoom;
   return clampCamera({ centerX, zoom }, bounds);

@@ -2,7 +2,7 @@ import type { Edit } from '../edits/edit';
 import { complementCode, GAP } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import type { ReadPosition } from '../trace/readPosition';
-import { buildTraceRead, type BaseOrigin } from '../trace/traceRead';
+import { buildWholeRead, type BaseOrigin } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { spreadPositions } from './spreadPositions';
 
@@ -56,10 +56,10 @@ export function getChromatogramLayout(
 function buildForwardLayout(trace: TraceRecord): ChromatogramLayout {
   const isDeletion = (edit: Edit) => edit.newBase === GAP;
   const deletedIndexes = new Set(trace.edits.filter(isDeletion).map(edit => edit.baseIndex));
-  const { bases, quals, origins } = buildTraceRead(
-    { ...trace, edits: trace.edits.filter(edit => !isDeletion(edit)) },
-    { start: 0, end: trace.calls.length },
-  );
+  const { bases, quals, origins } = buildWholeRead({
+    ...trace,
+    edits: trace.edits.filter(edit => !isDeletion(edit)),
+  });
   const samplesPerUnit = computeMedianSpacing(trace.peaks);
   const letterXs = spreadPositions(
     origins.map(origin => getPeakSample(trace.peaks, origin) / samplesPerUnit),

@@ -1,4 +1,5 @@
-import type { IndexRange } from '../sequence/indexRange';
+import { clamp } from '../math/clamp';
+import { getRangeBetween, type IndexRange } from '../sequence/indexRange';
 import { compareReadPositions, type ReadPosition } from '../trace/readPosition';
 import type { ChromatogramLayout, Letter, Span } from './chromatogramLayout';
 
@@ -39,7 +40,7 @@ export function findLetterIndex(layout: ChromatogramLayout, position: ReadPositi
     layout.orientation === 'fwd'
       ? countLeadingLetters(layout, letter => compareReadPositions(letter, position) <= 0) - 1
       : countLeadingLetters(layout, letter => compareReadPositions(letter, position) > 0);
-  return Math.min(Math.max(index, 0), layout.letters.length - 1);
+  return clamp(index, 0, layout.letters.length - 1);
 }
 
 export function findLetter(layout: ChromatogramLayout, position: ReadPosition): Letter {
@@ -64,7 +65,7 @@ export function findLettersOfCalls(layout: ChromatogramLayout, callRange: IndexR
 export function findCallsInSpan(layout: ChromatogramLayout, span: Span): IndexRange {
   const leftIndex = findNearestLetter(layout, span.startX).baseIndex;
   const rightIndex = findNearestLetter(layout, span.endX).baseIndex;
-  return { start: Math.min(leftIndex, rightIndex), end: Math.max(leftIndex, rightIndex) + 1 };
+  return getRangeBetween(leftIndex, rightIndex);
 }
 
 /** Returns the x halfway between the letter at `letterIndex` and the one before it. */
@@ -83,10 +84,6 @@ export function getSpanOfLetters(layout: ChromatogramLayout, letterRange: IndexR
 
 export function getSpanOfCalls(layout: ChromatogramLayout, callRange: IndexRange): Span {
   return getSpanOfLetters(layout, findLettersOfCalls(layout, callRange));
-}
-
-export function getLetterPosition({ baseIndex, insertionOffset }: Letter): ReadPosition {
-  return { baseIndex, insertionOffset };
 }
 
 /** Covers the letters and the whole signal, which in a failed run continues far past the last call. */

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import type { MixedPeak } from '../mixedPeaks/mixedPeak';
 import type { IndexRange } from '../sequence/indexRange';
 import type { Base } from '../sequence/iupac';
@@ -52,7 +53,7 @@ export function renderChromatogramSvg(options: ChromatogramSvgOptions): string {
   const signal = { channels, referenceHeight, hiddenChannels };
   const flagCodes = indexFlagCodes(flags, trace.mixedStretch, orientation);
 
-  const toClippedPx = (x: number) => Math.min(widthPx, Math.max(0, (x - span.startX) * pxPerUnit));
+  const toClippedPx = (x: number) => clamp((x - span.startX) * pxPerUnit, 0, widthPx);
   const toEdges = ({ startX, endX }: Span) => ({
     leftPx: toClippedPx(startX),
     rightPx: toClippedPx(endX),

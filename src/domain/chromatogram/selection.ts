@@ -1,4 +1,4 @@
-import type { IndexRange } from '../sequence/indexRange';
+import { getRangeBetween, type IndexRange } from '../sequence/indexRange';
 import type { ReadPosition } from '../trace/readPosition';
 import type { ChromatogramLayout, Letter, Span } from './chromatogramLayout';
 import { findLetterIndex, getSpanOfLetters } from './layoutQueries';
@@ -10,9 +10,7 @@ export interface Selection {
 }
 
 function findSelectedRange(layout: ChromatogramLayout, { anchor, head }: Selection): IndexRange {
-  const anchorIndex = findLetterIndex(layout, anchor);
-  const headIndex = findLetterIndex(layout, head);
-  return { start: Math.min(anchorIndex, headIndex), end: Math.max(anchorIndex, headIndex) + 1 };
+  return getRangeBetween(findLetterIndex(layout, anchor), findLetterIndex(layout, head));
 }
 
 /** Returns at least one letter, left to right. */

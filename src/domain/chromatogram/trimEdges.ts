@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import type { IndexRange } from '../sequence/indexRange';
 import type { ChromatogramLayout } from './chromatogramLayout';
 import { findNearestLetter, getSpanOfCalls } from './layoutQueries';
@@ -19,6 +20,6 @@ export function moveTrimEdge(
 ): IndexRange {
   const { start, end } = keptRange;
   return edge === 'start'
-    ? { start: Math.min(Math.max(boundary, 0), end - 1), end }
-    : { start, end: Math.min(Math.max(boundary, start + 1), callCount) };
+    ? { start: clamp(boundary, 0, end - 1), end }
+    : { start, end: clamp(boundary, start + 1, callCount) };
 }

@@ -1,3 +1,4 @@
+import { computeQuantile } from '../math/computeQuantile';
 import { getRangeLength, type IndexRange } from '../sequence/indexRange';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import type { TraceRecord } from '../trace/traceRecord';
@@ -35,6 +36,5 @@ function findQuantileHeight(trace: MeasuredTrace, callRange: IndexRange): number
     const height = Math.max(A[index], C[index], G[index], T[index]);
     if (height > 0) heights.push(height);
   }
-  heights.sort((first, second) => first - second);
-  return heights[Math.floor(heights.length * TYPICAL_QUANTILE)] ?? 1;
+  return computeQuantile(heights, TYPICAL_QUANTILE) || 1;
 }

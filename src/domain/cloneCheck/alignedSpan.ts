@@ -1,8 +1,7 @@
 import type { Alignment } from '../alignment/alignment';
-import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
 import { toVariant } from '../annotation/variant';
-import { sumRangeLengths } from '../reference/referenceRanges';
-import { getRangeLength, type IndexRange } from '../sequence/indexRange';
+import { splitAtOrigin, wrapIndex } from '../sequence/circularRanges';
+import { getRangeLength, sumRangeLengths, type IndexRange } from '../sequence/indexRange';
 
 /** An alignment can run this many bases into foreign sequence by chance. */
 export const CHANCE_MATCH_LENGTH = 10;

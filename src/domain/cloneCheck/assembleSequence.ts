@@ -1,6 +1,6 @@
-import { wrapIndex } from '../alignment/circularRanges';
 import { getVariantType } from '../annotation/variant';
 import type { MixedSite } from '../genotype/mixedSites';
+import { wrapIndex } from '../sequence/circularRanges';
 import { getRangeLength } from '../sequence/indexRange';
 import { areCodesCompatible, isBase, mergeCodes } from '../sequence/iupac';
 import type { MergedDifference } from './cloneCheck';

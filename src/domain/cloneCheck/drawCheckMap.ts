@@ -1,13 +1,12 @@
 import type { Alignment } from '../alignment/alignment';
-import { splitAtOrigin } from '../alignment/circularRanges';
 import { getAnchorIndex } from '../annotation/variant';
 import type { Shape, ShapeColor } from '../chromatogram/shapes';
 import { drawLinearMap } from '../reference/map/drawLinearMap';
 import { createLaneAllocator } from '../reference/map/laneAllocator';
 import { buildArrowPath, toPixelRanges, type LinearScale } from '../reference/map/linearScale';
 import { createFill, type MapDrawing } from '../reference/map/mapDrawing';
-import { mergeRanges } from '../reference/referenceRanges';
-import type { IndexRange } from '../sequence/indexRange';
+import { splitAtOrigin } from '../sequence/circularRanges';
+import { mergeRanges, type IndexRange } from '../sequence/indexRange';
 import { listReadRanges } from './alignedSpan';
 import type { CloneCheck, MergedDifference } from './cloneCheck';
 import type { JudgedCheck } from './judgedCheck';

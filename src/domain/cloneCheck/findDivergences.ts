@@ -1,4 +1,4 @@
-import { wrapIndex } from '../alignment/circularRanges';
+import { wrapIndex } from '../sequence/circularRanges';
 import { reverseComplement } from '../sequence/iupac';
 import { countReliableBases } from '../trace/qualityStatistics';
 import { getAlignedSpan, listMismatchedEnds } from './alignedSpan';

@@ -1,6 +1,6 @@
 import type { Alignment } from '../alignment/alignment';
-import { splitAtOrigin } from '../alignment/circularRanges';
 import { listChanges } from '../alignment/listChanges';
+import { splitAtOrigin } from '../sequence/circularRanges';
 import { getRangeLength, type IndexRange } from '../sequence/indexRange';
 import { RELIABLE_QUALITY } from '../sequence/read';
 import { getAlignedSpan } from './alignedSpan';

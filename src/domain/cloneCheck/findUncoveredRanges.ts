@@ -1,5 +1,5 @@
-import { splitAtOrigin, wrapIndex } from '../alignment/circularRanges';
 import type { Reference } from '../reference/reference';
+import { splitAtOrigin, wrapIndex } from '../sequence/circularRanges';
 import type { IndexRange } from '../sequence/indexRange';
 import { areCodesCompatible, isBase } from '../sequence/iupac';
 import { RELIABLE_QUALITY } from '../sequence/read';

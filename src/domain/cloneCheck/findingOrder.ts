@@ -1,6 +1,6 @@
 import { getAnchorIndex } from '../annotation/variant';
 import { compareFeatures } from '../reference/rankFeatures';
-import { hasOverlap, mergeRanges } from '../reference/referenceRanges';
+import { hasOverlap, mergeRanges } from '../sequence/indexRange';
 import type { CloneCheck, MergedDifference } from './cloneCheck';
 import type { JudgedCheck } from './judgedCheck';
 

@@ -1,5 +1,5 @@
 import type { Alignment } from '../alignment/alignment';
-import { sliceCircular } from '../alignment/circularRanges';
+import { sliceCircular } from '../sequence/circularRanges';
 import { reverseComplement } from '../sequence/iupac';
 import { getAlignedSpan } from './alignedSpan';
 

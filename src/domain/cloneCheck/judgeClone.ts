@@ -1,7 +1,12 @@
 import { listAffectedRanges } from '../annotation/variant';
 import type { Feature, Reference } from '../reference/reference';
-import { hasOverlap, intersectRanges, mergeRanges } from '../reference/referenceRanges';
-import { containsIndex, type IndexRange } from '../sequence/indexRange';
+import {
+  containsIndex,
+  hasOverlap,
+  intersectRanges,
+  mergeRanges,
+  type IndexRange,
+} from '../sequence/indexRange';
 import type { CheckedRead, CloneCheck, MergedDifference } from './cloneCheck';
 
 export type CloneVerdict = 'differs' | 'needsLook' | 'notCovered' | 'confirmed';

@@ -1,6 +1,6 @@
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
-import { wrapIndex } from '../alignment/circularRanges';
 import type { AlignedTrace } from '../genotype/mixedSites';
+import { wrapIndex } from '../sequence/circularRanges';
 import { containsIndex } from '../sequence/indexRange';
 import { isBase } from '../sequence/iupac';
 import type { TraceRead } from '../trace/traceRead';

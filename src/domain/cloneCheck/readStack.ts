@@ -1,6 +1,6 @@
 import type { Alignment } from '../alignment/alignment';
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
-import { wrapIndex } from '../alignment/circularRanges';
+import { wrapIndex } from '../sequence/circularRanges';
 import { getRangeLength } from '../sequence/indexRange';
 import { areCodesCompatible, GAP } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';

@@ -1,7 +1,7 @@
 import type { ConsensusBody } from '../results/consensusRecord';
 import { containsIndex, getRangeLength } from '../sequence/indexRange';
 import { GAP } from '../sequence/iupac';
-import { compareReadPositions, type ReadPosition } from '../trace/readPosition';
+import { compareReadPositions, pickReadPosition, type ReadPosition } from '../trace/readPosition';
 import type { TraceRecord } from '../trace/traceRecord';
 import { mapRoles, OVERHANG, type ByRole } from './consensus';
 
@@ -54,6 +54,6 @@ function listKeptPositions({ keptRange, edits }: Pick<TraceRecord, 'keptRange' |
   })).filter(position => !deletedIndexes.has(position.baseIndex));
   const insertions = edits
     .filter(edit => edit.insertionOffset > 0 && containsIndex(keptRange, edit.baseIndex))
-    .map(({ baseIndex, insertionOffset }) => ({ baseIndex, insertionOffset }));
+    .map(pickReadPosition);
   return insertions.length === 0 ? calls : [...calls, ...insertions].sort(compareReadPositions);
 }

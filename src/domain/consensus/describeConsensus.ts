@@ -1,10 +1,12 @@
 import type { LogEvent } from '../log/logEntry';
+import type { Fact } from '../reports/reportBlocks';
 import {
   getSourcesByRole,
+  type ConsensusBody,
   type ConsensusDraft,
   type ConsensusSummary,
 } from '../results/consensusRecord';
-import { formatCount, formatInteger, formatPercent } from '../text/formatNumbers';
+import { formatCount, formatInteger, formatPercent, formatRange } from '../text/formatNumbers';
 import { MINIMUM_OVERLAP_LENGTH } from './buildConsensus';
 import {
   READ_ROLES,
@@ -88,6 +90,14 @@ export function listConsensusStats({ baseCount, overlap, identity }: ConsensusSu
     { label: 'Bases', value: formatInteger(baseCount) },
     { label: 'Overlap', value: formatInteger(overlap) },
     { label: 'Identity', value: formatPercent(identity, 1) },
+  ];
+}
+
+export function listConsensusFacts({ overlapRange, settings }: ConsensusBody): Fact[] {
+  return [
+    { label: 'Both strands cover', value: formatRange(overlapRange) },
+    { label: 'Quality gap', value: String(settings.qualityGap) },
+    { label: 'Mixed-peak share', value: String(settings.mixedPeakShare) },
   ];
 }
 

@@ -1,5 +1,6 @@
 import { pairByName } from '../pairing/pairByName';
 import type { ConsensusDraft, ConsensusSettings } from '../results/consensusRecord';
+import { toResultSource } from '../results/toResultSource';
 import type { Task } from '../tasks/task';
 import { getKeptRead } from '../trace/getKeptRead';
 import { getReadFingerprint } from '../trace/traceRead';
@@ -40,12 +41,7 @@ export function* mergeTraces(
     createdAt: options.createdAt,
     referenceId: null,
     fingerprint: getConsensusFingerprint(readFingerprints, settings),
-    sources: READ_ROLES.map(role => ({
-      kind: 'trace',
-      id: traces[role].id,
-      name: traces[role].name,
-      fingerprint: readFingerprints[role],
-    })),
+    sources: READ_ROLES.map(role => toResultSource(traces[role])),
     summary: {
       baseCount: consensus.sequence.length,
       overlap: consensus.overlap,

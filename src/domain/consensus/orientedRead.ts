@@ -1,5 +1,4 @@
-import { isTwoBaseCode } from '../mixedPeaks/findMixedPeaks';
-import { complementCode, GAP, reverseComplement } from '../sequence/iupac';
+import { complementCode, GAP, isTwoBaseCode, reverseComplement } from '../sequence/iupac';
 import type { Read } from '../sequence/read';
 import { hasQualityValues } from '../trace/measureTrace';
 import type { TraceRead } from '../trace/traceRead';

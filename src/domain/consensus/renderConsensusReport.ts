@@ -19,12 +19,11 @@ import {
 } from '../results/consensusRecord';
 import { isOutOfDate } from '../results/savedResult';
 import { formatDateTime } from '../text/formatDates';
-import { formatRange } from '../text/formatNumbers';
 import { formatReadPosition } from '../trace/readPosition';
 import { READ_ROLES, ROLE_LABELS, type Conflict, type ReadRole } from './consensus';
 import { listColumnPositions, type ReadPositions } from './consensusPositions';
 import { describeConflict, formatConflictPosition, getConflictCall } from './describeConflict';
-import { listConsensusStats, listConsensusWarnings } from './describeConsensus';
+import { listConsensusFacts, listConsensusStats, listConsensusWarnings } from './describeConsensus';
 import { renderPeaksSection, type ConsensusPeaks } from './renderPeaksSection';
 
 const SOURCE_STATUS_NOTES = { current: '', changed: ' (changed since)', deleted: ' (deleted)' };
@@ -48,11 +47,7 @@ export function renderConsensusReport(
         renderCallout('Out of date', 'A read was edited or trimmed after this consensus was made.'),
       listConsensusWarnings(body).map(({ message, detail }) => renderCallout(message, detail)),
       renderStats(listConsensusStats(record.summary)),
-      renderFacts([
-        { label: 'Both strands cover', value: formatRange(body.overlapRange) },
-        { label: 'Quality gap', value: String(body.settings.qualityGap) },
-        { label: 'Mixed-peak share', value: String(body.settings.mixedPeakShare) },
-      ]),
+      renderFacts(listConsensusFacts(body)),
       READ_ROLES.map(role => renderReadSection(record, role)),
       renderSection('Sequence', renderSequenceBlock(body.sequence)),
       renderSection('Conflicts', renderConflictTable(body, columnPositions)),

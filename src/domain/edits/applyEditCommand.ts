@@ -1,8 +1,7 @@
-import { GAP } from '../sequence/iupac';
+import { GAP, orientCode } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import { formatCount } from '../text/formatNumbers';
 import { compareReadPositions, formatReadPosition, type ReadPosition } from '../trace/readPosition';
-import { orientCode } from '../trace/traceRead';
 import { UserError } from '../userError';
 import { describeBaseChange, describeRevert } from './describeEdit';
 import type { Edit } from './edit';

@@ -1,9 +1,9 @@
 import { OVERHANG, READ_ROLES, type ReadRole } from '../consensus/consensus';
 import type { ConsensusBody, ConsensusRecord } from '../results/consensusRecord';
 import { isOutOfDate } from '../results/savedResult';
-import { GAP, reverseComplement } from '../sequence/iupac';
+import { GAP, orientCode, reverseComplement } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
-import { listEditedIndexes, orientCode } from '../trace/traceRead';
+import { listEditedIndexes } from '../trace/traceRead';
 import type { FastqRecord } from './formatFastq';
 import type { QualityRow } from './formatQualityCsv';
 import { buildHeaderDescription } from './sequenceHeader';

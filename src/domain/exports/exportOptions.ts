@@ -1,4 +1,4 @@
-import type { ResultSource } from '../results/savedResult';
+import type { SourceKey } from '../results/savedResult';
 import type { Orientation } from '../sequence/read';
 
 export const EXPORT_FORMAT_LABELS = {
@@ -11,8 +11,6 @@ export const EXPORT_FORMAT_LABELS = {
 
 export type ExportFormat = keyof typeof EXPORT_FORMAT_LABELS;
 
-export type ExportSource = Pick<ResultSource, 'kind' | 'id'>;
-
 export interface ExportOptions {
   format: ExportFormat;
   /** See `getExportOrientation`. */
@@ -24,7 +22,7 @@ export interface ExportOptions {
 }
 
 /** An alignment report follows its reference, and a consensus PDF its forward read. */
-export function getExportOrientation(source: ExportSource, options: ExportOptions): Orientation {
+export function getExportOrientation(source: SourceKey, options: ExportOptions): Orientation {
   const { format, orientation } = options;
   const isFixed = format === 'alignmentReport' || (format === 'pdf' && source.kind === 'consensus');
   return isFixed ? 'fwd' : orientation;

@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '../text/splitIntoChunks';
 import { formatSequenceHeader, type SequenceHeader } from './sequenceHeader';
-import { splitIntoChunks } from './splitIntoChunks';
 
 const LINE_LENGTH = 60;
 

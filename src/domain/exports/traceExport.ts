@@ -1,6 +1,6 @@
 import { findMixedPeaks } from '../mixedPeaks/findMixedPeaks';
 import { containsIndex } from '../sequence/indexRange';
-import type { Orientation } from '../sequence/read';
+import { hasUsableSequence, type Orientation } from '../sequence/read';
 import { formatCount } from '../text/formatNumbers';
 import { buildTraceRead, buildWholeRead, orientTraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
@@ -8,11 +8,6 @@ import type { ExportOptions } from './exportOptions';
 import type { FastqRecord } from './formatFastq';
 import type { QualityRow } from './formatQualityCsv';
 import { buildHeaderDescription } from './sequenceHeader';
-
-/** False for an empty read and for a read of only N. */
-export function hasUsableSequence(bases: string): boolean {
-  return /[^N]/.test(bases);
-}
 
 /** Returns the kept read for `formatFasta` or `formatFastq`, or null without usable sequence. */
 export function buildTraceExport(trace: TraceRecord, orientation: Orientation): FastqRecord | null {

@@ -1,5 +1,5 @@
 import type { Alignment, SequenceChange } from '../alignment/alignment';
-import { wrapIndex } from '../alignment/circularRanges';
+import { wrapIndex } from '../sequence/circularRanges';
 import type { IndexRange } from '../sequence/indexRange';
 import { GAP, isBase } from '../sequence/iupac';
 import type { AlignedAllele } from './alignAllele';

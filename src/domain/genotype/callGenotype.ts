@@ -1,5 +1,5 @@
 import type { AlignableReference } from '../alignment/prepareReference';
-import { complementCode, GAP, isBase } from '../sequence/iupac';
+import { GAP, isBase, orientCode } from '../sequence/iupac';
 import type { Task } from '../tasks/task';
 import type { TraceRecord } from '../trace/traceRecord';
 import type { AlleleSplit, Genotype, Homopolymer } from './genotype';
@@ -39,7 +39,7 @@ function findRunBefore(calls: string, mixedStart: number): Homopolymer | null {
 /** False for an indel of other bases that merely lies beside the run. */
 function changesOnlyRunLength({ alleles }: AlleleSplit, run: Homopolymer): boolean {
   return alleles.every(({ indels, alignment }) => {
-    const base = alignment.orientation === 'fwd' ? run.base : complementCode(run.base);
+    const base = orientCode(run.base, alignment.orientation);
     return indels.every(({ ref, read }) =>
       [...(ref + read)].every(code => code === base || code === GAP),
     );

@@ -1,4 +1,5 @@
-import { wrapIndex } from '../alignment/circularRanges';
+import { wrapIndex } from '../sequence/circularRanges';
+import { CODON_LENGTH } from '../sequence/geneticCodes';
 import { formatInteger } from '../text/formatNumbers';
 import { formatReadPosition } from '../trace/readPosition';
 import type { Allele, AlleleSplit, Genotype } from './genotype';
@@ -83,5 +84,5 @@ function describePosition({ indels, refPosBounds, alignment }: Allele): string {
 }
 
 export function describeFrameEffect({ shift }: Allele): string {
-  return shift % 3 === 0 ? 'in frame' : 'frameshift';
+  return shift % CODON_LENGTH === 0 ? 'in frame' : 'frameshift';
 }

@@ -1,6 +1,6 @@
+import { computeQuantile } from '../math/computeQuantile';
 import type { BaseCalls } from '../trace/decodedTrace';
 import type { TraceRead } from '../trace/traceRead';
-import { computeQuantile } from './peakStatistics';
 import { getIndelEnd, type AlleleModelPair } from './readTemplate';
 
 const MARGIN_LENGTH = 15;

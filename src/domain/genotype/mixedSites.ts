@@ -1,7 +1,7 @@
 import type { Alignment } from '../alignment/alignment';
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
 import { containsIndex } from '../sequence/indexRange';
-import { complementCode, expandCode, getBaseMask, isBase, type Base } from '../sequence/iupac';
+import { expandCode, getBaseMask, isBase, orientCode, type Base } from '../sequence/iupac';
 import { RELIABLE_QUALITY, type Orientation } from '../sequence/read';
 import type { ReadPosition } from '../trace/readPosition';
 import type { TraceRead } from '../trace/traceRead';
@@ -94,13 +94,12 @@ function getFlaggedCode({ read, readIndex, alignment }: AlignedBase): string | n
   const { flag, isEdited } = read.origins[readIndex];
   if (!flag || isBase(flag.iupac)) return null;
   if (isEdited && read.bases[readIndex] !== flag.iupac) return null;
-  return alignment.orientation === 'fwd' ? flag.iupac : complementCode(flag.iupac);
+  return orientCode(flag.iupac, alignment.orientation);
 }
 
 function measurePeakPair({ trace, read, readIndex, alignment }: AlignedBase, code: string) {
   const { baseIndex } = read.origins[readIndex];
-  const getChannel = (base: Base) =>
-    alignment.orientation === 'fwd' ? base : complementCode(base);
+  const getChannel = (base: Base) => orientCode(base, alignment.orientation);
   const getHeight = (base: Base) => trace.peakHeights[getChannel(base)][baseIndex];
   const [taller, lower] = expandCode(code).sort(
     (first, second) => getHeight(second) - getHeight(first),

@@ -1,7 +1,9 @@
+import { clamp } from '../math/clamp';
+import { computeQuantile } from '../math/computeQuantile';
 import { getBaseMask } from '../sequence/iupac';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import type { TraceRead } from '../trace/traceRead';
-import { CHANNEL_COUNT, computeQuantile, computeSignalShares } from './peakStatistics';
+import { CHANNEL_COUNT, computeSignalShares } from './peakStatistics';
 
 /** Stands for a base that the reference does not give: inserted, ambiguous or past its end. */
 export const UNKNOWN_CHANNEL = -1;
@@ -65,7 +67,7 @@ function computePeakThreshold(secondShares: readonly number[], mixedIndex: numbe
     MINIMUM_MINOR_SHARE,
   );
   const ratio = Math.sqrt(backgroundShare / minorShare);
-  return minorShare * Math.min(Math.max(ratio, THRESHOLD_RATIO.minimum), THRESHOLD_RATIO.maximum);
+  return minorShare * clamp(ratio, THRESHOLD_RATIO.minimum, THRESHOLD_RATIO.maximum);
 }
 
 export function hasPeak({ scores }: PeakEvidence, readIndex: number, channel: number): boolean {

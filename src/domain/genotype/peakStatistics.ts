@@ -1,3 +1,4 @@
+import { computeQuantile } from '../math/computeQuantile';
 import type { IndexRange } from '../sequence/indexRange';
 import { BASES, type Base } from '../sequence/iupac';
 import type { Channels } from '../trace/decodedTrace';
@@ -79,9 +80,4 @@ export function measurePeakShape(
     sharpnesses.push(tallestHeight > 0 ? 1 - (leftHeight + rightHeight) / 2 / tallestHeight : 0);
   }
   return { height: computeQuantile(heights, 0.5), sharpness: computeQuantile(sharpnesses, 0.5) };
-}
-
-/** Returns the value at `fraction` (0 to below 1) of the sorted `values`, or 0 for no values. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  return Float64Array.from(values).sort()[Math.floor(values.length * fraction)] ?? 0;
 }

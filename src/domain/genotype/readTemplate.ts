@@ -1,5 +1,5 @@
-import { wrapIndex } from '../alignment/circularRanges';
-import { BASES, complementCode, type Base } from '../sequence/iupac';
+import { wrapIndex } from '../sequence/circularRanges';
+import { BASES, orientCode, type Base } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import { UNKNOWN_CHANNEL } from './peakEvidence';
 
@@ -37,7 +37,7 @@ export function buildReadTemplate(
 ): ReadTemplate {
   const step = anchor.orientation === 'fwd' ? 1 : -1;
   const firstIndex = anchor.referenceIndex - step * (anchor.readIndex + MAXIMUM_INSERTION_LENGTH);
-  const baseByChannel = step === 1 ? BASES : BASES.map(base => complementCode(base));
+  const baseByChannel = BASES.map(base => orientCode(base, anchor.orientation));
   return new Int8Array(MAXIMUM_INSERTION_LENGTH + readLength + MAXIMUM_DELETION_LENGTH).map(
     (_, templateIndex) => {
       const index = firstIndex + step * templateIndex;

@@ -10,6 +10,7 @@ import { DEFAULT_SETTINGS, getDefaultTrim } from '../settings/settings';
 import { runTask, scaleProgress, type Task, type TaskOptions } from '../tasks/task';
 import { measureTrace, type CalledSignal } from '../trace/measureTrace';
 import type { MeasuredTrace } from '../trace/measuredTrace';
+import { pickReadPosition } from '../trace/readPosition';
 import { buildTraceRead, type TraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { keptRange } from '../trimming/keptRange';
@@ -103,9 +104,7 @@ export function* splitAllelesTask(
   return {
     shift: second.shift - first.shift,
     alleles: [first, second],
-    positions: read.origins
-      .slice(0, fit.end)
-      .map(({ baseIndex, insertionOffset }) => ({ baseIndex, insertionOffset })),
+    positions: read.origins.slice(0, fit.end).map(pickReadPosition),
     mayHaveFurtherIndel: hasFurtherShift(evidence, template, fit, turnsCleanAgain),
   };
 }

@@ -1,13 +1,7 @@
-import { BASES, expandCode, IUPAC_CODES, MASK_BY_CHAR_CODE, mergeCodes } from '../sequence/iupac';
+import { BASES, isTwoBaseCode, MASK_BY_CHAR_CODE, mergeCodes } from '../sequence/iupac';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import { ensureMeasured, type CalledSignal } from '../trace/measureTrace';
 import type { MixedPeak } from './mixedPeak';
-
-const TWO_BASE_CODES = new Set(IUPAC_CODES.filter(code => expandCode(code).length === 2));
-
-export function isTwoBaseCode(code: string): boolean {
-  return TWO_BASE_CODES.has(code);
-}
 
 /**
  * Flags each call, trimmed or not, whose secondary peak reaches `share` of its primary peak. The

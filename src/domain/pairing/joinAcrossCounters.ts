@@ -1,5 +1,5 @@
-import { groupBy } from '../batches/groupBy';
 import { parseWell } from '../batches/wells';
+import { groupBy } from '../collections/groupBy';
 import { findDirectionToken } from './directionTokens';
 import { buildSampleKey, hasBothDirections, type NamedRead } from './namedRead';
 import type { NameToken } from './parseReadName';

@@ -1,4 +1,4 @@
-import { groupBy } from '../batches/groupBy';
+import { groupBy } from '../collections/groupBy';
 import type { TraceSummary } from '../trace/traceRecord';
 import { joinAcrossCounters } from './joinAcrossCounters';
 import { buildSampleKey, hasBothDirections, type NamedRead } from './namedRead';

@@ -1,10 +1,10 @@
 import type { MixedPeak } from '../mixedPeaks/mixedPeak';
 import { containsIndex } from '../sequence/indexRange';
-import { BASES, GAP, type Base } from '../sequence/iupac';
+import { BASES, GAP, orientCode, type Base } from '../sequence/iupac';
 import type { Orientation } from '../sequence/read';
 import { formatPercent } from '../text/formatNumbers';
 import type { ReadPosition } from '../trace/readPosition';
-import { buildTraceRead, orientCode, orientTraceRead } from '../trace/traceRead';
+import { buildTraceRead, orientTraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 
 /** The evidence for one base. Every code is in the orientation of the view. */

@@ -3,7 +3,7 @@ import type { MixedPeak } from '../mixedPeaks/mixedPeak';
 import { containsIndex } from '../sequence/indexRange';
 import { isBase } from '../sequence/iupac';
 import { RELIABLE_QUALITY, type Orientation } from '../sequence/read';
-import { compareReadPositions, type ReadPosition } from '../trace/readPosition';
+import { compareReadPositions, pickReadPosition, type ReadPosition } from '../trace/readPosition';
 import type { TraceRecord } from '../trace/traceRecord';
 
 export const REVIEW_REASON_LABELS = {
@@ -33,10 +33,7 @@ type ReviewedTrace = Pick<
 export function listReviewItems(trace: ReviewedTrace, flags: readonly MixedPeak[]): ReviewItem[] {
   const editItems = trace.edits
     .filter(edit => containsIndex(trace.keptRange, edit.baseIndex))
-    .map(({ baseIndex, insertionOffset }): ReviewItem => ({
-      position: { baseIndex, insertionOffset },
-      reason: 'edit',
-    }));
+    .map((edit): ReviewItem => ({ position: pickReadPosition(edit), reason: 'edit' }));
   return [...editItems, ...listUneditedItems(trace, flags)].sort((first, second) =>
     compareReadPositions(first.position, second.position),
   );

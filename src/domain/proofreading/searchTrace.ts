@@ -1,4 +1,4 @@
-import type { IndexRange } from '../sequence/indexRange';
+import { getRangeBetween, type IndexRange } from '../sequence/indexRange';
 import type { Orientation } from '../sequence/read';
 import { formatNumberRule, parseNumber } from '../text/parseNumber';
 import { getPositionRule } from '../edits/editPositions';
@@ -59,17 +59,13 @@ function resolvePositions(trace: TraceRecord, firstText: string, lastText: strin
   if (first === null || last === null) {
     return { kind: 'invalid', message: `Enter a position from ${formatNumberRule(rule)}.` };
   }
-  const range = { start: Math.min(first, last) - 1, end: Math.max(first, last) };
-  return { kind: 'position', range };
+  return { kind: 'position', range: getRangeBetween(first - 1, last - 1) };
 }
 
 function locateMatch(match: MotifMatch, read: TraceRead, keptRange: IndexRange): TraceMatch {
   const leftIndex = read.origins[match.range.start].baseIndex;
   const rightIndex = read.origins[match.range.end - 1].baseIndex;
-  const range = {
-    start: Math.min(leftIndex, rightIndex),
-    end: Math.max(leftIndex, rightIndex) + 1,
-  };
+  const range = getRangeBetween(leftIndex, rightIndex);
   return {
     ...match,
     range,

@@ -1,4 +1,4 @@
-import { translateCodon } from '../sequence/geneticCodes';
+import { CODON_LENGTH, translateCodon } from '../sequence/geneticCodes';
 import type { ReadPosition } from '../trace/readPosition';
 import type { TraceRead } from '../trace/traceRead';
 
@@ -30,10 +30,10 @@ export function translateRead(
   { frame, geneticCodeId }: TranslationSettings,
 ): TranslatedCodon[] {
   const codons: TranslatedCodon[] = [];
-  for (let start = frame; start + 3 <= read.bases.length; start += 3) {
+  for (let start = frame; start + CODON_LENGTH <= read.bases.length; start += CODON_LENGTH) {
     codons.push({
-      aminoAcid: translateCodon(read.bases.slice(start, start + 3), geneticCodeId),
-      positions: read.origins.slice(start, start + 3),
+      aminoAcid: translateCodon(read.bases.slice(start, start + CODON_LENGTH), geneticCodeId),
+      positions: read.origins.slice(start, start + CODON_LENGTH),
     });
   }
   return codons;

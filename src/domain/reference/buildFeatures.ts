@@ -1,4 +1,5 @@
-import { STANDARD_GENETIC_CODE_ID } from '../sequence/geneticCodes';
+import { wrapIndex } from '../sequence/circularRanges';
+import { CODON_LENGTH, STANDARD_GENETIC_CODE_ID } from '../sequence/geneticCodes';
 import { cleanName } from './cleanName';
 import { MAXIMUM_FEATURE_PART_COUNT, type Feature, type FeaturePart } from './reference';
 import { ReferenceFormatError } from './referenceErrors';
@@ -59,7 +60,7 @@ function getCodonStart({ parts, qualifiers }: RawFeature, baseCount: number): nu
   const clippedCount = parts
     .filter(part => part.strand === -1)
     .reduce((count, part) => count + Math.max(0, part.end - Math.max(part.start, baseCount)), 0);
-  return ((statedOffset + 3 - (clippedCount % 3)) % 3) + 1;
+  return wrapIndex(statedOffset - clippedCount, CODON_LENGTH) + 1;
 }
 
 /** Returns the parts of the opposite strand, in its own 5' to 3' order. */

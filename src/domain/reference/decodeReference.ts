@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '../text/formatByteLimit';
 import { cleanName } from './cleanName';
 import { decodeSnapGene, isSnapGene } from './decodeSnapGene';
 import { parseReferenceText } from './parseReferenceText';
@@ -21,7 +22,7 @@ export function isReferenceFile(fileName: string, bytes: Uint8Array): boolean {
 }
 
 export function checkReferenceFileSize(byteLength: number): void {
-  if (byteLength > MAXIMUM_REFERENCE_MEGABYTES * 1024 * 1024) {
+  if (byteLength > MAXIMUM_REFERENCE_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new ReferenceFormatError('tooLarge', 'Save only the region around your reads.');
   }
 }

@@ -1,4 +1,5 @@
 import { XMLParser } from 'fast-xml-parser';
+import { createDataView } from '../formats/binaryData';
 import { buildFeatures, complementParts, createPart, type RawFeature } from './buildFeatures';
 import { parseSequenceLines } from './parseSequenceLines';
 import type { FeaturePart, Reference } from './reference';
@@ -50,7 +51,7 @@ export function decodeSnapGene(bytes: Uint8Array, name: string): Reference {
 
 /** Returns the data of the first packet of each type. */
 function readPackets(bytes: Uint8Array): Map<number, Uint8Array> {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const view = createDataView(bytes);
   const packets = new Map<number, Uint8Array>();
   let offset = 0;
   while (offset < bytes.length) {

@@ -1,5 +1,5 @@
+import { sumRangeLengths } from '../sequence/indexRange';
 import type { Feature } from './reference';
-import { sumRangeLengths } from './referenceRanges';
 
 /** Maps often hold dozens of primer sites, which say little about a clone. */
 export function isPrimerSite(feature: Feature): boolean {

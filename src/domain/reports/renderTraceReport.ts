@@ -1,6 +1,5 @@
-import { hasUsableSequence } from '../exports/traceExport';
 import { findMixedPeaks } from '../mixedPeaks/findMixedPeaks';
-import type { Orientation } from '../sequence/read';
+import { hasUsableSequence, type Orientation } from '../sequence/read';
 import type { Settings } from '../settings/settings';
 import type { Task } from '../tasks/task';
 import { formatInteger } from '../text/formatNumbers';

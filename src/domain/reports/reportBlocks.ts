@@ -1,5 +1,5 @@
-import { splitIntoChunks } from '../exports/splitIntoChunks';
 import { formatInteger } from '../text/formatNumbers';
+import { splitIntoChunks } from '../text/splitIntoChunks';
 import { buildHtml, type Html, type HtmlContent } from './html';
 
 const SEQUENCE_LINE_LENGTH = 80;

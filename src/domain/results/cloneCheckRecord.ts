@@ -10,6 +10,5 @@ export interface CloneCheckSummary {
   scopeName: string;
 }
 
-/** `reads` is parallel to the record's `sources`. */
-export type CloneCheckBody = CloneCheck;
-export type CloneCheckRecord = SavedResult<CloneCheckSummary, CloneCheckBody>;
+/** `body.reads` is parallel to `sources`. */
+export type CloneCheckRecord = SavedResult<CloneCheckSummary, CloneCheck>;

@@ -1,7 +1,7 @@
 import type { ByRole, Consensus } from '../consensus/consensus';
 import type { Settings } from '../settings/settings';
 import type { TraceRecord } from '../trace/traceRecord';
-import type { ResultDraft, SavedResult } from './savedResult';
+import { isOutOfDate, type ResultDraft, type SavedResult } from './savedResult';
 
 export type ConsensusSettings = Pick<Settings, 'qualityGap' | 'mixedPeakShare'>;
 
@@ -25,4 +25,8 @@ export type ConsensusRecord = SavedResult<ConsensusSummary, ConsensusBody>;
 export function getSourcesByRole<Source>(result: { sources: readonly Source[] }): ByRole<Source> {
   const [forward, reverse] = result.sources;
   return { forward, reverse };
+}
+
+export function canRefreshConsensus(consensus: ConsensusRecord): boolean {
+  return isOutOfDate(consensus) && consensus.sources.every(source => source.status !== 'deleted');
 }

@@ -7,6 +7,8 @@ export interface ResultSource {
   fingerprint: string;
 }
 
+export type SourceKey = Pick<ResultSource, 'kind' | 'id'>;
+
 export interface ResolvedSource extends ResultSource {
   /** 'changed' when the source's fingerprint now differs, so that the result is out of date. */
   status: 'current' | 'changed' | 'deleted';

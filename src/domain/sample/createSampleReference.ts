@@ -1,9 +1,9 @@
 import type { Reference } from '../reference/reference';
+import { CODON_LENGTH } from '../sequence/geneticCodes';
 import { drawSequence, type Random } from './random';
 
 const REFERENCE_LENGTH = 600;
 const CODING_RANGE = { start: 90, end: 480 };
-const CODON_LENGTH = 3;
 const START_CODON = 'ATG';
 const STOP_CODONS = ['TAA', 'TAG', 'TGA'];
 

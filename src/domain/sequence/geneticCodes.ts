@@ -1,6 +1,7 @@
 import { expandCode } from './iupac';
 
 export const STANDARD_GENETIC_CODE_ID = 1;
+export const CODON_LENGTH = 3;
 export const STOP = '*';
 export const UNKNOWN_AMINO_ACID = 'X';
 
@@ -84,7 +85,7 @@ function translateStandardCodon(codon: string): string {
 }
 
 function expandCodon(codon: string): string[] {
-  if (codon.length !== 3) return [];
+  if (codon.length !== CODON_LENGTH) return [];
   if (/^[ACGT]+$/.test(codon)) return [codon];
   return expandCode(codon[0]).flatMap(first =>
     expandCode(codon[1]).flatMap(second =>

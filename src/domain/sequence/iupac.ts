@@ -1,3 +1,5 @@
+import type { Orientation } from './read';
+
 export const BASES = ['A', 'C', 'G', 'T'] as const;
 export type Base = (typeof BASES)[number];
 
@@ -57,4 +59,17 @@ export function reverseComplement(sequence: string): string {
     codes.push(COMPLEMENT_BY_MASK[MASK_BY_CHAR_CODE[sequence.charCodeAt(index)]]);
   }
   return codes.join('');
+}
+
+const TWO_BASE_CODES = new Set(IUPAC_CODES.filter(code => expandCode(code).length === 2));
+
+export function isTwoBaseCode(code: string): boolean {
+  return TWO_BASE_CODES.has(code);
+}
+
+/** Converts a code between the file's orientation and a view's, in either direction. */
+export function orientCode(code: Base, orientation: Orientation): Base;
+export function orientCode(code: string, orientation: Orientation): string;
+export function orientCode(code: string, orientation: Orientation): string {
+  return orientation === 'fwd' ? code : complementCode(code);
 }

@@ -8,6 +8,11 @@ export interface ReadPosition {
   insertionOffset: number;
 }
 
+/** Returns the position of an edit, a letter or an origin, without its other fields. */
+export function pickReadPosition({ baseIndex, insertionOffset }: ReadPosition): ReadPosition {
+  return { baseIndex, insertionOffset };
+}
+
 export function compareReadPositions(first: ReadPosition, second: ReadPosition): number {
   return first.baseIndex - second.baseIndex || first.insertionOffset - second.insertionOffset;
 }

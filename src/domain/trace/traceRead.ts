@@ -1,7 +1,7 @@
 import type { Edit } from '../edits/edit';
 import type { MixedPeak } from '../mixedPeaks/mixedPeak';
 import { containsIndex, type IndexRange } from '../sequence/indexRange';
-import { complementCode, GAP, reverseComplement, type Base } from '../sequence/iupac';
+import { complementCode, GAP, reverseComplement } from '../sequence/iupac';
 import type { Orientation, Read } from '../sequence/read';
 import type { ReadPosition } from './readPosition';
 import type { TraceRecord } from './traceRecord';
@@ -99,13 +99,6 @@ function getEditedQuality(callQuals: readonly number[], origin: BaseOrigin, base
   const callQuality = callQuals[origin.baseIndex];
   if (origin.insertionOffset === 0) return callQuality;
   return Math.min(callQuality, callQuals[origin.baseIndex + 1] ?? callQuality);
-}
-
-/** Converts a code between the file's orientation and a view's, in either direction. */
-export function orientCode(code: Base, orientation: Orientation): Base;
-export function orientCode(code: string, orientation: Orientation): string;
-export function orientCode(code: string, orientation: Orientation): string {
-  return orientation === 'fwd' ? code : complementCode(code);
 }
 
 /** Returns `read` for 'fwd' and its reverse complement for 'rev'. Positions keep their numbers. */

@@ -1,4 +1,5 @@
 import type { IndexRange } from '../sequence/indexRange';
+import { hasUsableSequence } from '../sequence/read';
 import type { MeasuredTrace } from '../trace/measuredTrace';
 import { ensureMeasured, type CalledSignal } from '../trace/measureTrace';
 import { findMottRange } from './mottRange';
@@ -11,8 +12,9 @@ import { findWindowRange } from './windowRange';
  */
 export function keptRange(trace: CalledSignal | MeasuredTrace, trim: TrimSettings): IndexRange {
   const range = findTrimRange(ensureMeasured(trace).effectiveQuals, trim);
-  const hasUsableCall = /[^N]/.test(trace.calls.slice(range.start, range.end));
-  return hasUsableCall ? range : { start: 0, end: 0 };
+  return hasUsableSequence(trace.calls.slice(range.start, range.end))
+    ? range
+    : { start: 0, end: 0 };
 }
 
 function findTrimRange(quals: readonly number[], trim: TrimSettings): IndexRange {

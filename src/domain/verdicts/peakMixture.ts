@@ -1,4 +1,4 @@
-import { computeQuantile } from '../genotype/peakStatistics';
+import { computeQuantile } from '../math/computeQuantile';
 import { getRangeLength, type IndexRange } from '../sequence/indexRange';
 import { BASES } from '../sequence/iupac';
 import type { MeasuredTrace } from '../trace/measuredTrace';

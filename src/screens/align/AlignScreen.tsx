@@ -1,6 +1,7 @@
-import { needsMergingAgain, type SourceKey } from '../../actions/alignment/loadAlignmentSubject';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { canRefreshConsensus } from '../../domain/results/consensusRecord';
+import type { SourceKey } from '../../domain/results/savedResult';
 import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { ReferenceChooser } from '../references/ReferenceChooser';
@@ -16,7 +17,7 @@ async function loadSourceState(stores: Stores, { kind, id }: SourceKey) {
     return summary && { name: summary.name, willMergeAgain: false };
   }
   const consensus = await stores.consensuses.get(id);
-  return consensus && { name: consensus.name, willMergeAgain: needsMergingAgain(consensus) };
+  return consensus && { name: consensus.name, willMergeAgain: canRefreshConsensus(consensus) };
 }
 
 export function AlignScreen({ navigation, route }: StackScreenProps<'Align'>) {

@@ -1,10 +1,10 @@
 import { Keyboard } from 'react-native';
-import type { SourceKey } from '../../actions/alignment/loadAlignmentSubject';
 import { runAlignment } from '../../actions/alignment/runAlignment';
 import { Button } from '../../components/Button';
 import { OperationStatus } from '../../components/OperationStatus';
 import { useOperation } from '../../components/useOperation';
 import type { ReferenceChoice } from '../../domain/reference/reference';
+import type { SourceKey } from '../../domain/results/savedResult';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../routes';
 

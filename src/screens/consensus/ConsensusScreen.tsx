@@ -26,7 +26,7 @@ export function ConsensusScreen() {
   const dispatch = useAppDispatch();
   const stackNavigation = useAppNavigation();
   const showToast = useToast();
-  const { traces, query, outcome, isStale, operation, mergePair } = usePickedPair();
+  const { traces, query, outcome, isOutOfDate, operation, mergePair } = usePickedPair();
   const saveOperation = useOperation();
   const pickerSheet = useSheet<ReadRole>();
 
@@ -87,7 +87,7 @@ export function ConsensusScreen() {
           {draft && (
             <Button
               label="Save"
-              isDisabled={isStale}
+              isDisabled={isOutOfDate}
               isBusy={saveOperation.isRunning}
               onPress={() => saveDraft(draft)}
             />
@@ -97,7 +97,7 @@ export function ConsensusScreen() {
       footer={draft && saveOperation.error && <ErrorNotice error={saveOperation.error} />}
     >
       {draft ? (
-        <ConsensusResult draft={draft} isUpdating={isStale} onPressRead={pickerSheet.open} />
+        <ConsensusResult draft={draft} isUpdating={isOutOfDate} onPressRead={pickerSheet.open} />
       ) : (
         <SavedConsensusList header={header} onOpen={openRecord} />
       )}

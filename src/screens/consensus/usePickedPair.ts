@@ -37,7 +37,7 @@ export function usePickedPair() {
       settings,
     );
   const isComplete = fingerprint !== undefined;
-  const isStale = isComplete && fingerprint !== lastRun?.fingerprint;
+  const isOutOfDate = isComplete && fingerprint !== lastRun?.fingerprint;
 
   const { run, cancel } = operation;
   const mergePair = useCallback(
@@ -45,11 +45,11 @@ export function usePickedPair() {
     [dispatch, run],
   );
   useEffect(() => {
-    if (!isFocused || !isStale) return undefined;
+    if (!isFocused || !isOutOfDate) return undefined;
     mergePair();
     return cancel;
-  }, [cancel, fingerprint, isFocused, isStale, mergePair, request]);
+  }, [cancel, fingerprint, isFocused, isOutOfDate, mergePair, request]);
 
   const outcome = isComplete ? lastRun?.outcome : undefined;
-  return { traces, query, outcome, isStale, operation, mergePair };
+  return { traces, query, outcome, isOutOfDate, operation, mergePair };
 }

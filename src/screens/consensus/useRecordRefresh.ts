@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { refreshConsensus } from '../../actions/consensus/refreshConsensus';
 import { useOperation } from '../../components/useOperation';
-import type { ConsensusRecord } from '../../domain/results/consensusRecord';
+import { canRefreshConsensus, type ConsensusRecord } from '../../domain/results/consensusRecord';
 import { isOutOfDate } from '../../domain/results/savedResult';
 import { useAppDispatch } from '../../state/hooks';
 
@@ -12,16 +12,15 @@ import { useAppDispatch } from '../../state/hooks';
 export function useRecordRefresh(record: ConsensusRecord) {
   const dispatch = useAppDispatch();
   const operation = useOperation();
-  const isStale = isOutOfDate(record);
   const [wasCurrent, setWasCurrent] = useState(false);
-  if (!isStale && !wasCurrent) setWasCurrent(true);
+  if (!isOutOfDate(record) && !wasCurrent) setWasCurrent(true);
 
   const { run, cancel } = operation;
   const refreshRecord = useCallback(
     () => run(options => dispatch(refreshConsensus(record.id, options))),
     [dispatch, record.id, run],
   );
-  const canRefresh = isStale && record.sources.every(source => source.status !== 'deleted');
+  const canRefresh = canRefreshConsensus(record);
   const isAutomatic = canRefresh && wasCurrent;
   useEffect(() => {
     if (!isAutomatic) return undefined;

@@ -17,11 +17,8 @@ import { useTheme } from '../../components/theme/theme';
 import { useToast } from '../../components/Toast';
 import { useOperation, type Operation } from '../../components/useOperation';
 import type { ShareOutcome } from '../../device/services';
-import {
-  EXPORT_FORMAT_LABELS,
-  type ExportFormat,
-  type ExportSource,
-} from '../../domain/exports/exportOptions';
+import { EXPORT_FORMAT_LABELS, type ExportFormat } from '../../domain/exports/exportOptions';
+import type { SourceKey } from '../../domain/results/savedResult';
 import type { Orientation } from '../../domain/sequence/read';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../routes';
@@ -36,7 +33,7 @@ const FORMAT_ROWS = [
 
 interface ExportSheetProps {
   control: SheetControl;
-  source: ExportSource;
+  source: SourceKey;
   /** Presets the orientation switch. */
   orientation?: Orientation;
   /** See `ExportOptions.alignmentId`. */

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { cleanName } from '../../domain/reference/cleanName';
 import { parseReferenceText } from '../../domain/reference/parseReferenceText';
 import type { Reference, ReferenceChoice, ReferenceRecord } from '../../domain/reference/reference';
-import { describeError } from '../../domain/userError';
+import { describeError, formatFailure } from '../../domain/userError';
 
 /** Where the reference comes from. Typed text is retained while another source is chosen. */
 type ReferenceSource =
@@ -26,8 +26,7 @@ function listRecords(
   try {
     return { records: parseReferenceText(text) };
   } catch (error) {
-    const { message, detail } = describeError(error);
-    return { records: [], textError: `${message}. ${detail}` };
+    return { records: [], textError: formatFailure(describeError(error)) };
   }
 }
 

@@ -7,11 +7,14 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/theme';
 import { RADII, SPACING } from '../../components/theme/tokens';
 import type { Letter } from '../../domain/chromatogram/chromatogramLayout';
-import { getLetterPosition } from '../../domain/chromatogram/layoutQueries';
 import { joinLetters, listSelectedLetters } from '../../domain/chromatogram/selection';
 import { REVIEW_REASON_LABELS, type ReviewItem } from '../../domain/proofreading/listReviewItems';
 import { formatCount, formatInteger } from '../../domain/text/formatNumbers';
-import { compareReadPositions, formatReadPosition } from '../../domain/trace/readPosition';
+import {
+  compareReadPositions,
+  formatReadPosition,
+  pickReadPosition,
+} from '../../domain/trace/readPosition';
 import { useAppSelector } from '../../state/hooks';
 import { selectReviewItems } from '../../state/openTraceSelectors';
 import type { BaseSelection } from './useBaseSelection';
@@ -49,7 +52,7 @@ export function SelectionBar({ view: { trace, layout }, selection }: SelectionBa
           label="Edit"
           accessibleName={`Edit base ${firstNumber}`}
           variant="plain"
-          onPress={() => selection.activateBase(getLetterPosition(first))}
+          onPress={() => selection.activateBase(pickReadPosition(first))}
         />
       </Bar>
     );

@@ -1,11 +1,8 @@
 import { buildAdjustableProps } from '../../components/chromatogram/buildAdjustableProps';
 import { describeLetter } from '../../domain/chromatogram/describeLetter';
-import {
-  findLetterIndex,
-  findLettersOfCalls,
-  getLetterPosition,
-} from '../../domain/chromatogram/layoutQueries';
+import { findLetterIndex, findLettersOfCalls } from '../../domain/chromatogram/layoutQueries';
 import { getRangeLength } from '../../domain/sequence/indexRange';
+import { pickReadPosition } from '../../domain/trace/readPosition';
 import type { BaseSelection } from './useBaseSelection';
 import type { TraceView } from './useTraceView';
 
@@ -29,7 +26,7 @@ export function buildBaseCursorProps(
       current: index + 1,
       text: describeLetter(letter, trace, flagCodes),
     },
-    onStep: step => selection.showBase(getLetterPosition(layout.letters[index + step] ?? letter)),
-    onActivate: () => selection.activateBase(getLetterPosition(letter)),
+    onStep: step => selection.showBase(pickReadPosition(layout.letters[index + step] ?? letter)),
+    onActivate: () => selection.activateBase(pickReadPosition(letter)),
   });
 }

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { getVisibleSpan } from '../../domain/chromatogram/camera';
-import {
-  findLetter,
-  findNearestLetter,
-  getLetterPosition,
-} from '../../domain/chromatogram/layoutQueries';
+import { findLetter, findNearestLetter } from '../../domain/chromatogram/layoutQueries';
 import { getSelectionSpan, type Selection } from '../../domain/chromatogram/selection';
 import type { IndexRange } from '../../domain/sequence/indexRange';
-import { compareReadPositions, type ReadPosition } from '../../domain/trace/readPosition';
+import {
+  compareReadPositions,
+  pickReadPosition,
+  type ReadPosition,
+} from '../../domain/trace/readPosition';
 import type { TraceView } from './useTraceView';
 
 export type BaseSelection = ReturnType<typeof useBaseSelection>;
@@ -33,7 +33,7 @@ export function useBaseSelection(
   /** The first base of a stretch stays selected while the user looks for its last. */
   const pendingAnchor = pendingEnd === 'head' ? range?.anchor : undefined;
 
-  const findPositionAt = (x: number) => getLetterPosition(findNearestLetter(layout, x));
+  const findPositionAt = (x: number) => pickReadPosition(findNearestLetter(layout, x));
 
   function selectStretch(anchor: ReadPosition, head: ReadPosition) {
     const next = { anchor, head };

@@ -9,6 +9,7 @@ import {
 } from '../../domain/chromatogram/layoutQueries';
 import type { StepDirection } from '../../domain/edits/editPositions';
 import { findAdjacentReviewItem } from '../../domain/proofreading/listReviewItems';
+import { wrapIndex } from '../../domain/sequence/circularRanges';
 import { containsIndex } from '../../domain/sequence/indexRange';
 import type { ReadPosition } from '../../domain/trace/readPosition';
 import { useAppSelector } from '../../state/hooks';
@@ -35,7 +36,7 @@ export function useReviewStepping(
     if (head && containsIndex(visibleRange, findLetterIndex(layout, head))) return head;
     const outsideIndex = direction === 'next' ? visibleRange.start - 1 : visibleRange.end;
     // Stepping wraps around, so the last base serves as the one before the first.
-    return layout.letters[(outsideIndex + layout.letters.length) % layout.letters.length];
+    return layout.letters[wrapIndex(outsideIndex, layout.letters.length)];
   }
 
   return direction => {

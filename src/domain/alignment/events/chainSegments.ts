@@ -1,9 +1,9 @@
+import { wrapIndex } from '../../sequence/circularRanges';
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { getBaseMask } from '../../sequence/iupac';
 import type { Task } from '../../tasks/task';
 import { shiftPath, type ScoredPath } from '../alignmentPath';
 import { PAIR_SCORES } from '../baseMasks';
-import { wrapIndex } from '../circularRanges';
 import type { PreparedReference } from '../prepareReference';
 import { computeSignificantScore, MATCH_SCORE } from '../scoring';
 import { findSeededPath } from '../search/findBestPath';

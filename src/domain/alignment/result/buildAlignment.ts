@@ -1,7 +1,7 @@
+import { sliceCircular, splitAtOrigin } from '../../sequence/circularRanges';
 import type { Task } from '../../tasks/task';
 import type { Alignment, Difference, LargeEvent } from '../alignment';
 import { buildGappedRows } from '../alignmentPath';
-import { sliceCircular, splitAtOrigin } from '../circularRanges';
 import { describeLargeEvent } from './describeLargeEvent';
 import { listDifferences } from './listDifferences';
 import { measureCoverage } from './measureCoverage';

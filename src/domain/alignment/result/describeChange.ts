@@ -1,7 +1,7 @@
+import { wrapIndex } from '../../sequence/circularRanges';
 import { GAP } from '../../sequence/iupac';
 import { computeMeanQuality } from '../../trace/qualityStatistics';
 import type { Difference } from '../alignment';
-import { wrapIndex } from '../circularRanges';
 import { toReadIndex, toReadRange, type PlacedRead } from './placedRead';
 
 /** A change's first column, and the number of bases of each sequence before it. */

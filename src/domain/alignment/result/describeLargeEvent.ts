@@ -1,7 +1,7 @@
+import { sliceCircular } from '../../sequence/circularRanges';
 import { areCodesCompatible, GAP } from '../../sequence/iupac';
 import type { LargeEvent } from '../alignment';
 import type { AlignmentPath, GappedRows } from '../alignmentPath';
-import { sliceCircular } from '../circularRanges';
 import { describeChange } from './describeChange';
 import type { PlacedRead } from './placedRead';
 

@@ -1,5 +1,4 @@
-import { mergeRanges } from '../../reference/referenceRanges';
-import type { IndexRange } from '../../sequence/indexRange';
+import { mergeRanges, type IndexRange } from '../../sequence/indexRange';
 import type { Task } from '../../tasks/task';
 import { widenDiagonal } from '../matrix/bandProblem';
 import { MATCH_SCORE, scoreGap } from '../scoring';

@@ -1,7 +1,6 @@
-import { BASES, type Base } from '../../sequence/iupac';
+import { BASES, orientCode, type Base } from '../../sequence/iupac';
 import type { Orientation } from '../../sequence/read';
 import type { Channels } from '../../trace/decodedTrace';
-import { orientCode } from '../../trace/traceRead';
 import type { ChromatogramRows } from '../chromatogramRows';
 import { createPathBuilder } from '../curvePaths';
 import { toPathUnits, type Shape } from '../shapes';

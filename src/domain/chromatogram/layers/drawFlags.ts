@@ -1,7 +1,7 @@
 import type { MixedPeak } from '../../mixedPeaks/mixedPeak';
 import { containsIndex, type IndexRange } from '../../sequence/indexRange';
+import { orientCode } from '../../sequence/iupac';
 import type { Orientation } from '../../sequence/read';
-import { orientCode } from '../../trace/traceRead';
 import { FLAG_ROW_HEIGHT } from '../chromatogramRows';
 import { buildPolygonPath, getTextBaseline, type Label, type Shape } from '../shapes';
 import { areLettersLegible, getLetterSize, type LayerFrame } from './layerFrame';

@@ -1,11 +1,11 @@
 import type { TranslatedCodon } from '../../proofreading/translateRead';
+import { STOP } from '../../sequence/geneticCodes';
 import type { ChromatogramLayout, Span } from '../chromatogramLayout';
 import { TRANSLATION_ROW_HEIGHT } from '../chromatogramRows';
 import { getSelectionSpan } from '../selection';
 import { buildRectanglePath, getTextBaseline, type Shape, type ShapeColor } from '../shapes';
 import { areLettersLegible, getLetterSize, type LayerFrame } from './layerFrame';
 
-const STOP_SYMBOL = '*';
 const BOX_HEIGHT = TRANSLATION_ROW_HEIGHT - 3;
 const BOX_GAP = 2;
 const FONT_SIZE = 12;
@@ -55,15 +55,15 @@ export function drawTranslation(
     fontSize: number,
   ): Shape {
     const labels = group.map(({ aminoAcid, startX, endX }) => ({
-      text: aminoAcid === STOP_SYMBOL ? 'Stop' : aminoAcid,
+      text: aminoAcid === STOP ? 'Stop' : aminoAcid,
       centerPx: toPx((startX + endX) / 2),
     }));
     const baselinePx = getTextBaseline(topPx + BOX_HEIGHT / 2, fontSize);
     return { id, kind: 'text', color, labels, baselinePx, fontSize, isBold: true };
   }
 
-  const stops = codons.filter(codon => codon.aminoAcid === STOP_SYMBOL);
-  const residues = codons.filter(codon => codon.aminoAcid !== STOP_SYMBOL);
+  const stops = codons.filter(codon => codon.aminoAcid === STOP);
+  const residues = codons.filter(codon => codon.aminoAcid !== STOP);
   return [
     drawBoxes('codon-boxes', residues, 'line'),
     drawBoxes('stop-boxes', stops, 'danger'),

@@ -1,4 +1,3 @@
-import { sliceCircular, wrapIndex } from '../../alignment/circularRanges';
 import type { Annotation } from '../../annotation/annotateVariants';
 import {
   CODING_EFFECT_LABELS,
@@ -9,6 +8,7 @@ import {
 import { getAnchorIndex, getVariantType } from '../../annotation/variant';
 import { formatCsv, type CsvCell } from '../../exports/formatCsv';
 import { OTHER_STRAND_LABELS } from '../../genotype/mixedSites';
+import { sliceCircular, wrapIndex } from '../../sequence/circularRanges';
 import { mergeCodes } from '../../sequence/iupac';
 import type { AnnotatedMixedSite, MergedDifference } from '../cloneCheck';
 import type { JudgedCheck } from '../judgedCheck';

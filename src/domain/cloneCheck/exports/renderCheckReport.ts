@@ -1,11 +1,7 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
 import { serializeShapes } from '../../chromatogram/serializeShapes';
 import { OTHER_STRAND_LABELS } from '../../genotype/mixedSites';
-import {
-  describeFeature,
-  describeReference,
-  formatRanges,
-} from '../../reference/describeReference';
+import { describeFeature, describeReference } from '../../reference/describeReference';
 import type { HtmlContent } from '../../reports/html';
 import { renderReport } from '../../reports/renderReport';
 import {
@@ -19,7 +15,7 @@ import {
   renderTable,
 } from '../../reports/reportBlocks';
 import { formatDateTime } from '../../text/formatDates';
-import { formatList } from '../../text/formatList';
+import { formatList, formatRanges } from '../../text/formatList';
 import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
 import { drawCheckMap } from '../drawCheckMap';
 import { sortBySeverity } from '../findingOrder';

@@ -1,8 +1,8 @@
-import { sliceCircular, splitAtOrigin } from '../../alignment/circularRanges';
 import { getAnchorIndex, getVariantType, type Variant } from '../../annotation/variant';
 import { OTHER_STRAND_LABELS, type MixedSite } from '../../genotype/mixedSites';
-import { formatRanges } from '../../reference/describeReference';
 import type { CloneCheckRecord } from '../../results/cloneCheckRecord';
+import { sliceCircular, splitAtOrigin } from '../../sequence/circularRanges';
+import { formatRanges } from '../../text/formatList';
 import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { MergedDifference, ReadCall } from '../cloneCheck';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';

@@ -1,5 +1,6 @@
 import { describeGenotype } from '../../genotype/describeGenotype';
-import { formatRanges } from '../../reference/describeReference';
+import { ORIENTATION_LABELS } from '../../sequence/read';
+import { formatRanges } from '../../text/formatList';
 import { formatCount, formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { CheckedRead } from '../cloneCheck';
 
@@ -15,7 +16,7 @@ export function describePlacement({
 }: CheckedRead): string {
   const facts = alignment
     ? [
-        alignment.orientation === 'fwd' ? 'Forward' : 'Reverse',
+        ORIENTATION_LABELS[alignment.orientation],
         formatRanges(alignment.referenceRanges),
         `${formatPercent(alignment.identity, 1)} identity`,
         `${formatPercent(alignment.coverage.alignedShare)} aligned`,

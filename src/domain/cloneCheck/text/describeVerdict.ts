@@ -1,8 +1,12 @@
 import { describeAnnotation } from '../../annotation/describeAnnotation';
-import { formatRanges } from '../../reference/describeReference';
-import { mergeRanges, sumRangeLengths } from '../../reference/referenceRanges';
-import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
-import { formatList } from '../../text/formatList';
+import { groupBy } from '../../collections/groupBy';
+import {
+  getRangeLength,
+  mergeRanges,
+  sumRangeLengths,
+  type IndexRange,
+} from '../../sequence/indexRange';
+import { formatList, formatRanges } from '../../text/formatList';
 import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { CheckedRead, MergedDifference } from '../cloneCheck';
 import type { CloneVerdict, Judgement } from '../judgeClone';
@@ -122,10 +126,8 @@ function describeUncovered(ranges: readonly IndexRange[]): string {
 
 /** Names the reads under each distinct problem. */
 function describeReads(reads: readonly CheckedRead[], { record }: JudgedCheck): string[] {
-  return [...new Set(reads.map(describeReadProblem))].map(problem => {
-    const names = reads
-      .filter(read => describeReadProblem(read) === problem)
-      .map(read => getNamedRead(record, read.traceId).name);
-    return `${formatList(names, MAXIMUM_LISTED_COUNT)}: ${problem}.`;
+  return groupBy(reads, read => describeReadProblem(read) ?? '').map(group => {
+    const names = group.map(read => getNamedRead(record, read.traceId).name);
+    return `${formatList(names, MAXIMUM_LISTED_COUNT)}: ${describeReadProblem(group[0])}.`;
   });
 }

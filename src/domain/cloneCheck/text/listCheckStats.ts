@@ -1,4 +1,4 @@
-import { sumRangeLengths } from '../../reference/referenceRanges';
+import { sumRangeLengths } from '../../sequence/indexRange';
 import { formatInteger, formatPercent } from '../../text/formatNumbers';
 import type { JudgedCheck } from '../judgedCheck';
 

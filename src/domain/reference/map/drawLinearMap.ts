@@ -1,9 +1,8 @@
 import { buildRectanglePath, type Label, type Shape } from '../../chromatogram/shapes';
-import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
+import { getRangeLength, sumRangeLengths, type IndexRange } from '../../sequence/indexRange';
 import { formatInteger } from '../../text/formatNumbers';
 import type { Feature } from '../reference';
 import { rankFeatures } from '../rankFeatures';
-import { sumRangeLengths } from '../referenceRanges';
 import { createLaneAllocator } from './laneAllocator';
 import { buildArrowPath, toPixelRanges, type LinearScale } from './linearScale';
 import {

@@ -1,5 +1,4 @@
-import type { IndexRange } from '../../sequence/indexRange';
-import { intersectRanges } from '../referenceRanges';
+import { intersectRanges, type IndexRange } from '../../sequence/indexRange';
 
 /** Assigns each item to the first lane in which its intervals are free. */
 export function createLaneAllocator(maximumLaneCount: number) {

@@ -1,6 +1,6 @@
 import { buildPolygonPath } from '../../chromatogram/shapes';
-import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
-import { intersectRanges } from '../referenceRanges';
+import { clamp } from '../../math/clamp';
+import { getRangeLength, intersectRanges, type IndexRange } from '../../sequence/indexRange';
 
 const MINIMUM_MARK_WIDTH_PX = 2;
 
@@ -25,7 +25,7 @@ export function toPixelRanges(
 /** `fraction` is the distance from the map's left edge over its width. */
 export function toReferenceIndex(fraction: number, viewRange: IndexRange): number {
   const index = viewRange.start + Math.floor(fraction * getRangeLength(viewRange));
-  return Math.min(viewRange.end - 1, Math.max(viewRange.start, index));
+  return clamp(index, viewRange.start, viewRange.end - 1);
 }
 
 /** Points right for `direction` 1 and left for -1. For 0 it is a plain bar. */

@@ -13,6 +13,7 @@ import {
   type StackRow,
 } from '../../../domain/cloneCheck/readStack';
 import type { ResolvedSource } from '../../../domain/results/savedResult';
+import { ORIENTATION_LABELS } from '../../../domain/sequence/read';
 import { formatReadPosition, type ReadPosition } from '../../../domain/trace/readPosition';
 import { getReadFingerprint } from '../../../domain/trace/traceRead';
 import type { TraceRecord } from '../../../domain/trace/traceRecord';
@@ -62,7 +63,7 @@ export function StackedRead({ row, source, viewport }: StackedReadProps) {
 
   const focusPosition = positions[viewport.focusColumn];
   const facts = [
-    orientation === 'fwd' ? 'Forward' : 'Reverse',
+    ORIENTATION_LABELS[orientation],
     ...(trace && focusPosition ? describeBase(trace, focusPosition) : []),
   ];
   return (

@@ -8,12 +8,12 @@ import type { SheetControl } from '../../../components/sheets/useSheet';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../components/theme/tokens';
 import {
-  formatFailure,
   listOutcomes,
   type ImportedRecord,
   type ImportOutcome,
   type ImportReport,
 } from '../../../domain/batches/importReport';
+import { formatFailure } from '../../../domain/userError';
 
 const STATUS_ORDER = ['failed', 'duplicate', 'skipped', 'imported'] as const;
 

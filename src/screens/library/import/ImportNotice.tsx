@@ -7,7 +7,6 @@ import { useSheet } from '../../../components/sheets/useSheet';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../components/theme/tones';
 import {
-  formatFailure,
   formatImportHeadline,
   listExceptionCounts,
   listOutcomes,
@@ -15,6 +14,7 @@ import {
   type ImportOutcome,
   type ImportReport,
 } from '../../../domain/batches/importReport';
+import { formatFailure } from '../../../domain/userError';
 import { useAppNavigation } from '../../routes';
 import { ImportDetailsSheet } from './ImportDetailsSheet';
 

@@ -1,11 +1,9 @@
-import { Card } from '../../../components/Card';
-import { DetailRow } from '../../../components/DetailRow';
+import { FactCard } from '../../../components/FactCard';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { SheetControl } from '../../../components/sheets/useSheet';
 import { StatRow } from '../../../components/StatRow';
-import type { Fact } from '../../../domain/reports/reportBlocks';
 import {
   listFileFacts,
   listQualityStats,
@@ -59,15 +57,5 @@ function TraceDetails({ trace }: { trace: TraceRecord }) {
         <FactCard facts={listFileFacts(trace)} />
       </Section>
     </>
-  );
-}
-
-function FactCard({ facts }: { facts: readonly Fact[] }) {
-  return (
-    <Card>
-      {facts.map(fact => (
-        <DetailRow key={fact.label} {...fact} />
-      ))}
-    </Card>
   );
 }

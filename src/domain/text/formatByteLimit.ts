@@ -1,6 +1,6 @@
-import { formatInteger } from '../text/formatNumbers';
+import { formatInteger } from './formatNumbers';
 
-const BYTES_PER_MEGABYTE = 1024 ** 2;
+export const BYTES_PER_MEGABYTE = 1024 ** 2;
 export const BYTES_PER_GIGABYTE = 1024 ** 3;
 
 /** Returns text such as "20 MB" or "2 GB". */

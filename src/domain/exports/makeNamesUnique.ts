@@ -1,4 +1,4 @@
-import { formatSequenceHeader } from '../exports/sequenceHeader';
+import { formatSequenceHeader } from './sequenceHeader';
 
 /** Numbers repeated identifiers (S1, S1_2), because aligners and indexers reject duplicates. */
 export function makeNamesUnique<Named extends { name: string }>(

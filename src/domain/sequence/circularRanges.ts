@@ -1,4 +1,4 @@
-import type { IndexRange } from '../sequence/indexRange';
+import type { IndexRange } from './indexRange';
 
 /** Maps any integer to its index on a circle of `length` bases. */
 export function wrapIndex(index: number, length: number): number {
