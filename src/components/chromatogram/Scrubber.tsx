@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { MINIMUM_TOUCH_SIZE } from '../theme/tokens';
+import { useMeasuredLength } from '../useMeasuredLength';
 import { buildAdjustableProps, type Adjustable } from './buildAdjustableProps';
 import { useFrameThrottle } from './useFrameThrottle';
 
@@ -16,7 +17,8 @@ interface ScrubberProps extends Adjustable {
 
 /** A horizontal track that follows a finger from the moment it is touched. */
 export function Scrubber({ insetPx, onScrub, renderTrack, ...adjustable }: ScrubberProps) {
-  const [widthPx, setWidthPx] = useState(0);
+  const [outerWidthPx, measureProps] = useMeasuredLength('width');
+  const widthPx = outerWidthPx - 2 * insetPx;
   const [isPressed, setIsPressed] = useState(false);
   const scrubTo = useFrameThrottle((touchPx: number) =>
     onScrub(clamp((touchPx - insetPx) / widthPx, 0, 1)),
@@ -34,11 +36,7 @@ export function Scrubber({ insetPx, onScrub, renderTrack, ...adjustable }: Scrub
   });
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        {...buildAdjustableProps(adjustable)}
-        onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width) - 2 * insetPx)}
-        style={styles.target}
-      >
+      <View {...buildAdjustableProps(adjustable)} {...measureProps} style={styles.target}>
         <View style={[styles.track, { left: insetPx, right: insetPx }]}>
           {widthPx > 0 && renderTrack({ widthPx, isPressed })}
         </View>

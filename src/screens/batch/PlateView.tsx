@@ -5,6 +5,7 @@ import { Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
+import { useMeasuredLength } from '../../components/useMeasuredLength';
 import { formatList } from '../../domain/text/formatList';
 import {
   getTraceInWell,
@@ -30,7 +31,7 @@ interface PlateViewProps {
 /** The plate map. Tapping a well is a shortcut: the list below it has every trace and its well. */
 export function PlateView({ plate, selectedVerdict }: PlateViewProps) {
   const navigation = useAppNavigation();
-  const [widthPx, setWidthPx] = useState(0);
+  const [widthPx, measureProps] = useMeasuredLength('width');
   const [tappedWell, setTappedWell] = useState<Well | null>(null);
   const geometry = computePlateGeometry(plate, widthPx);
   const selectedTrace = tappedWell && getTraceInWell(plate, tappedWell);
@@ -52,7 +53,7 @@ export function PlateView({ plate, selectedVerdict }: PlateViewProps) {
             accessible
             role="img"
             aria-label={`Plate map with ${plate.rowCount * plate.columnCount} wells`}
-            onLayout={event => setWidthPx(event.nativeEvent.layout.width)}
+            {...measureProps}
             style={styles.plate}
           >
             {widthPx > 0 && (

@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { ShapeCanvas } from '../../components/chromatogram/ShapeCanvas';
+import { useMeasuredLength } from '../../components/useMeasuredLength';
 import type { MapDrawing } from '../../domain/reference/map/mapDrawing';
 
 const TOUCH_SLOP_PX = 8;
@@ -17,7 +18,7 @@ interface MapCanvasProps {
 
 /** Draws a map across its parent's width. */
 export function MapCanvas({ label, drawMap, onTap }: MapCanvasProps) {
-  const [widthPx, setWidthPx] = useState(0);
+  const [widthPx, measureProps] = useMeasuredLength('width');
   const drawing = useMemo(() => (widthPx > 0 ? drawMap(widthPx) : null), [drawMap, widthPx]);
   const tap = useTapGesture({
     enabled: onTap !== undefined,
@@ -31,7 +32,7 @@ export function MapCanvas({ label, drawMap, onTap }: MapCanvasProps) {
         accessible
         role="img"
         aria-label={label}
-        onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width))}
+        {...measureProps}
         style={{ height: drawing?.heightPx }}
       >
         <View style={styles.drawing}>

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ColumnChromatogram } from '../../components/chromatogram/ColumnChromatogram';
 import { FocusChromatogram } from '../../components/chromatogram/FocusChromatogram';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/tokens';
+import { useMeasuredLength } from '../../components/useMeasuredLength';
 import type { ColumnOptions } from '../../domain/chromatogram/drawExcerpts';
 import type { Orientation } from '../../domain/sequence/read';
 import { formatReadPosition, type ReadPosition } from '../../domain/trace/readPosition';
@@ -37,7 +37,7 @@ export function TraceExcerpt(props: TraceExcerptProps) {
     [needsTrace, traceId],
   );
   const channelQuery = useTraceChannels(traceId);
-  const [widthPx, setWidthPx] = useState(0);
+  const [widthPx, measureProps] = useMeasuredLength('width');
 
   const failedQuery = [traceQuery, channelQuery].find(query => query.error);
   if (failedQuery) return <QueryStatus query={failedQuery} />;
@@ -79,7 +79,7 @@ export function TraceExcerpt(props: TraceExcerptProps) {
           accessible
           role="img"
           aria-label={label === undefined ? subject : `${subject}, ${label}`}
-          onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width))}
+          {...measureProps}
           style={{ height: heightPx }}
         >
           <View style={styles.drawing}>{renderDrawing()}</View>

@@ -8,6 +8,7 @@ import { TrimOverlay } from '../../components/chromatogram/TrimOverlay';
 import { useViewportGestures } from '../../components/chromatogram/useViewportGestures';
 import { createThemedStyles } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
+import { useMeasuredLength } from '../../components/useMeasuredLength';
 import { computeRows, FLAG_ROW_HEIGHT } from '../../domain/chromatogram/chromatogramRows';
 import { getSelectionSpan } from '../../domain/chromatogram/selection';
 import { computeTypicalPeakHeight } from '../../domain/chromatogram/typicalPeakHeight';
@@ -32,7 +33,7 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
   const styles = useStyles();
   const { trace, channels, layout, viewport, flagCodes, codons, heightScale, hiddenChannels } =
     view;
-  const [heightPx, setHeightPx] = useState<number | null>(null);
+  const [heightPx, measureProps] = useMeasuredLength('height');
   // Computed once, so that moving a trim handle does not rescale the peaks.
   const [typicalPeakHeight] = useState(() => computeTypicalPeakHeight(trace));
   const gesture = useViewportGestures(viewport, {
@@ -41,7 +42,7 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
   });
 
   const scene = useMemo(() => {
-    if (heightPx === null) return null;
+    if (heightPx === 0) return null;
     const referenceHeight = typicalPeakHeight / heightScale;
     const rows = computeRows(Math.max(heightPx, MINIMUM_DRAWING_HEIGHT), {
       hasRuler: true,
@@ -86,15 +87,7 @@ export function TraceCanvas({ view, selection, onTrim, children }: TraceCanvasPr
         </>
       )}
       <GestureDetector gesture={gesture}>
-        <View
-          {...buildBaseCursorProps(view, selection)}
-          onLayout={event => {
-            // A screen under another one in the stack reports no height.
-            if (event.nativeEvent.layout.height > 0)
-              setHeightPx(Math.floor(event.nativeEvent.layout.height));
-          }}
-          style={styles.surface}
-        />
+        <View {...buildBaseCursorProps(view, selection)} {...measureProps} style={styles.surface} />
       </GestureDetector>
       {scene && (
         <TrimOverlay

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ShapeCanvas } from '../../../components/chromatogram/ShapeCanvas';
 import { Text } from '../../../components/Text';
+import { useMeasuredLength } from '../../../components/useMeasuredLength';
 import { getChromatogramLayout } from '../../../domain/chromatogram/chromatogramLayout';
 import { drawOverview } from '../../../domain/chromatogram/drawOverview';
 import { previewTrim } from '../../../domain/edits/previewTrim';
@@ -36,18 +36,14 @@ export function TrimPreview({ trace, trim }: TrimPreviewProps) {
 }
 
 function QualityProfile({ trace, keptRange }: { trace: TraceRecord; keptRange: IndexRange }) {
-  const [widthPx, setWidthPx] = useState(0);
+  const [widthPx, measureProps] = useMeasuredLength('width');
   const content = {
     trace: { ...trace, keptRange, edits: [] },
     layout: getChromatogramLayout(trace, 'fwd'),
     flagCodes: new Map(),
   };
   return (
-    <View
-      aria-hidden
-      onLayout={event => setWidthPx(Math.floor(event.nativeEvent.layout.width))}
-      style={styles.profile}
-    >
+    <View aria-hidden {...measureProps} style={styles.profile}>
       {widthPx > 0 && (
         <ShapeCanvas
           shapes={drawOverview(content, widthPx, PROFILE_HEIGHT)}
