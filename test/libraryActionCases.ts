@@ -1,9 +1,11 @@
 import { deleteAlignment } from '../src/actions/alignment/deleteAlignment';
+import { exportAlleles } from '../src/actions/alignment/exportAlleles';
 import { rerunAlignment } from '../src/actions/alignment/rerunAlignment';
 import { runAlignment } from '../src/actions/alignment/runAlignment';
 import { backUpLibrary } from '../src/actions/backup/backUpLibrary';
 import { restoreLibrary } from '../src/actions/backup/restoreLibrary';
 import { correctPair } from '../src/actions/batches/correctPair';
+import { exportOutcomeCsv, exportOutcomeFasta } from '../src/actions/batches/exportOutcomes';
 import { forceMergePair } from '../src/actions/batches/forceMergePair';
 import { mergeAllPairs } from '../src/actions/batches/mergeAllPairs';
 import { renameBatch } from '../src/actions/batches/renameBatch';
@@ -18,9 +20,10 @@ import { refreshConsensus } from '../src/actions/consensus/refreshConsensus';
 import { renameConsensus } from '../src/actions/consensus/renameConsensus';
 import { runConsensus } from '../src/actions/consensus/runConsensus';
 import { saveConsensus } from '../src/actions/consensus/saveConsensus';
-import { settleConflict } from '../src/actions/consensus/settleConflict';
+import { settleConflict, undoSettlement } from '../src/actions/consensus/settleConflict';
 import { exportRead } from '../src/actions/exports/exportRead';
 import { shareOriginalFile } from '../src/actions/exports/shareOriginalFile';
+import { shareTraceFigure } from '../src/actions/exports/shareTraceFigure';
 import { importFiles } from '../src/actions/import/importFiles';
 import { deleteTraces } from '../src/actions/library/deleteTraces';
 import { exportTraces } from '../src/actions/library/exportTraces';
@@ -28,6 +31,7 @@ import { generateSampleData } from '../src/actions/library/generateSampleData';
 import { renameTrace } from '../src/actions/library/renameTrace';
 import { exportLog } from '../src/actions/log/exportLog';
 import { deleteReference } from '../src/actions/references/deleteReference';
+import { pickReferenceFile } from '../src/actions/references/pickReferenceFile';
 import { renameReference } from '../src/actions/references/renameReference';
 import { saveReference } from '../src/actions/references/saveReference';
 import { updateSettings } from '../src/actions/settings/updateSettings';
@@ -44,10 +48,11 @@ import { redo, undo } from '../src/actions/trace/undoRedo';
 import { listOutcomes } from '../src/domain/batches/importReport';
 import { createSampleData } from '../src/domain/sample/createSampleData';
 import { readsPicked, selectLastConsensusRun } from '../src/state/consensusSlice';
-import { buildBaseInput, buildPairZip } from './populatedLibrary';
+import { buildBaseInput, buildPairZip, SAMPLE } from './populatedLibrary';
 
 const OTHER_SAMPLE = createSampleData(2);
 const OTHER_REFERENCE = { ...OTHER_SAMPLE.reference, name: 'Other' };
+const REFERENCE_FILE = { name: 'two.fa', bytes: Buffer.from('>a\nACGT\n>b\nGGCC') };
 const WINDOW_TRIM = { method: 'window', windowSize: 20, minimumMeanQ: 35 };
 const FORWARD_FASTA = { format: 'fasta', orientation: 'fwd' };
 const FORWARD_PDF = { format: 'pdf', orientation: 'fwd' };
@@ -59,6 +64,26 @@ function importOrReject({ device }, file) {
     const [failure] = listOutcomes(report, 'failed');
     if (failure) throw new Error(failure.error.message);
   };
+}
+
+function pickAndSaveReference({ device }) {
+  device.filesToPick.push(REFERENCE_FILE);
+  return async dispatch => {
+    const [reference] = await dispatch(pickReferenceFile());
+    await dispatch(saveReference(reference));
+  };
+}
+
+function mergePlate({ dispatch, pair }) {
+  return dispatch(mergeAllPairs({ pairs: [pair], singles: [] }, 'plate'));
+}
+
+function loadFigureContent({ readStores, ids }) {
+  return readStores(async ({ traces, channels }) => ({
+    trace: await traces.get(ids.forward),
+    channels: await channels.get(ids.forward),
+    range: { start: 100, end: 120 },
+  }));
 }
 
 async function editForwardRead({ dispatch, ids }) {
@@ -78,13 +103,17 @@ async function backUpAndDeleteTrace({ dispatch, device, ids }) {
   return device.createExternalFile(device.sharedFiles[0]);
 }
 
+async function backUpAndReimportTrace(context) {
+  const backupFile = await backUpAndDeleteTrace(context);
+  await context.dispatch(importOrReject(context, SAMPLE.forward));
+  return backupFile;
+}
+
 /** Actions that commit once. `run` returns the thunk, and receives the result of `prepare`. */
 export const ATOMIC_ACTIONS = {
   importTrace: { run: context => importOrReject(context, OTHER_SAMPLE.forward) },
-  importReference: {
-    run: context =>
-      importOrReject(context, { name: 'two.fa', bytes: Buffer.from('>a\nACGT\n>b\nGGCC') }),
-  },
+  importReference: { run: context => importOrReject(context, REFERENCE_FILE) },
+  pickAndSaveReference: { run: pickAndSaveReference },
   renameTrace: { run: ({ ids }) => renameTrace(ids.forward, 'Renamed') },
   deleteTraces: { run: ({ ids }) => deleteTraces([ids.forward, ids.reverse]) },
   applyTrim: { run: ({ ids }) => applyTrim(ids.forward, WINDOW_TRIM) },
@@ -116,6 +145,13 @@ export const ATOMIC_ACTIONS = {
     prepare: buildConsensusDraft,
     run: (_context, draft) => settleConflict(draft, draft.body.conflicts[0], 'B'),
   },
+  undoSettlement: {
+    async prepare(context) {
+      const draft = await buildConsensusDraft(context);
+      return context.dispatch(settleConflict(draft, draft.body.conflicts[0], 'B'));
+    },
+    run: (_context, readChanges) => undoSettlement(readChanges),
+  },
   refreshConsensus: { prepare: editForwardRead, run: ({ ids }) => refreshConsensus(ids.consensus) },
   renameConsensus: { run: ({ ids }) => renameConsensus(ids.consensus, 'Renamed') },
   deleteConsensus: { run: ({ ids }) => deleteConsensus(ids.consensus) },
@@ -137,11 +173,34 @@ export const ATOMIC_ACTIONS = {
     run: ({ ids }) =>
       exportTraces({ traceIds: [ids.forward, ids.reverse], format: 'fastq', scopeName: 'plate' }),
   },
+  exportSummaryCsv: {
+    run: ({ ids }) => exportTraces({ traceIds: [ids.forward], format: 'csv', scopeName: 'plate' }),
+  },
+  exportOutcomeFasta: {
+    prepare: mergePlate,
+    run: (_context, outcomes) => exportOutcomeFasta(outcomes, 'plate'),
+  },
+  exportOutcomeCsv: {
+    prepare: mergePlate,
+    run: (_context, outcomes) => exportOutcomeCsv(outcomes, 'plate'),
+  },
+  exportAlleles: {
+    prepare: ({ readStores, ids }) => readStores(({ alignments }) => alignments.get(ids.alignment)),
+    run: (_context, record) => exportAlleles(record),
+  },
+  shareTraceFigure: {
+    prepare: loadFigureContent,
+    run: (_context, content) => shareTraceFigure(content),
+  },
   exportCloneCheck: { run: ({ ids }) => exportCloneCheck(ids.check, 'pdf') },
   shareOriginalFile: { run: ({ ids }) => shareOriginalFile(ids.forward) },
   exportLog: { run: () => exportLog() },
   backUpLibrary: { run: () => backUpLibrary() },
   restoreLibrary: { prepare: backUpAndDeleteTrace, run: (_context, file) => restoreLibrary(file) },
+  restoreIntoReimportedTrace: {
+    prepare: backUpAndReimportTrace,
+    run: (_context, file) => restoreLibrary(file),
+  },
 };
 
 /** Actions that commit each record by itself, so that a failure retains the earlier ones. */

@@ -1,76 +1,78 @@
-import { shareOriginalFile } from '../../../src/actions/exports/shareOriginalFile';
-import { reverseComplement } from '../../../src/domain/sequence/iupac';
-import {
-  alignToTemplate,
-  exportFile,
-  saveTestConsensus,
-  TEMPLATE,
-} from '../../../test/exportFixtures';
+import { XMLValidator } from 'fast-xml-parser';
+import Papa from 'papaparse';
+import { restoreLibrary } from '../../../src/actions/backup/restoreLibrary';
+import { ALL_ROWS } from '../../../src/storage/sql';
+import { exportEveryFile } from '../../../test/exportEveryFile';
 import { startTestApp } from '../../../test/testDevice';
 import { UNUSUAL_NAMES } from '../../../test/unusualNames';
 
-const FORMATS = ['fasta', 'fastq', 'qualityCsv', 'alignmentReport', 'pdf'];
+const EXPORT_COUNT = 23;
 
-/** Gives `name` to both traces, their files and samples, the consensus and the reference. */
-async function exportEveryFormat(kind, name) {
-  const app = await startTestApp();
-  const fields = { name, run: { sampleName: name } };
-  const consensus = await saveTestConsensus(
-    app,
-    { ...fields, calls: TEMPLATE },
-    { ...fields, calls: reverseComplement(`${TEMPLATE.slice(0, 59)}N${TEMPLATE.slice(60)}`) },
-    name,
-  );
-  const traceId = consensus.sources[0].id;
-  const source = { kind, id: kind === 'trace' ? traceId : consensus.id };
-  await alignToTemplate(app, source, name);
+const splitLines = text => text.split(/[\r\n\u2028]/);
+const listTags = text => text.match(/<\/?\w+/g);
+const parseCsv = (text: string) => Papa.parse<string[]>(text, { delimiter: ',' }).data;
 
-  const textByFormat = {};
-  for (const format of FORMATS) textByFormat[format] = (await exportFile(app, source, format)).text;
-  await app.dispatch(shareOriginalFile(traceId));
-  return { ...textByFormat, filePaths: [...app.device.blobsByArea.cache.keys()] };
+/** Each function returns the part of a file that must not depend on any name. */
+const STRUCTURE_GETTER_BY_EXTENSION = {
+  fasta: text => splitLines(text).map(line => line.replace(/^>.+/, '>')),
+  fastq: text => splitLines(text).map((line, index) => (index % 4 === 0 ? line[0] : line)),
+  csv: text => parseCsv(text).map(row => row.length),
+  txt: text => splitLines(text).length,
+  pdf: listTags,
+  svg: listTags,
+};
+
+function listTexts({ sharedFiles }, extension) {
+  const texts = sharedFiles
+    .filter(({ name }) => name.endsWith(`.${extension}`))
+    .map(({ text }) => text);
+  expect(texts).not.toEqual([]);
+  return texts;
 }
 
-function splitLines(text) {
-  return text.split(/[\r\n\u2028]/);
-}
+let plainDevice;
+beforeAll(async () => {
+  plainDevice = await exportEveryFile('plain');
+});
 
-describe.each(['trace', 'consensus'])('a %s', kind => {
-  let plainExports;
+describe.each(Object.entries(UNUSUAL_NAMES))('with %s in every name', (_description, name) => {
+  let device;
   beforeAll(async () => {
-    plainExports = await exportEveryFormat(kind, 'plain');
+    device = await exportEveryFile(name);
   });
 
-  describe.each(Object.entries(UNUSUAL_NAMES))('with %s in its names', (_description, name) => {
-    let actualExports;
-    beforeAll(async () => {
-      actualExports = await exportEveryFormat(kind, name);
-    });
+  test('each file name is one safe path segment', () => {
+    const safePath = expect.stringMatching(/^temporary\/[\w-]+\/[^./][^/\\\s<>"?#%]*\.\w+$/);
+    expect([...device.blobsByArea.cache.keys()]).toEqual(Array(EXPORT_COUNT).fill(safePath));
+  });
 
-    test('is shared under file names of one safe path segment', () => {
-      const safePath = expect.stringMatching(/^temporary\/[\w-]+\/[^./][^/\\\s<>"?#%]*\.\w+$/);
-      expect(actualExports.filePaths).toEqual(Array(FORMATS.length + 1).fill(safePath));
-    });
-
-    test.each(['fasta', 'fastq', 'qualityCsv'])('changes only the first line of %s', format => {
-      expect(splitLines(actualExports[format]).slice(1)).toEqual(
-        splitLines(plainExports[format]).slice(1),
+  test.each(Object.entries(STRUCTURE_GETTER_BY_EXTENSION))(
+    'each .%s file has the same structure as with a plain name',
+    (extension, getStructure) => {
+      expect(listTexts(device, extension).map(getStructure)).toEqual(
+        listTexts(plainDevice, extension).map(getStructure),
       );
-    });
+    },
+  );
 
-    test('adds no line to the alignment report', () => {
-      expect(splitLines(actualExports.alignmentReport)).toHaveLength(
-        splitLines(plainExports.alignmentReport).length,
-      );
-    });
+  test('no CSV cell is a formula', () => {
+    const cells = listTexts(device, 'csv').map(parseCsv).flat(2);
+    expect(cells.filter(cell => cell.startsWith('='))).toEqual([]);
+  });
 
-    test('adds no tag to the PDF', () => {
-      expect(actualExports.pdf.match(/<\/?\w+/g)).toEqual(plainExports.pdf.match(/<\/?\w+/g));
-    });
+  test('the figure is well-formed XML', () => {
+    expect(XMLValidator.validate(listTexts(device, 'svg')[0])).toBe(true);
+  });
+
+  test('the backup restores the names unchanged', async () => {
+    const app = await startTestApp();
+    await app.dispatch(restoreLibrary(app.device.createExternalFile(device.sharedFiles.at(-1))));
+    const traces = await app.readStores(stores => stores.traceSummaries.list({}, 'name', ALL_ROWS));
+    expect(traces).toMatchObject([{ name }, { name }, { name }]);
   });
 });
 
 test('a FASTA header retains emoji and accents', async () => {
-  const { fasta } = await exportEveryFormat('trace', UNUSUAL_NAMES.emoji);
-  expect(splitLines(fasta)[0]).toBe('>clone_🧬_№7_é bases 1-120');
+  const [fasta] = listTexts(await exportEveryFile(UNUSUAL_NAMES.emoji), 'fasta');
+  expect(splitLines(fasta)[0]).toBe('>clone_🧬_№7_é bases 1-402');
 });
