@@ -14,10 +14,14 @@ import { startTestApp } from './testDevice';
 
 export const SAMPLE = createSampleData(1);
 
+/** The modification time is fixed, so that the same reads give the same batch id. */
 export function buildPairZip(name: string, { forward, reverse }) {
   return {
     name,
-    bytes: zipSync({ [forward.name]: forward.bytes, [reverse.name]: reverse.bytes }, { level: 0 }),
+    bytes: zipSync(
+      { [forward.name]: forward.bytes, [reverse.name]: reverse.bytes },
+      { level: 0, mtime: '2026-01-01' },
+    ),
   };
 }
 

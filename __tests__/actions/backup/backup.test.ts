@@ -1,18 +1,28 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { runAlignment } from '../../../src/actions/alignment/runAlignment';
 import { backUpLibrary } from '../../../src/actions/backup/backUpLibrary';
 import { restoreLibrary } from '../../../src/actions/backup/restoreLibrary';
+import { renameBatch } from '../../../src/actions/batches/renameBatch';
 import { exportCloneCheck } from '../../../src/actions/cloneCheck/exportCloneCheck';
 import { exportRead } from '../../../src/actions/exports/exportRead';
 import { shareOriginalFile } from '../../../src/actions/exports/shareOriginalFile';
 import { importFiles } from '../../../src/actions/import/importFiles';
 import { deleteTraces } from '../../../src/actions/library/deleteTraces';
 import { exportTraces } from '../../../src/actions/library/exportTraces';
+import { renameTrace } from '../../../src/actions/library/renameTrace';
 import { updateSettings } from '../../../src/actions/settings/updateSettings';
 import { editBase, revertAllBases } from '../../../src/actions/trace/editBases';
+import { formatRestoreHeadline } from '../../../src/domain/backup/restoreReport';
 import { TaskCancelledError } from '../../../src/domain/tasks/task';
 import { selectSettings } from '../../../src/state/settingsSlice';
+import { ALL_ROWS } from '../../../src/storage/sql';
 import { assertLibraryIsConsistent, dumpLibrary } from '../../../test/libraryState';
-import { buildBaseInput, createPopulatedLibrary, SAMPLE } from '../../../test/populatedLibrary';
+import {
+  buildBaseInput,
+  buildPairZip,
+  createPopulatedLibrary,
+  SAMPLE,
+} from '../../../test/populatedLibrary';
 import { createTestDevice, startTestApp } from '../../../test/testDevice';
 
 let source;
@@ -32,17 +42,27 @@ async function restoreIntoEmptyApp() {
   return app;
 }
 
-async function startAppWithForwardRead() {
+async function createBackup({ dispatch, device }) {
+  await dispatch(backUpLibrary());
+  return device.sharedFiles.at(-1).bytes;
+}
+
+const importFile = (app, file) => app.dispatch(importFiles([app.device.createExternalFile(file)]));
+
+async function startAppWithRead(file, settings = {}) {
   const app = await startTestApp();
-  await app.dispatch(importFiles([app.device.createExternalFile(SAMPLE.forward)]));
+  await app.dispatch(updateSettings(settings));
+  await importFile(app, file);
   const [traceId] = await app.readStores(({ traceSummaries }) =>
     traceSummaries.listIds({}, 'name'),
   );
   return { app, traceId };
 }
 
-const readEdits = async (app, traceId) =>
-  (await app.readStores(({ traces }) => traces.get(traceId))).edits;
+const readTrace = (app, traceId) => app.readStores(({ traces }) => traces.get(traceId));
+const readEdits = async (app, traceId) => (await readTrace(app, traceId)).edits;
+const listAlignments = (app, sourceId) =>
+  app.readStores(({ alignments }) => alignments.list({ sourceId }, ALL_ROWS));
 
 async function exportEverything({ dispatch, device }) {
   const { forward, reverse, consensus, check } = source.ids;
@@ -70,9 +90,7 @@ beforeAll(async () => {
   // Reports print the current time.
   jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2027, 0, 8));
   source = await createPopulatedLibrary();
-  const app = await copySourceApp();
-  await app.dispatch(backUpLibrary());
-  backupBytes = app.device.sharedFiles[0].bytes;
+  backupBytes = await createBackup(await copySourceApp());
 });
 
 describe('restoring into an empty library', () => {
@@ -126,7 +144,7 @@ describe('merging', () => {
   });
 
   test('retains and reports a separately imported trace that has its own edits', async () => {
-    const { app, traceId } = await startAppWithForwardRead();
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
     await app.dispatch(editBase(traceId, buildBaseInput(200, 'N')));
     const report = await restoreBytes(app);
     expect(await readEdits(app, traceId)).toMatchObject([{ baseIndex: 200 }]);
@@ -134,15 +152,72 @@ describe('merging', () => {
   });
 
   test('adds the edits to a separately imported trace that is untouched', async () => {
-    const { app, traceId } = await startAppWithForwardRead();
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
     await restoreBytes(app);
     expect(await readEdits(app, traceId)).toEqual(await readEdits(source, source.ids.forward));
   });
 
   test('points every record at the id of a separately imported trace', async () => {
-    const { app } = await startAppWithForwardRead();
+    const { app } = await startAppWithRead(SAMPLE.forward);
     await restoreBytes(app);
     expect(JSON.stringify(await dumpLibrary(app.device))).not.toContain(source.ids.forward);
+  });
+
+  test('adds the trim to a separately imported trace that is untouched', async () => {
+    const { app, traceId } = await startAppWithRead(SAMPLE.reverse);
+    await restoreBytes(app);
+    expect((await readTrace(app, traceId)).keptRange).toEqual({ start: 40, end: 400 });
+  });
+
+  test('adds the edits to a trace that was only renamed, and retains its name', async () => {
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
+    await app.dispatch(renameTrace(traceId, 'Local name'));
+    await restoreBytes(app);
+    expect(await readTrace(app, traceId)).toMatchObject({
+      name: 'Local name',
+      edits: await readEdits(source, source.ids.forward),
+    });
+  });
+
+  test('does not replace one default trim with another', async () => {
+    const otherDevice = await startAppWithRead(SAMPLE.forward, { trimMethod: 'window' });
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
+    await restoreBytes(app, await createBackup(otherDevice.app));
+    expect((await readTrace(app, traceId)).trim.method).toBe('mott');
+  });
+
+  test('adds no second alignment of one read to one reference', async () => {
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
+    const choice = { reference: { ...SAMPLE.reference, name: 'Unsaved' }, shouldSave: false };
+    const id = await app.dispatch(runAlignment({ kind: 'trace', id: traceId }, choice));
+    await restoreBytes(app);
+    expect(await listAlignments(app, traceId)).toMatchObject([{ id }]);
+  });
+
+  test('leaves no unused reference for an alignment that was replaced since the backup', async () => {
+    const app = await copySourceApp();
+    await app.dispatch(runAlignment({ kind: 'trace', id: source.ids.forward }, source.choice));
+    await restoreBytes(app);
+    await assertLibraryIsConsistent(app);
+  });
+
+  test('adds the name to a separately imported batch', async () => {
+    const otherApp = await copySourceApp();
+    await otherApp.dispatch(renameBatch(source.ids.batch, 'Isolates'));
+    const app = await startTestApp();
+    await importFile(app, buildPairZip('plate.zip', SAMPLE));
+    await restoreBytes(app, await createBackup(otherApp));
+    expect(await app.readStores(({ batches }) => batches.list())).toMatchObject([
+      { name: 'Isolates' },
+    ]);
+  });
+
+  test('stores each read once beside a running import of the same reads', async () => {
+    const app = await startTestApp();
+    await Promise.all([importFile(app, buildPairZip('plate.zip', SAMPLE)), restoreBytes(app)]);
+    const { records } = await dumpLibrary(app.device);
+    expect([records.traces.length, records.edits.length]).toEqual([2, 3]);
+    await assertLibraryIsConsistent(app);
   });
 
   test('brings back a deleted trace with its alignment', async () => {
@@ -157,6 +232,71 @@ describe('merging', () => {
     await restoreBytes(app);
     expect(selectSettings(app.store.getState()).qualityGap).toBe(30);
   });
+});
+
+describe('the headline', () => {
+  test('counts a trace that took only its name from the backup', async () => {
+    const otherDevice = await startAppWithRead(SAMPLE.forward);
+    await otherDevice.app.dispatch(renameTrace(otherDevice.traceId, 'Renamed'));
+    const { app } = await startAppWithRead(SAMPLE.forward);
+    const report = await restoreBytes(app, await createBackup(otherDevice.app));
+    expect(formatRestoreHeadline(report)).toBe('Restored 1 trace');
+  });
+
+  test('counts every kind of record', async () => {
+    expect(formatRestoreHeadline(await restoreBytes(await startTestApp()))).toBe(
+      'Restored 2 traces, 1 reference, 4 saved results, 1 setting',
+    );
+  });
+
+  test('reports nothing new for the library that the backup came from', async () => {
+    const report = await restoreBytes(await copySourceApp());
+    expect(formatRestoreHeadline(report)).toBe('Nothing new to restore');
+  });
+});
+
+describe.each([
+  ['missing', (blobByPath, path) => blobByPath.delete(path)],
+  ['damaged', (blobByPath, path) => blobByPath.set(path, blobByPath.get(path).slice(0, -1))],
+])('with a %s original', (_description, damageFile) => {
+  let damagedApp;
+  beforeEach(async () => {
+    damagedApp = await copySourceApp();
+    const { sourceFile } = await readTrace(damagedApp, source.ids.forward);
+    damageFile(damagedApp.device.blobsByArea.data, sourceFile);
+  });
+
+  test('the backup names its trace', async () => {
+    expect(await damagedApp.dispatch(backUpLibrary())).toEqual({
+      incompleteTraceNames: ['Sample_F'],
+    });
+  });
+
+  test('a restore names its trace, and adds everything but the trace and its alignment', async () => {
+    const app = await startTestApp();
+    expect(await restoreBytes(app, await createBackup(damagedApp))).toMatchObject({
+      traceCount: 1,
+      resultCount: 3,
+      incompleteTraceNames: ['Sample_F'],
+    });
+    await assertLibraryIsConsistent(app);
+  });
+
+  test('importing the file and restoring again brings its edits back', async () => {
+    const bytes = await createBackup(damagedApp);
+    const app = await startTestApp();
+    await restoreBytes(app, bytes);
+    const { outcomes } = await importFile(app, SAMPLE.forward);
+    await restoreBytes(app, bytes);
+    expect(await readEdits(app, outcomes[0].record.id)).toEqual(
+      await readEdits(source, source.ids.forward),
+    );
+  });
+
+  test('sharing the original is refused', () =>
+    expect(damagedApp.dispatch(shareOriginalFile(source.ids.forward))).rejects.toThrow(
+      'The original file is missing or damaged',
+    ));
 });
 
 describe('a restore that cannot complete changes nothing', () => {
@@ -196,7 +336,7 @@ describe('a restore that cannot complete changes nothing', () => {
 
   test('for a flipped bit in the last entry that is restored', () => {
     const bytes = Buffer.from(backupBytes);
-    bytes[bytes.lastIndexOf('"detail"') + 12] ^= 1;
+    bytes[bytes.indexOf('"name"', bytes.indexOf('cloneChecks/0.json')) + 9] ^= 1;
     return assertRestoreIsRefused(bytes, 'This backup is damaged');
   });
 

@@ -83,3 +83,12 @@ test('a backup restores the traces on another device', async () => {
   await pressControl('tab', 'Library');
   expect(await findTraceRow('Sample_F')).toBeOnTheScreen();
 });
+
+test('a backup names the traces whose originals are missing', async () => {
+  const device = await renderApp();
+  await generateSampleData();
+  device.blobsByArea.data.clear();
+  await pressControl('tab', 'Settings');
+  await pressButton(/^Back up library/);
+  expect(await screen.findByText(/damaged on this device: Sample_F, Sample_R/)).toBeOnTheScreen();
+});

@@ -1,28 +1,34 @@
 import dayjs from 'dayjs';
 import type { FileSystem } from '../../device/fileSystem';
-import type { ShareOutcome } from '../../device/services';
 import {
   getRecordEntryName,
   RESULT_SECTIONS,
   SETTINGS_ENTRY_NAME,
   type BackupSection,
 } from '../../domain/backup/backupFormat';
-import { buildBackupTrace } from '../../domain/backup/backupTrace';
+import { buildBackupTrace, getOriginalEntryName } from '../../domain/backup/backupTrace';
 import { createBackupWriter, type BackupWriter } from '../../domain/backup/createBackupWriter';
 import type { TaskOptions } from '../../domain/tasks/task';
 import type { AppThunk } from '../../state/store';
 import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { shareExport } from '../exports/shareExport';
+import { isOriginalIntact } from '../storage/isOriginalIntact';
 import { requireTrace } from '../storage/requireTrace';
 import { runSteps, type Step } from './runSteps';
 
 const LOG_PAGE_SIZE = 500;
 
+export interface BackupReport {
+  /** Traces whose original is missing or damaged. The backup holds only their trim and edits. */
+  incompleteTraceNames: string[];
+}
+
 /** Shares the whole library as one zip. */
-export function backUpLibrary(options: TaskOptions = {}): AppThunk<ShareOutcome> {
-  return (dispatch, _getState, { files, repository }) =>
-    dispatch(
+export function backUpLibrary(options: TaskOptions = {}): AppThunk<BackupReport> {
+  return async (dispatch, _getState, { files, repository }) => {
+    const report: BackupReport = { incompleteTraceNames: [] };
+    await dispatch(
       shareExport({
         baseName: `dyeline-backup-${dayjs().format('YYYY-MM-DD')}`,
         extension: 'zip',
@@ -32,7 +38,7 @@ export function backUpLibrary(options: TaskOptions = {}): AppThunk<ShareOutcome>
             const writer = createBackupWriter(bytes => files.appendBytes(location, bytes));
             // One repository operation, so that the backup is a snapshot.
             await repository.read(async stores =>
-              runSteps(await listBackupSteps(stores, files, writer), options),
+              runSteps(await listBackupSteps(stores, files, writer, report), options),
             );
             await writer.finish(Date.now());
           },
@@ -41,6 +47,8 @@ export function backUpLibrary(options: TaskOptions = {}): AppThunk<ShareOutcome>
         logDetail: 'Library backup',
       }),
     );
+    return report;
+  };
 }
 
 /** Lists only ids. Each step loads its own record, so memory does not grow with the library. */
@@ -48,6 +56,7 @@ async function listBackupSteps(
   stores: Stores,
   files: FileSystem,
   writer: BackupWriter,
+  report: BackupReport,
 ): Promise<Step[]> {
   const steps: Step[] = [
     async () => writer.addJson(SETTINGS_ENTRY_NAME, await stores.settings.get()),
@@ -69,10 +78,14 @@ async function listBackupSteps(
 
   addSection('traces', await stores.traceSummaries.listIds({}, 'date'), async (id, index) => {
     const trace = await requireTrace(stores, id);
-    const backupTrace = buildBackupTrace(trace, index);
+    if (!(await isOriginalIntact(files, trace))) {
+      report.incompleteTraceNames.push(trace.name);
+      return buildBackupTrace(trace, null);
+    }
+    const originalEntryName = getOriginalEntryName(trace, index);
     const original = await files.readBytes({ area: 'data', path: trace.sourceFile });
-    await writer.addBytes(backupTrace.originalEntryName, original);
-    return backupTrace;
+    await writer.addBytes(originalEntryName, original);
+    return buildBackupTrace(trace, originalEntryName);
   });
 
   const referenceIds = new Set((await stores.references.listSaved()).map(({ id }) => id));

@@ -1,7 +1,11 @@
 import type { ExternalFile } from '../../device/services';
-import { RESULT_SECTIONS, type BackupSection } from '../../domain/backup/backupFormat';
+import type { BackupSection } from '../../domain/backup/backupFormat';
 import { openBackup, type Backup } from '../../domain/backup/openBackup';
-import { formatRestoreHeadline, type RestoreReport } from '../../domain/backup/restoreReport';
+import {
+  createRestoreReport,
+  formatRestoreHeadline,
+  type RestoreReport,
+} from '../../domain/backup/restoreReport';
 import type { TaskOptions } from '../../domain/tasks/task';
 import { formatDateTime } from '../../domain/text/formatDates';
 import { settingsChanged } from '../../state/settingsSlice';
@@ -11,6 +15,7 @@ import { deleteOrphanFiles, getSourceFilePath } from '../storage/orphanFiles';
 import { createTemporaryLocation, deleteTemporaryFiles } from '../storage/temporaryFiles';
 import type { RestoreContext } from './restoreContext';
 import {
+  restoreAlignment,
   restoreBatch,
   restoreLogPage,
   restoreReference,
@@ -56,7 +61,7 @@ export function restoreLibrary(
 function mergeBackup(backup: Backup, options: TaskOptions): AppThunk<RestoreReport> {
   return async (dispatch, _getState, dependencies) => {
     const { createId, files, repository } = dependencies;
-    const report = { traceCount: 0, referenceCount: 0, resultCount: 0, differingTraceNames: [] };
+    const report = createRestoreReport();
     // An id from the backup is untrusted text, so each file gets a new one.
     const sourceFiles = backup.listEntryNames('traces').map(() => getSourceFilePath(createId()));
     await repository.write(async ({ orphanFiles }) => {
@@ -64,17 +69,19 @@ function mergeBackup(backup: Backup, options: TaskOptions): AppThunk<RestoreRepo
     });
 
     const mergeAll = commitChange(async stores => {
-      const changedIds = await stores.log.listTargetIds(['trim', 'edit', 'revert', 'rename']);
-      const context = {
+      const context: RestoreContext = {
         backup,
         stores,
         files,
         report,
-        locallyChangedIds: new Set(changedIds),
+        locallyChangedIds: new Set(await stores.log.listTargetIds(['trim', 'edit', 'revert'])),
+        locallyRenamedIds: new Set(await stores.log.listTargetIds(['rename'])),
+        backupTrimmedIds: new Set(),
         localIdByBackupId: new Map(),
       };
       await runSteps(listRestoreSteps(context, sourceFiles), options);
       await stores.batches.deleteEmpty();
+      await stores.references.deleteUnused();
       const detail = `Backup of ${formatDateTime(backup.createdAt)}. ${formatRestoreHeadline(report)}`;
       await stores.log.append({ action: 'restore', targetId: null, detail });
       return stores.settings.get();
@@ -88,7 +95,7 @@ function mergeBackup(backup: Backup, options: TaskOptions): AppThunk<RestoreRepo
   };
 }
 
-/** A record comes after the records that it refers to. */
+/** A record comes after the records that it refers to, and traces after the log of their trims. */
 function listRestoreSteps(context: RestoreContext, sourceFiles: readonly string[]): Step[] {
   function listSteps(
     section: BackupSection,
@@ -101,12 +108,12 @@ function listRestoreSteps(context: RestoreContext, sourceFiles: readonly string[
   return [
     () => restoreSettings(context),
     ...listSteps('traces', name => matchLocalTrace(context, name)),
+    ...listSteps('references', name => restoreReference(context, name)),
+    ...listSteps('log', name => restoreLogPage(context, name)),
     ...listSteps('batches', name => restoreBatch(context, name)),
     ...listSteps('traces', (name, index) => restoreTrace(context, name, sourceFiles[index])),
-    ...listSteps('references', name => restoreReference(context, name)),
-    ...RESULT_SECTIONS.flatMap(section =>
-      listSteps(section, name => restoreResult(context, name, context.stores[section])),
-    ),
-    ...listSteps('log', name => restoreLogPage(context, name)),
+    ...listSteps('consensuses', name => restoreResult(context, name, context.stores.consensuses)),
+    ...listSteps('alignments', name => restoreAlignment(context, name)),
+    ...listSteps('cloneChecks', name => restoreResult(context, name, context.stores.cloneChecks)),
   ];
 }

@@ -37,6 +37,11 @@ export async function restoreTrace(
     return;
   }
 
+  if (originalEntryName === null) {
+    report.incompleteTraceNames.push(identity.name);
+    return;
+  }
+
   const original = await backup.readBytes(originalEntryName);
   const location = { area: 'data', path: sourceFile } as const;
   await files.writeBytes(location, original);
@@ -52,25 +57,26 @@ export async function restoreTrace(
   report.traceCount += 1;
 }
 
-/**
- * A local trace that the user has changed is retained as it is. One that was only imported has no
- * work to lose, and takes the backup's name, trim and edits.
- */
+/** Takes from the backup only what replaces none of the user's work on this device. */
 async function mergeIntoLocalTrace(
-  { stores, locallyChangedIds, report }: RestoreContext,
+  { stores, locallyChangedIds, locallyRenamedIds, backupTrimmedIds, report }: RestoreContext,
   backupTrace: BackupTrace,
   localId: string,
 ): Promise<void> {
-  const storedTrace = await requireTrace(stores, localId);
-  const localTrace = { ...storedTrace, batchId: storedTrace.batchId ?? backupTrace.batchId };
+  const localTrace = await requireTrace(stores, localId);
   const isSameRead = getReadFingerprint(localTrace) === getReadFingerprint(backupTrace);
+  const isChangedInBackup = backupTrace.edits.length > 0 || backupTrimmedIds.has(localId);
+  const isChangedLocally = locallyChangedIds.has(localId);
 
-  if (locallyChangedIds.has(localId)) {
-    await stores.traces.update(localTrace);
-    if (!isSameRead) report.differingTraceNames.push(localTrace.name);
-  } else {
-    const { name, trim, keptRange, edits } = backupTrace;
-    await stores.traces.update({ ...localTrace, name, trim, keptRange, edits });
-    if (!isSameRead) report.traceCount += 1;
+  const takesBackupRead = isChangedInBackup && !isChangedLocally;
+  const { trim, keptRange, edits } = takesBackupRead ? backupTrace : localTrace;
+  const { name } = locallyRenamedIds.has(localId) ? localTrace : backupTrace;
+  const batchId = localTrace.batchId ?? backupTrace.batchId;
+  await stores.traces.update({ ...localTrace, name, batchId, trim, keptRange, edits });
+
+  const hasNewRead = takesBackupRead && !isSameRead;
+  if (hasNewRead || name !== localTrace.name || batchId !== localTrace.batchId) {
+    report.traceCount += 1;
   }
+  if (isChangedInBackup && isChangedLocally && !isSameRead) report.differingTraceNames.push(name);
 }

@@ -60,7 +60,8 @@ export const TRACE_SCHEMA = z.object({
   name: z.string(),
   fileName: z.string(),
   sha256: z.string(),
-  originalEntryName: z.string(),
+  /** Null when the original was missing or damaged at the time of the backup. */
+  originalEntryName: z.nullable(z.string()),
   importedAt: z.int(),
   isSample: z.boolean(),
   batchId: z.nullable(z.string()),

@@ -3,11 +3,16 @@ import type { TraceRecord } from '../trace/traceRecord';
 import type { BackupTrace } from './backupSchemas';
 
 /** `index` keeps the entries of traces with the same name apart. */
-export function buildBackupTrace(trace: TraceRecord, index: number): BackupTrace {
+export function getOriginalEntryName({ name, format }: TraceRecord, index: number): string {
+  return `originals/${index}/${buildFileName(name, format === 'abif' ? 'ab1' : 'scf')}`;
+}
+
+export function buildBackupTrace(
+  trace: TraceRecord,
+  originalEntryName: string | null,
+): BackupTrace {
   const { id, name, fileName, sha256, importedAt, isSample, batchId, trim, keptRange, edits } =
     trace;
-  const originalName = buildFileName(name, trace.format === 'abif' ? 'ab1' : 'scf');
-  const originalEntryName = `originals/${index}/${originalName}`;
   return {
     id,
     name,

@@ -2,31 +2,36 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Dna from 'lucide-react-native/icons/dna';
 import { useState } from 'react';
-import { backUpLibrary } from '../../actions/backup/backUpLibrary';
+import { backUpLibrary, type BackupReport } from '../../actions/backup/backUpLibrary';
 import { pickAndRestoreLibrary } from '../../actions/backup/restoreLibrary';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { OperationStatus } from '../../components/OperationStatus';
 import { Section } from '../../components/Section';
 import { useOperation } from '../../components/useOperation';
-import { formatRestoreHeadline, type RestoreReport } from '../../domain/backup/restoreReport';
+import type { RestoreReport } from '../../domain/backup/restoreReport';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../routes';
+import { BackupNotice, RestoreNotices } from './BackupNotices';
 
 export function LibrarySection() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const backup = useOperation();
   const restore = useOperation();
-  const [report, setReport] = useState<RestoreReport | null>(null);
+  const [backupReport, setBackupReport] = useState<BackupReport | null>(null);
+  const [restoreReport, setRestoreReport] = useState<RestoreReport | null>(null);
   const isBusy = backup.isRunning || restore.isRunning;
 
-  const startBackup = () => backup.run(options => dispatch(backUpLibrary(options)));
+  const startBackup = () =>
+    backup.run(async options => {
+      setBackupReport(null);
+      setBackupReport(await dispatch(backUpLibrary(options)));
+    });
   const startRestore = () =>
     restore.run(async options => {
-      setReport(null);
-      setReport(await dispatch(pickAndRestoreLibrary(options)));
+      setRestoreReport(null);
+      setRestoreReport(await dispatch(pickAndRestoreLibrary(options)));
     });
 
   return (
@@ -55,20 +60,8 @@ export function LibrarySection() {
       </Card>
       <OperationStatus operation={backup} label="Backing up" />
       <OperationStatus operation={restore} label="Checking and restoring" />
-      {report && <RestoreNotice report={report} />}
+      {backupReport && <BackupNotice report={backupReport} />}
+      {restoreReport && <RestoreNotices report={restoreReport} />}
     </Section>
-  );
-}
-
-function RestoreNotice({ report }: { report: RestoreReport }) {
-  const title = formatRestoreHeadline(report);
-  if (report.differingTraceNames.length === 0) return <Notice tone="success" title={title} />;
-  const names = report.differingTraceNames.join(', ');
-  return (
-    <Notice
-      tone="warning"
-      title={title}
-      detail={`Kept as on this device, though the backup has another trim or other edits: ${names}.`}
-    />
   );
 }

@@ -16,6 +16,8 @@ export interface ReferenceStore {
   put(reference: ReferenceRecord): Promise<void>;
   /** Removes the reference from the saved list. Results that use it keep working. */
   delete(id: string): Promise<void>;
+  /** Deletes the unsaved references that no result uses. */
+  deleteUnused(): Promise<void>;
 }
 
 interface SummaryRow {
@@ -103,5 +105,7 @@ export function createReferenceStore(driver: SqlDriver): ReferenceStore {
       await driver.execute('UPDATE reference_sequences SET is_saved = 0 WHERE id = ?', [id]);
       await deleteUnusedReferences(driver);
     },
+
+    deleteUnused: () => deleteUnusedReferences(driver),
   };
 }
