@@ -4,7 +4,12 @@ import { useTheme } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
 import { TONES, type Tone } from './theme/tones';
 
-export function Badge({ label, tone = 'accent' }: { label: string; tone?: Tone }) {
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Badge({ label, tone = 'accent' }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (

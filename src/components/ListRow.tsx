@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ComponentProps, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Badge } from './Badge';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon } from './Icon';
 import { NameText } from './NameText';
+import { PressableRow } from './PressableRow';
 import { Text } from './Text';
-import { createThemedStyles } from './theme/theme';
 import { SPACING } from './theme/tokens';
 
 interface ListRowProps {
@@ -19,7 +19,7 @@ interface ListRowProps {
   isName?: boolean;
   subtitle?: string;
   icon?: LucideIcon;
-  badge?: ComponentProps<typeof Badge>;
+  badge?: BadgeProps;
   /** Decorative content before the indicator. Screen readers skip it. */
   trailing?: ReactNode;
   /** Sets the role and the indicator at the end of the row. */
@@ -40,21 +40,16 @@ export function ListRow({
   isChecked = false,
   isDisabled = false,
 }: ListRowProps) {
-  const styles = useStyles();
   const isCheckable = kind === 'radio' || kind === 'checkbox';
   const isDestructive = kind === 'destructive';
   return (
-    <Pressable
+    <PressableRow
       role={isCheckable ? kind : 'button'}
       aria-label={[title, subtitle, badge?.label].filter(Boolean).join(', ')}
       aria-checked={isCheckable ? isChecked : undefined}
       disabled={isDisabled}
       onPress={() => void onPress()}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isDisabled && styles.disabled,
-      ]}
+      style={[styles.row, isDisabled && styles.disabled]}
     >
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <View style={styles.labels}>
@@ -82,11 +77,11 @@ export function ListRow({
           size={22}
         />
       )}
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 48,
     flexDirection: 'row',
@@ -96,6 +91,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.md,
   },
   labels: { flex: 1 },
-  pressed: { backgroundColor: colors.pressed },
   disabled: { opacity: 0.4 },
-}));
+});

@@ -160,7 +160,7 @@ test('deleting returns to an Align screen without it', async () => {
   await pressButton('More');
   await pressButton('Delete');
   await screen.findByRole('heading', { name: 'Delete this alignment?' });
-  await pressButton('Delete');
+  await pressButton('Delete alignment');
   await screen.findByRole('heading', { name: 'Align' });
   await waitFor(() => expect(screen.queryByText('Saved alignments')).toBeNull());
 });

@@ -21,17 +21,20 @@ interface Explanation {
   detail: string;
 }
 
+export const OUT_OF_DATE_CONSENSUS_NOTE =
+  'A read was edited or trimmed after this consensus was made.';
+
 export function describeRefusal(refusal: ConsensusRefusal): Explanation {
   switch (refusal.status) {
     case 'sameTrace':
       return {
         message: 'The same trace cannot be both reads',
-        detail: 'Pick the read from the other strand.',
+        detail: 'Choose the read from the other strand.',
       };
     case 'noUsableSequence':
       return {
         message: `The ${refusal.role} read has no usable sequence`,
-        detail: 'Loosen its trim, or pick another read.',
+        detail: 'Loosen its trim, or choose another read.',
       };
     case 'noOverlap':
       return {
@@ -43,7 +46,7 @@ export function describeRefusal(refusal: ConsensusRefusal): Explanation {
     case 'sameStrand':
       return {
         message: 'Both reads are from the same strand',
-        detail: 'They overlap only in the same direction. Pick a read from the other strand.',
+        detail: 'They overlap only in the same direction. Choose a read from the other strand.',
       };
     case 'differentSamples':
       return {

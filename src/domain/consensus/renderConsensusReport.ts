@@ -23,7 +23,12 @@ import { formatReadPosition } from '../trace/readPosition';
 import { READ_ROLES, ROLE_LABELS, type Conflict, type ReadRole } from './consensus';
 import { listColumnPositions, type ReadPositions } from './consensusPositions';
 import { describeConflict, formatConflictPosition, getConflictCall } from './describeConflict';
-import { listConsensusFacts, listConsensusStats, listConsensusWarnings } from './describeConsensus';
+import {
+  listConsensusFacts,
+  listConsensusStats,
+  listConsensusWarnings,
+  OUT_OF_DATE_CONSENSUS_NOTE,
+} from './describeConsensus';
 import { renderPeaksSection, type ConsensusPeaks } from './renderPeaksSection';
 
 const SOURCE_STATUS_NOTES = { current: '', changed: ' (changed since)', deleted: ' (deleted)' };
@@ -43,8 +48,7 @@ export function renderConsensusReport(
     subtitle: `Merged ${formatDateTime(record.createdAt)}`,
     exportedAt,
     blocks: [
-      isOutOfDate(record) &&
-        renderCallout('Out of date', 'A read was edited or trimmed after this consensus was made.'),
+      isOutOfDate(record) && renderCallout('Out of date', OUT_OF_DATE_CONSENSUS_NOTE),
       listConsensusWarnings(body).map(({ message, detail }) => renderCallout(message, detail)),
       renderStats(listConsensusStats(record.summary)),
       renderFacts(listConsensusFacts(body)),

@@ -1,6 +1,5 @@
-import type { ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { Badge, type BadgeProps } from '../../components/Badge';
 import { BaseText } from '../../components/BaseText';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../components/theme/theme';
@@ -26,7 +25,7 @@ export interface FindingRowControls {
 interface FindingRowProps extends FindingRowControls {
   refPos: number;
   label: string;
-  badge?: ComponentProps<typeof Badge>;
+  badge?: BadgeProps;
   referenceBases: string;
   readBases: string;
   quality: number | null;

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { renameBatch } from '../../actions/batches/renameBatch';
 import { IconButton } from '../../components/IconButton';
@@ -35,14 +35,14 @@ export function BatchActions({ batch, traces, onSelect, onDelete }: BatchActions
   const menuItems: MenuItem[] = [
     { label: 'Select traces', icon: SquareCheck, onSelect },
     {
-      label: 'Check against a reference',
+      label: 'Check as one clone',
       icon: ClipboardCheck,
       onSelect: () => navigation.navigate('NewCloneCheck', { traceIds }),
     },
     { label: 'Rename batch', icon: Pencil, onSelect: renameSheet.open },
     {
       label: 'Delete batch',
-      icon: Trash2,
+      icon: Trash,
       isDestructive: true,
       onSelect: () => onDelete(traceIds),
     },

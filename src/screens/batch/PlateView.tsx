@@ -15,8 +15,8 @@ import {
 } from '../../domain/batches/plateMap';
 import { formatWell, type Well } from '../../domain/batches/wells';
 import type { VerdictKind } from '../../domain/verdicts/readVerdict';
-import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
 import { useAppNavigation } from '../routes';
+import { getVerdictBadge } from '../shared/verdictBadge';
 import { PlateDrawing } from './PlateDrawing';
 import { computePlateGeometry, findNearestWell } from './plateGeometry';
 

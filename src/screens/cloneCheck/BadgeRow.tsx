@@ -1,19 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
+import { PressableRow } from '../../components/PressableRow';
 import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../components/theme/theme';
 import { MINIMUM_TOUCH_SIZE, SPACING } from '../../components/theme/tokens';
-import type { Tone } from '../../components/theme/tones';
 
 interface BadgeRowProps {
   /** The text of `children`, for the accessible name. */
   title: string;
   children: ReactNode;
   /** It wraps below the title when the line is full. */
-  badge?: { label: string; tone: Tone };
+  badge?: BadgeProps;
   note?: string;
   captions?: readonly string[];
   /** Without it the row is disabled. */
@@ -29,14 +28,12 @@ export function BadgeRow({
   captions = [],
   onPress,
 }: BadgeRowProps) {
-  const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <PressableRow
       aria-label={[title, badge?.label, note, ...captions].filter(Boolean).join(', ')}
       disabled={!onPress}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.content}>
         <View style={styles.titleLine}>
@@ -51,11 +48,11 @@ export function BadgeRow({
         ))}
       </View>
       {onPress && <Icon icon={ChevronRight} size={18} />}
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: MINIMUM_TOUCH_SIZE,
     flexDirection: 'row',
@@ -64,7 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
   },
-  pressed: { backgroundColor: colors.pressed },
   content: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',
@@ -74,4 +70,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.sm,
   },
   title: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-}));
+});

@@ -5,14 +5,13 @@ import {
   exportCloneCheck,
   type CheckExportFormat,
 } from '../../actions/cloneCheck/exportCloneCheck';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/sheets/Sheet';
 import type { SheetControl } from '../../components/sheets/useSheet';
 import { useToast } from '../../components/Toast';
 import { useOperation } from '../../components/useOperation';
 import { useAppDispatch } from '../../state/hooks';
+import { ExportFormatList } from '../export/ExportFormatList';
 
 const FORMAT_ROWS = [
   {
@@ -43,12 +42,12 @@ interface CheckExportSheetProps {
 export function CheckExportSheet(props: CheckExportSheetProps) {
   return (
     <Sheet control={props.control} title="Export">
-      <FormatList {...props} />
+      <CheckExportForm {...props} />
     </Sheet>
   );
 }
 
-function FormatList({ control, checkId }: CheckExportSheetProps) {
+function CheckExportForm({ control, checkId }: CheckExportSheetProps) {
   const dispatch = useAppDispatch();
   const operation = useOperation();
   const showToast = useToast();
@@ -61,17 +60,11 @@ function FormatList({ control, checkId }: CheckExportSheetProps) {
   return (
     <>
       <ErrorNotice error={operation.error} />
-      <Card>
-        {FORMAT_ROWS.map(({ format, ...rowProps }) => (
-          <ListRow
-            key={format}
-            {...rowProps}
-            kind="action"
-            isDisabled={operation.isRunning || !control.isOpen}
-            onPress={() => exportFormat(format, rowProps.title)}
-          />
-        ))}
-      </Card>
+      <ExportFormatList
+        rows={FORMAT_ROWS}
+        isDisabled={operation.isRunning || !control.isOpen}
+        onSelect={({ format, title }) => exportFormat(format, title)}
+      />
     </>
   );
 }

@@ -12,10 +12,10 @@ import { listCheckStats } from '../../domain/cloneCheck/text/listCheckStats';
 import { useAppDispatch } from '../../state/hooks';
 import type { StackScreenProps } from '../routes';
 import { RecordMenu } from '../shared/RecordMenu';
+import { RecordStatus } from '../shared/RecordStatus';
 import { useQuery } from '../shared/useQuery';
 import { CheckExportSheet } from './CheckExportSheet';
 import { CheckMap } from './CheckMap';
-import { CheckQueryStatus } from './CheckQueryStatus';
 import { FindingList } from './FindingList';
 import { VerdictNotice } from './VerdictNotice';
 
@@ -37,7 +37,7 @@ export function CloneCheckScreen({ navigation, route }: StackScreenProps<'CloneC
       <RecordMenu
         recordKind="check"
         name={check?.record.name}
-        deleteMessage="Its traces stay in the Library."
+        deleteMessage="Its traces stay in your library."
         extraItems={[
           {
             label: 'Check with other reads',
@@ -65,7 +65,7 @@ export function CloneCheckScreen({ navigation, route }: StackScreenProps<'CloneC
           <CheckMap check={check} />
         </FindingList>
       ) : (
-        <CheckQueryStatus query={query} />
+        <RecordStatus query={query} recordKind="check" />
       )}
       <CheckExportSheet control={exportSheet} checkId={checkId} />
     </Screen>

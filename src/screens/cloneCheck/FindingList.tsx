@@ -15,7 +15,7 @@ import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import { ESTIMATED_QUALITY_NOTE } from '../../domain/cloneCheck/text/describeRead';
 import type { IndexRange } from '../../domain/sequence/indexRange';
 import { formatCount } from '../../domain/text/formatNumbers';
-import { DifferenceRow, FlagRow, MixedSiteRow, ReadRow, UncoveredRow } from './findingRows';
+import { DifferenceRow, FlagRow, MixedSiteRow, CheckedReadRow, UncoveredRow } from './findingRows';
 
 const TABS = [
   { value: 'differences', label: 'Differences' },
@@ -73,7 +73,7 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
     if (typeof finding === 'number') return <FlagRow check={check} referenceIndex={finding} />;
     if ('supporting' in finding) return <DifferenceRow check={check} difference={finding} />;
     if ('otherStrand' in finding) return <MixedSiteRow check={check} site={finding} />;
-    if ('traceId' in finding) return <ReadRow check={check} traceId={finding.traceId} />;
+    if ('traceId' in finding) return <CheckedReadRow check={check} traceId={finding.traceId} />;
     return <UncoveredRow check={check} range={finding} />;
   }
 

@@ -3,8 +3,8 @@ import { Screen } from '../../components/Screen';
 import { describePosition } from '../../domain/cloneCheck/text/describeDifference';
 import { formatInteger } from '../../domain/text/formatNumbers';
 import type { StackScreenProps } from '../routes';
+import { RecordStatus } from '../shared/RecordStatus';
 import { useQuery } from '../shared/useQuery';
-import { CheckQueryStatus } from './CheckQueryStatus';
 import { ReadStackView } from './stack/ReadStackView';
 
 export function ReadStackScreen({ navigation, route }: StackScreenProps<'ReadStack'>) {
@@ -25,7 +25,7 @@ export function ReadStackScreen({ navigation, route }: StackScreenProps<'ReadSta
           onFocusChange={index => navigation.setParams({ referenceIndex: index })}
         />
       ) : (
-        <CheckQueryStatus query={query} />
+        <RecordStatus query={query} recordKind="check" />
       )}
     </Screen>
   );

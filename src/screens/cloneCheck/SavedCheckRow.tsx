@@ -5,7 +5,7 @@ import { formatDate } from '../../domain/text/formatDates';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppNavigation } from '../routes';
 import { BadgeRow } from './BadgeRow';
-import { getVerdictBadge } from './verdictBadge';
+import { getCloneVerdictBadge } from './cloneVerdictBadge';
 
 export type SavedCheck = ResultListItem<CloneCheckSummary>;
 
@@ -15,7 +15,7 @@ export function SavedCheckRow({ check }: { check: SavedCheck }) {
   return (
     <BadgeRow
       title={check.name}
-      badge={getVerdictBadge(verdict, check)}
+      badge={getCloneVerdictBadge(verdict, check)}
       captions={[
         scopeName,
         `${formatCount(check.sources.length, 'read')} · ${formatDate(check.createdAt)}`,

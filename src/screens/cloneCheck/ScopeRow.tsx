@@ -12,7 +12,7 @@ import { describeFeature } from '../../domain/reference/describeReference';
 import { isOutOfDate } from '../../domain/results/savedResult';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../state/hooks';
-import { getVerdictBadge } from './verdictBadge';
+import { getCloneVerdictBadge } from './cloneVerdictBadge';
 
 const WHOLE_REFERENCE_LABEL = 'Whole reference';
 /** A longer list is virtualised, which needs a sheet of full height. */
@@ -43,7 +43,7 @@ export function ScopeRow({ check }: { check: JudgedCheck }) {
         subtitle={
           feature ? describeFeature(feature) : formatCount(reference.sequence.length, 'base')
         }
-        badge={getVerdictBadge(verdict, record)}
+        badge={getCloneVerdictBadge(verdict, record)}
         isChecked={feature === judgement.feature}
         onPress={() => chooseFeature(featureIndex)}
       />

@@ -1,7 +1,5 @@
 import { rerunCloneCheck } from '../../actions/cloneCheck/rerunCloneCheck';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { OperationStatus } from '../../components/OperationStatus';
 import { useOperation } from '../../components/useOperation';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import {
@@ -10,7 +8,8 @@ import {
 } from '../../domain/cloneCheck/text/describeVerdict';
 import { formatList } from '../../domain/text/formatList';
 import { useAppDispatch } from '../../state/hooks';
-import { VERDICT_TONES } from './verdictBadge';
+import { OutOfDateNotice } from '../shared/OutOfDateNotice';
+import { CLONE_VERDICT_TONES } from './cloneVerdictBadge';
 
 const MAXIMUM_NAME_COUNT = 3;
 
@@ -25,24 +24,18 @@ export function VerdictNotice({ check }: { check: JudgedCheck }) {
   if (changedNames.length === 0) {
     return (
       <Notice
-        tone={VERDICT_TONES[judgement.verdict]}
+        tone={CLONE_VERDICT_TONES[judgement.verdict]}
         title={formatVerdictTitle(judgement)}
         detail={listVerdictReasons(check).join('\n')}
       />
     );
   }
   return (
-    <Notice
-      tone="warning"
-      title="Out of date"
+    <OutOfDateNotice
       detail={`${formatList(changedNames, MAXIMUM_NAME_COUNT)} changed after this check. The findings below are from before.`}
-    >
-      <OperationStatus operation={operation} label="Aligning reads" />
-      <Button
-        label="Run again"
-        isBusy={operation.isRunning}
-        onPress={() => operation.run(options => dispatch(rerunCloneCheck(record.id, options)))}
-      />
-    </Notice>
+      operation={operation}
+      progressLabel="Aligning reads"
+      onRunAgain={() => operation.run(options => dispatch(rerunCloneCheck(record.id, options)))}
+    />
   );
 }

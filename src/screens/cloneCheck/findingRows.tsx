@@ -150,7 +150,7 @@ export function UncoveredRow({ check, range }: { check: JudgedCheck; range: Inde
   );
 }
 
-export function ReadRow({ check, traceId }: { check: JudgedCheck; traceId: string }) {
+export function CheckedReadRow({ check, traceId }: { check: JudgedCheck; traceId: string }) {
   const navigation = useAppNavigation();
   const openStack = useOpenStack(check);
   const read = getNamedRead(check.record, traceId);

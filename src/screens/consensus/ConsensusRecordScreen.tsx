@@ -1,17 +1,15 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Trash from 'lucide-react-native/icons/trash';
 import { deleteConsensus } from '../../actions/consensus/deleteConsensus';
 import { renameConsensus } from '../../actions/consensus/renameConsensus';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useAppDispatch } from '../../state/hooks';
 import { ExportSheet } from '../export/ExportSheet';
 import type { StackScreenProps } from '../routes';
-import { QueryStatus } from '../shared/QueryStatus';
 import { RecordMenu } from '../shared/RecordMenu';
+import { RecordStatus } from '../shared/RecordStatus';
 import { useCopyText } from '../shared/useCopyText';
 import { useQuery } from '../shared/useQuery';
 import { ConsensusRecordView } from './ConsensusRecordView';
@@ -55,14 +53,7 @@ export function ConsensusRecordScreen({ route, navigation }: StackScreenProps<'C
         )
       }
     >
-      {record === undefined && <QueryStatus query={query} />}
-      {record === null && (
-        <EmptyState
-          icon={Trash}
-          title="This consensus has been deleted"
-          hint="Go back to see the others."
-        />
-      )}
+      {!record && <RecordStatus query={query} recordKind="consensus" />}
       {record && (
         <>
           <ConsensusRecordView record={record} />

@@ -1,10 +1,10 @@
 import { useCallback, useMemo } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorNotice, Notice } from '../../components/Notice';
 import { mapRoles, type ReadRole } from '../../domain/consensus/consensus';
+import { OUT_OF_DATE_CONSENSUS_NOTE } from '../../domain/consensus/describeConsensus';
 import { getSourcesByRole, type ConsensusRecord } from '../../domain/results/consensusRecord';
 import { isOutOfDate } from '../../domain/results/savedResult';
 import { useAppNavigation } from '../routes';
+import { OutOfDateNotice } from '../shared/OutOfDateNotice';
 import { ConsensusResult } from './ConsensusResult';
 import { useRecordRefresh } from './useRecordRefresh';
 
@@ -21,23 +21,12 @@ export function ConsensusRecordView({ record }: { record: ConsensusRecord }) {
   );
 
   const notice = isOutOfDate(record) && !isUpdating && (
-    <>
-      <Notice
-        tone="warning"
-        title="Out of date"
-        detail="A read was edited or trimmed after this consensus was made."
-      >
-        {canRefresh && (
-          <Button
-            label="Run again"
-            variant="secondary"
-            isBusy={operation.isRunning}
-            onPress={refreshRecord}
-          />
-        )}
-      </Notice>
-      {canRefresh && <ErrorNotice error={operation.error} />}
-    </>
+    <OutOfDateNotice
+      detail={OUT_OF_DATE_CONSENSUS_NOTE}
+      operation={operation}
+      progressLabel="Merging"
+      onRunAgain={canRefresh ? refreshRecord : undefined}
+    />
   );
 
   return (

@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { NameText } from '../../components/NameText';
+import { PressableRow } from '../../components/PressableRow';
 import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
 import { ROLE_LABELS, type ReadRole } from '../../domain/consensus/consensus';
 import type { ResolvedSource } from '../../domain/results/savedResult';
@@ -19,16 +19,14 @@ interface ReadRowProps {
 }
 
 export function ReadRow({ readRole, name, status = 'current', onPress }: ReadRowProps) {
-  const styles = useStyles();
   const roleLabel = `${ROLE_LABELS[readRole]} read`;
   const statusSuffix = status === 'current' ? '' : `, ${status}`;
   return (
-    <Pressable
-      role="button"
+    <PressableRow
       aria-label={`${roleLabel}: ${name ?? PLACEHOLDER}${statusSuffix}`}
       disabled={status === 'deleted'}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.labels}>
         <Text variant="caption" color="muted" style={styles.role}>
@@ -48,11 +46,11 @@ export function ReadRow({ readRole, name, status = 'current', onPress }: ReadRow
         )}
       </View>
       {status !== 'deleted' && <Icon icon={ChevronRight} size={18} />}
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 48,
     flexDirection: 'row',
@@ -70,5 +68,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   role: { minWidth: 84 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 130, minWidth: 0 },
-  pressed: { backgroundColor: colors.pressed },
-}));
+});

@@ -23,6 +23,7 @@ import type { Orientation } from '../../domain/sequence/read';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../routes';
 import { AlignmentReportRow } from './AlignmentReportRow';
+import { ExportFormatList } from './ExportFormatList';
 
 const FORMAT_ROWS = [
   { format: 'fasta', icon: FileText, subtitle: 'The trimmed and edited sequence' },
@@ -116,17 +117,11 @@ function ExportForm(props: ExportSheetProps & { operation: Operation }) {
           />
         )}
       </Card>
-      <Card>
-        {FORMAT_ROWS.map(({ format, ...rowProps }) => (
-          <ListRow
-            key={format}
-            {...rowProps}
-            kind="action"
-            title={EXPORT_FORMAT_LABELS[format]}
-            isDisabled={isDisabled}
-            onPress={() => exportFormat(format)}
-          />
-        ))}
+      <ExportFormatList
+        rows={FORMAT_ROWS.map(row => ({ ...row, title: EXPORT_FORMAT_LABELS[row.format] }))}
+        isDisabled={isDisabled}
+        onSelect={({ format }) => exportFormat(format)}
+      >
         <AlignmentReportRow
           sourceId={source.id}
           alignmentId={alignmentId}
@@ -144,7 +139,7 @@ function ExportForm(props: ExportSheetProps & { operation: Operation }) {
             onPress={exportOriginal}
           />
         )}
-      </Card>
+      </ExportFormatList>
     </>
   );
 }

@@ -9,8 +9,8 @@ import { describeRefusal } from '../../domain/consensus/describeConsensus';
 import { isReadPair, type ReadPair } from '../../domain/pairing/pairCorrections';
 import type { SampleOutcome } from '../../domain/pairing/sampleOutcome';
 import type { TraceSummary } from '../../domain/trace/traceRecord';
-import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
 import { useAppNavigation } from '../routes';
+import { getVerdictBadge } from '../shared/verdictBadge';
 
 interface OutcomeSheetProps {
   control: SheetState<SampleOutcome>;

@@ -96,7 +96,7 @@ export function PairEditor({ control, filter, onChange }: PairEditorProps) {
       {request && (
         <TracePickerSheet
           control={picker}
-          title={`Pick the ${request.role} read`}
+          title={`Choose the ${request.role} read`}
           mode="single"
           filter={filter}
           selectedIds={request.currentRead ? [request.currentRead.id] : []}

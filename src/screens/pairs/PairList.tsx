@@ -40,7 +40,7 @@ export const PairList = memo(function PairList({
         kind="action"
         title={item.name}
         isName
-        subtitle="Tap to pick its mate"
+        subtitle="Tap to choose its mate"
         badge={{ label: 'Unpaired', tone: 'warning' }}
         onPress={() => onEdit(item)}
       />

@@ -1,31 +1,29 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { NameText } from '../../components/NameText';
-import { createThemedStyles } from '../../components/theme/theme';
+import { PressableRow } from '../../components/PressableRow';
 import { SPACING } from '../../components/theme/tokens';
 import { READ_ROLES } from '../../domain/consensus/consensus';
 import type { ReadPair } from '../../domain/pairing/pairCorrections';
 import { VERDICT_LABELS } from '../../domain/verdicts/readVerdict';
-import { getVerdictBadge } from '../library/traceList/getVerdictBadge';
+import { getVerdictBadge } from '../shared/verdictBadge';
 
 const ICON_BY_ROLE = { forward: ArrowRight, reverse: ArrowLeft };
 
 export function PairRow({ pair, onPress }: { pair: ReadPair; onPress: () => void }) {
-  const styles = useStyles();
   // The name starts with the visible text in its order, so that voice control can find the row.
   const readTexts = [pair.forward, pair.reverse].flatMap(({ name, verdict }) =>
     verdict.kind === 'good' ? [name] : [name, VERDICT_LABELS[verdict.kind]],
   );
   return (
-    <Pressable
-      role="button"
+    <PressableRow
       aria-label={[pair.sample, ...readTexts, 'forward then reverse'].join(', ')}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={styles.labels}>
         <NameText name={pair.sample} />
@@ -40,11 +38,11 @@ export function PairRow({ pair, onPress }: { pair: ReadPair; onPress: () => void
         ))}
       </View>
       <Icon icon={Pencil} size={18} />
-    </Pressable>
+    </PressableRow>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,7 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  pressed: { backgroundColor: colors.pressed },
   labels: { flex: 1, gap: 2 },
   read: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-}));
+});

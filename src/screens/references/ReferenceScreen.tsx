@@ -1,4 +1,3 @@
-import Dna from 'lucide-react-native/icons/dna';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deleteReference } from '../../actions/references/deleteReference';
@@ -6,7 +5,6 @@ import { renameReference } from '../../actions/references/renameReference';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
-import { EmptyState } from '../../components/EmptyState';
 import { NameText } from '../../components/NameText';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -20,8 +18,8 @@ import { useAppDispatch } from '../../state/hooks';
 import { ALL_ROWS } from '../../storage/sql';
 import { SavedCheckRow, type SavedCheck } from '../cloneCheck/SavedCheckRow';
 import type { StackScreenProps } from '../routes';
-import { QueryStatus } from '../shared/QueryStatus';
 import { RecordMenu } from '../shared/RecordMenu';
+import { RecordStatus } from '../shared/RecordStatus';
 import { useQuery } from '../shared/useQuery';
 import { MapCanvas } from './MapCanvas';
 
@@ -66,14 +64,10 @@ export function ReferenceScreen({ navigation, route }: StackScreenProps<'Referen
         )
       }
     >
-      {query.data && <ReferenceContent {...query.data} />}
-      {query.data === undefined && <QueryStatus query={query} />}
-      {query.data === null && (
-        <EmptyState
-          icon={Dna}
-          title="This reference has been deleted"
-          hint="Go back to choose another."
-        />
+      {query.data ? (
+        <ReferenceContent {...query.data} />
+      ) : (
+        <RecordStatus query={query} recordKind="reference" />
       )}
     </Screen>
   );

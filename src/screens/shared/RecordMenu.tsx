@@ -15,7 +15,8 @@ interface RecordMenuProps {
   name: string | undefined;
   deleteMessage: string;
   extraItems?: readonly MenuItem[];
-  onRename: (name: string) => Promise<unknown>;
+  /** Omitted for a record that has no name of its own. */
+  onRename?: (name: string) => Promise<unknown>;
   onDelete: () => Promise<unknown>;
 }
 
@@ -34,19 +35,21 @@ export function RecordMenu({
   const deleteSheet = useSheet();
   const items = [
     ...extraItems,
-    { label: 'Rename', icon: Pencil, onSelect: renameSheet.open },
+    ...(onRename ? [{ label: 'Rename', icon: Pencil, onSelect: renameSheet.open }] : []),
     { label: 'Delete', icon: Trash, isDestructive: true, onSelect: deleteSheet.open },
   ];
   return (
     <>
       <IconButton label="More" icon={Ellipsis} isDisabled={name === ''} onPress={menuSheet.open} />
       <MenuSheet control={menuSheet} title={name} items={items} />
-      <RenameSheet
-        control={renameSheet}
-        title={`Rename ${recordKind}`}
-        currentName={name}
-        onRename={onRename}
-      />
+      {onRename && (
+        <RenameSheet
+          control={renameSheet}
+          title={`Rename ${recordKind}`}
+          currentName={name}
+          onRename={onRename}
+        />
+      )}
       <ConfirmSheet
         control={deleteSheet}
         title={`Delete this ${recordKind}?`}

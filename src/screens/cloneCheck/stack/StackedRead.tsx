@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { NameText } from '../../../components/NameText';
+import { PressableRow } from '../../../components/PressableRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MINIMUM_TOUCH_SIZE, SPACING } from '../../../components/theme/tokens';
@@ -68,12 +69,11 @@ export function StackedRead({ row, source, viewport }: StackedReadProps) {
   ];
   return (
     <View style={styles.read}>
-      <Pressable
-        role="button"
+      <PressableRow
         aria-label={[source.name, ...facts, 'open in trace'].join(', ')}
         disabled={source.status === 'deleted'}
         onPress={openTrace}
-        style={({ pressed }) => [styles.header, pressed && styles.pressed]}
+        style={styles.header}
       >
         <View style={styles.labels}>
           <NameText name={source.name} variant="captionStrong" />
@@ -82,7 +82,7 @@ export function StackedRead({ row, source, viewport }: StackedReadProps) {
           </Text>
         </View>
         {source.status !== 'deleted' && <Icon icon={ChevronRight} size={18} />}
-      </Pressable>
+      </PressableRow>
       {failedQuery && <QueryStatus query={failedQuery} />}
       {source.status === 'current' ? (
         <TileStrip
@@ -137,6 +137,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  pressed: { backgroundColor: colors.pressed },
   unavailable: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

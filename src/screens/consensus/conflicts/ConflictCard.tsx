@@ -10,7 +10,6 @@ import { listColumnPositions } from '../../../domain/consensus/consensusPosition
 import {
   describeConflict,
   formatCode,
-  formatConflictPosition,
   getConflictCall,
 } from '../../../domain/consensus/describeConflict';
 import { getSourcesByRole, type ConsensusDraft } from '../../../domain/results/consensusRecord';
@@ -75,13 +74,14 @@ export function ConflictCard({ draft, review, sourceStatuses, isUpdating }: Conf
 function ConflictHeading(props: { conflicts: readonly Conflict[]; conflict: Conflict }) {
   const { conflicts, conflict } = props;
   const counter = `${formatInteger(conflicts.indexOf(conflict) + 1)} of ${formatInteger(conflicts.length)}`;
+  const positionLabel = conflict.result === GAP ? 'after position' : 'position';
   const isResolved = conflict.result === GAP || isBase(conflict.result);
   return (
     <>
       <View style={styles.labels}>
         <Text variant="bodyStrong">{describeConflict(conflict)}</Text>
         <Text variant="caption" color="muted">
-          {`${counter} · position ${formatConflictPosition(conflict)}`}
+          {`${counter} · ${positionLabel} ${formatInteger(conflict.pos)}`}
         </Text>
       </View>
       <Badge label={formatCode(conflict.result)} tone={isResolved ? 'accent' : 'warning'} />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { BaseText } from '../../../components/BaseText';
+import { PressableRow } from '../../../components/PressableRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { MINIMUM_TOUCH_SIZE, SPACING } from '../../../components/theme/tokens';
@@ -55,16 +56,10 @@ export const ConflictRow = memo(function ConflictRow({
     describeConflict(conflict),
   ].join(', ');
   return (
-    <Pressable
-      role="button"
+    <PressableRow
       aria-label={accessibleName}
       onPress={() => onPress(conflict)}
-      style={({ pressed }) => [
-        styles.cells,
-        styles.row,
-        isSelected && styles.selected,
-        pressed && styles.pressed,
-      ]}
+      style={[styles.cells, styles.row, isSelected && styles.selected]}
     >
       <View style={styles.cell}>
         <Text variant={isSelected ? 'monoStrong' : 'mono'}>{formatConflictPosition(conflict)}</Text>
@@ -80,7 +75,7 @@ export const ConflictRow = memo(function ConflictRow({
       <View style={styles.cell}>
         <BaseText bases={conflict.result} />
       </View>
-    </Pressable>
+    </PressableRow>
   );
 });
 
@@ -96,5 +91,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: SPACING.sm,
   },
   selected: { backgroundColor: colors.background },
-  pressed: { backgroundColor: colors.pressed },
 }));

@@ -36,7 +36,7 @@ export function ImportNotice({ report, onDismiss }: ImportNoticeProps) {
   const detailsSheet = useSheet();
   const onlyOutcome =
     report.outcomes.length === 1 && report.unprocessedCount === 0 ? report.outcomes[0] : null;
-  const headline = describeRefusal(onlyOutcome) ?? describeCounts(report);
+  const headline = describeUnimportedFile(onlyOutcome) ?? describeCounts(report);
   const inlineFailures = onlyOutcome
     ? []
     : listOutcomes(report, 'failed').slice(0, MAXIMUM_INLINE_FAILURE_COUNT);
@@ -91,7 +91,7 @@ export function ImportNotice({ report, onDismiss }: ImportNoticeProps) {
   );
 }
 
-function describeRefusal(outcome: ImportOutcome | null): Headline | null {
+function describeUnimportedFile(outcome: ImportOutcome | null): Headline | null {
   if (outcome?.status === 'failed') {
     const { message, detail } = outcome.error;
     return {

@@ -2,8 +2,6 @@ import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Table from 'lucide-react-native/icons/table';
 import { exportTraces, type BulkExportFormat } from '../../../actions/library/exportTraces';
-import { Card } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { OperationStatus } from '../../../components/OperationStatus';
 import { Sheet } from '../../../components/sheets/Sheet';
@@ -13,6 +11,7 @@ import { formatList } from '../../../domain/text/formatList';
 import { formatCount } from '../../../domain/text/formatNumbers';
 import { ALL_ROWS } from '../../../storage/sql';
 import { useAppDispatch } from '../../../state/hooks';
+import { ExportFormatList } from '../../export/ExportFormatList';
 import { useQuery } from '../../shared/useQuery';
 
 const MAXIMUM_LISTED_NAME_COUNT = 5;
@@ -65,7 +64,7 @@ function BulkExportForm({ control, traceIds, scopeName }: BulkExportSheetProps) 
     [traceIds],
   );
 
-  const shareFormat = (format: BulkExportFormat) =>
+  const exportFormat = (format: BulkExportFormat) =>
     operation.run(async options => {
       const outcome = await dispatch(exportTraces({ traceIds, format, scopeName }, options));
       if (outcome === 'shared') await control.close();
@@ -81,17 +80,11 @@ function BulkExportForm({ control, traceIds, scopeName }: BulkExportSheetProps) 
         />
       )}
       <OperationStatus operation={operation} label="Preparing the file" />
-      <Card>
-        {FORMAT_ROWS.map(({ format, ...rowProps }) => (
-          <ListRow
-            key={format}
-            kind="action"
-            {...rowProps}
-            isDisabled={operation.isRunning}
-            onPress={() => shareFormat(format)}
-          />
-        ))}
-      </Card>
+      <ExportFormatList
+        rows={FORMAT_ROWS}
+        isDisabled={operation.isRunning}
+        onSelect={({ format }) => exportFormat(format)}
+      />
     </>
   );
 }

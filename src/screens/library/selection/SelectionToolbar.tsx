@@ -3,7 +3,7 @@ import GitMerge from 'lucide-react-native/icons/git-merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { useSheet } from '../../../components/sheets/useSheet';
 import { Toolbar, type ToolbarItem } from '../../../components/Toolbar';
@@ -39,7 +39,7 @@ export function SelectionToolbar({ selectedIds, onRename, onDelete }: SelectionT
       onPress: () => navigation.navigate('NewCloneCheck', { traceIds }),
     },
     { label: 'Export', icon: Share, onPress: exportSheet.open },
-    { label: 'Delete', icon: Trash2, onPress: onDelete },
+    { label: 'Delete', icon: Trash, onPress: onDelete },
   ];
   return (
     <>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -75,7 +75,7 @@ export function SwipeableRow({
       {isRevealed && (
         <View style={styles.actions}>
           <SwipeAction label="Rename" icon={Pencil} color="accent" onPress={onRename} />
-          <SwipeAction label="Delete" icon={Trash2} color="danger" onPress={onDelete} />
+          <SwipeAction label="Delete" icon={Trash} color="danger" onPress={onDelete} />
         </View>
       )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">

@@ -1,10 +1,11 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Fragment } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { NameText } from '../../../components/NameText';
+import { PressableRow } from '../../../components/PressableRow';
 import { Text } from '../../../components/Text';
 import { createThemedStyles } from '../../../components/theme/theme';
 import { SPACING } from '../../../components/theme/tokens';
@@ -56,13 +57,13 @@ export function TraceRow({ trace, subtitle, isSelected, onPress, onLongPress }: 
   ].join(', ');
 
   return (
-    <Pressable
+    <PressableRow
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       {isSelected !== undefined && (
         <Icon
@@ -96,7 +97,7 @@ export function TraceRow({ trace, subtitle, isSelected, onPress, onLongPress }: 
           ))}
         </Text>
       </View>
-    </Pressable>
+    </PressableRow>
   );
 }
 
@@ -108,7 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SPACING.md,
     backgroundColor: colors.card,
   },
-  pressed: { backgroundColor: colors.pressed },
   content: { flex: 1, gap: SPACING.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1 },

@@ -1,18 +1,13 @@
-import type { Tone } from '../../../components/theme/tones';
+import type { BadgeProps } from '../../../components/Badge';
 import { formatCount } from '../../../domain/text/formatNumbers';
 import { formatReadPosition } from '../../../domain/trace/readPosition';
 import type { TraceSummary } from '../../../domain/trace/traceRecord';
-import { getVerdictBadge } from './getVerdictBadge';
-
-interface TraceBadge {
-  label: string;
-  tone: Tone;
-}
+import { getVerdictBadge } from '../../shared/verdictBadge';
 
 /** Returns what sets a trace apart, most serious first. A good, unedited trace has no badge. */
-export function listTraceBadges(trace: TraceSummary): TraceBadge[] {
+export function listTraceBadges(trace: TraceSummary): BadgeProps[] {
   const { mixedStretch, verdict } = trace;
-  const badges: TraceBadge[] = [];
+  const badges: BadgeProps[] = [];
   const isVerdictRedundant = verdict.kind === 'mixed' && mixedStretch !== null;
   if (verdict.kind !== 'good' && !isVerdictRedundant) badges.push(getVerdictBadge(verdict.kind));
   if (mixedStretch) {

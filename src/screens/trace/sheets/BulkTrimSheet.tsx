@@ -17,8 +17,6 @@ import { QUALITY_TRIM_OPTIONS, QualityTrimInputs } from './QualityTrimInputs';
 interface BulkTrimSheetProps {
   control: SheetControl;
   traceIds: readonly string[];
-  /** Called after a successful trim, once the sheet has closed. */
-  onDone?: () => void;
 }
 
 export function BulkTrimSheet(props: BulkTrimSheetProps) {
@@ -29,7 +27,7 @@ export function BulkTrimSheet(props: BulkTrimSheetProps) {
   );
 }
 
-function BulkTrimForm({ control, traceIds, onDone }: BulkTrimSheetProps) {
+function BulkTrimForm({ control, traceIds }: BulkTrimSheetProps) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const operation = useOperation();
@@ -44,7 +42,6 @@ function BulkTrimForm({ control, traceIds, onDone }: BulkTrimSheetProps) {
       await dispatch(applyTrimToTraces(traceIds, trim, options));
       await control.close();
       showToast(`Trimmed ${formatCount(traceIds.length, 'trace')}`);
-      onDone?.();
     });
 
   return (

@@ -16,7 +16,7 @@ import type { TraceRecord } from '../../../domain/trace/traceRecord';
 import { VERDICT_LABELS } from '../../../domain/verdicts/readVerdict';
 import { useAppSelector } from '../../../state/hooks';
 import { selectSettings } from '../../../state/settingsSlice';
-import { TONE_BY_VERDICT } from '../../library/traceList/verdictTones';
+import { VERDICT_TONES } from '../../shared/verdictBadge';
 
 interface DetailsSheetProps {
   control: SheetControl;
@@ -38,7 +38,7 @@ function TraceDetails({ trace }: { trace: TraceRecord }) {
   const { kind, reason } = trace.verdict;
   return (
     <>
-      <Notice tone={TONE_BY_VERDICT[kind]} title={VERDICT_LABELS[kind]} detail={reason} />
+      <Notice tone={VERDICT_TONES[kind]} title={VERDICT_LABELS[kind]} detail={reason} />
       {!trace.hasQualities && <Notice tone="warning" {...NO_QUALITY_WARNING} />}
       <Section
         title="Run"
