@@ -17,7 +17,7 @@ const SCREEN_NAMES_BY_COLOR_SCHEME = {
     'merge-results',
     'export',
   ],
-  dark: ['trace'],
+  dark: ['consensus'],
 };
 
 async function takeScreenshots(): Promise<void> {
