@@ -151,6 +151,13 @@ describe('merging', () => {
     expect(report.differingTraceNames).toEqual(['Sample_F']);
   });
 
+  test('reports a trace that was first edited after the backup', async () => {
+    const { app, traceId } = await startAppWithRead(SAMPLE.forward);
+    const bytes = await createBackup(app);
+    await app.dispatch(editBase(traceId, buildBaseInput(200, 'N')));
+    expect((await restoreBytes(app, bytes)).differingTraceNames).toEqual(['Sample_F']);
+  });
+
   test('adds the edits to a separately imported trace that is untouched', async () => {
     const { app, traceId } = await startAppWithRead(SAMPLE.forward);
     await restoreBytes(app);

@@ -78,5 +78,5 @@ async function mergeIntoLocalTrace(
   if (hasNewRead || name !== localTrace.name || batchId !== localTrace.batchId) {
     report.traceCount += 1;
   }
-  if (isChangedInBackup && isChangedLocally && !isSameRead) report.differingTraceNames.push(name);
+  if (isChangedLocally && !isSameRead) report.differingTraceNames.push(name);
 }
