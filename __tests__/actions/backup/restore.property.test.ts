@@ -3,31 +3,28 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { backUpLibrary } from '../../../src/actions/backup/backUpLibrary';
 import { restoreLibrary } from '../../../src/actions/backup/restoreLibrary';
 import { BACKUP_MANIFEST_NAME } from '../../../src/domain/backup/backupFormat';
-import { createRandom, drawInteger } from '../../../src/domain/sample/random';
+import { createRandom } from '../../../src/domain/sample/random';
 import { UserError } from '../../../src/domain/userError';
 import { assertLibraryIsConsistent, dumpLibrary } from '../../../test/libraryState';
 import { createPopulatedLibrary } from '../../../test/populatedLibrary';
 import { getRunCount } from '../../../test/propertyRuns';
+import { drawItem } from '../../../test/sequenceMutations';
 import { startTestApp } from '../../../test/testDevice';
 
 const REPLACEMENT_VALUES = ['-1', '0', '1e9', '0.5', 'null', '"x"', '[]'];
 const JSON_SCALAR_PATTERN = /(?<=":)("[^"]*"|[\d.]+|true|false|null)/g;
 
-const drawElement = (random, elements) => elements[drawInteger(random, 0, elements.length - 1)];
-
 /** Replaces one value in a trace's or reference's entry, and updates the manifest to match. */
 function damageOneValue(random, backupBytes) {
   const entries = unzipSync(backupBytes);
-  const entryName = drawElement(
+  const entryName = drawItem(
     random,
     Object.keys(entries).filter(name => /^(traces|references|batches)\//.test(name)),
   );
   const text = strFromU8(entries[entryName]);
-  const { 0: value, index } = drawElement(random, [...text.matchAll(JSON_SCALAR_PATTERN)]);
+  const { 0: value, index } = drawItem(random, [...text.matchAll(JSON_SCALAR_PATTERN)]);
   entries[entryName] = strToU8(
-    text.slice(0, index) +
-      drawElement(random, REPLACEMENT_VALUES) +
-      text.slice(index + value.length),
+    text.slice(0, index) + drawItem(random, REPLACEMENT_VALUES) + text.slice(index + value.length),
   );
 
   const manifest = JSON.parse(strFromU8(entries[BACKUP_MANIFEST_NAME]));
