@@ -32,7 +32,7 @@ export function RestoreNotices({ report }: { report: RestoreReport }) {
         <Notice
           tone="warning"
           title={`${formatCount(differingTraceNames.length, 'trace')} kept as on this device`}
-          detail={`The backup has another trim or other edits for ${formatList(differingTraceNames)}. To take the backup’s version, delete the trace, then restore again.`}
+          detail={`The backup has another trim or other edits for ${formatList(differingTraceNames)}. To take that version, back up this library first, then delete the trace and restore again.`}
         />
       )}
     </>
