@@ -9,6 +9,7 @@ import { createRandom, drawInteger, drawSequence, type Random } from '../src/dom
 import { simulateRun } from '../src/domain/sample/simulateRun';
 import { isBase } from '../src/domain/sequence/iupac';
 import { encodeScf } from './encodeScf';
+import { drawItem } from './sequenceMutations';
 
 interface ValidFile {
   bytes: Uint8Array;
@@ -61,26 +62,22 @@ function buildValidFiles(baseCount: number): ValidFile[] {
   return [...abifFiles, ...scfFiles];
 }
 
-function drawElement<Element>(random: Random, elements: readonly Element[]): Element {
-  return elements[drawInteger(random, 0, elements.length - 1)];
-}
-
 function damageField(random: Random, { bytes, fieldOffsets }: ValidFile): void {
   const view = createDataView(bytes);
-  const offset = drawElement(random, fieldOffsets);
+  const offset = drawItem(random, fieldOffsets);
   const values = [
-    drawElement(random, BOUNDARY_VALUES),
+    drawItem(random, BOUNDARY_VALUES),
     view.getUint32(offset) + drawInteger(random, -3, 3),
-    view.getUint32(drawElement(random, fieldOffsets)),
+    view.getUint32(drawItem(random, fieldOffsets)),
     drawInteger(random, 0, bytes.length),
     drawInteger(random, 0, 0xffffffff),
   ];
-  view.setUint32(offset, drawElement(random, values));
+  view.setUint32(offset, drawItem(random, values));
 }
 
 function fillRange(random: Random, { bytes }: ValidFile): void {
   const start = drawInteger(random, 0, bytes.length);
-  bytes.fill(drawElement(random, [0, 0x80, 0xff]), start, start + drawInteger(random, 1, 2000));
+  bytes.fill(drawItem(random, [0, 0x80, 0xff]), start, start + drawInteger(random, 1, 2000));
 }
 
 function randomizeBytes(random: Random, { bytes }: ValidFile): void {
@@ -94,11 +91,11 @@ export function createDamagedFileGenerator(): (seed: number) => Uint8Array {
   const validFiles = BASE_COUNTS.flatMap(buildValidFiles);
   return seed => {
     const random = createRandom(seed);
-    const validFile = drawElement(random, validFiles);
+    const validFile = drawItem(random, validFiles);
     const file = { ...validFile, bytes: validFile.bytes.slice() };
     const isTruncated = random() < 0.2;
     for (let count = drawInteger(random, isTruncated ? 0 : 1, 2); count > 0; count--) {
-      drawElement(random, [damageField, damageField, fillRange, randomizeBytes])(random, file);
+      drawItem(random, [damageField, damageField, fillRange, randomizeBytes])(random, file);
     }
     return isTruncated
       ? file.bytes.slice(0, drawInteger(random, 0, file.bytes.length - 1))

@@ -23,7 +23,7 @@ function listCleanStarts({ quals }: CalledSignal, cleanRange: IndexRange, length
 /**
  * Draws a heterozygous insertion or deletion of 1 to 50 bases inside `cleanRange` of `source`, with
  * a share of 30 to 70%, and a reference on either strand. One allele is the source and the other
- * lacks a piece of it; the reference is the longer for a deletion and the shorter for an insertion.
+ * lacks a range of it; the reference is the longer for a deletion and the shorter for an insertion.
  */
 export function drawIndelMixture(random: Random, source: CalledSignal, cleanRange: IndexRange) {
   const length = drawInteger(random, 1, 50);

@@ -2,7 +2,7 @@ import { splitAlleles } from '../src/domain/genotype/splitAlleles';
 import type { drawIndelMixture } from './drawIndelMixture';
 
 /**
- * Splits a mixture from its signal alone, and compares the stated indel with the planted one.
+ * Splits a mixture from its signal alone, and compares the stated indel with the injected one.
  * 'likeliestInRange' and 'elsewhereInRange' both mean a stated range that holds the true position.
  */
 export async function judgeIndelMixture({

@@ -44,7 +44,7 @@ import {
   revertBase,
 } from '../src/actions/trace/editBases';
 import { openTrace } from '../src/actions/trace/openTrace';
-import { redo, undo } from '../src/actions/trace/undoRedo';
+import { redoChange, undoChange } from '../src/actions/trace/undoRedo';
 import { listOutcomes } from '../src/domain/batches/importReport';
 import { createSampleData } from '../src/domain/sample/createSampleData';
 import { readsPicked, selectLastConsensusRun } from '../src/state/consensusSlice';
@@ -125,11 +125,11 @@ export const ATOMIC_ACTIONS = {
   deleteBase: { run: ({ ids }) => deleteBase(ids.forward, { baseIndex: 200, insertionOffset: 0 }) },
   revertBase: { run: ({ ids }) => revertBase(ids.forward, { baseIndex: 99, insertionOffset: 0 }) },
   revertAllBases: { run: ({ ids }) => revertAllBases(ids.forward) },
-  undo: { prepare: editForwardRead, run: ({ ids }) => undo(ids.forward) },
+  undo: { prepare: editForwardRead, run: ({ ids }) => undoChange(ids.forward) },
   redo: {
     prepare: context =>
-      editForwardRead(context).then(() => context.dispatch(undo(context.ids.forward))),
-    run: ({ ids }) => redo(ids.forward),
+      editForwardRead(context).then(() => context.dispatch(undoChange(context.ids.forward))),
+    run: ({ ids }) => redoChange(ids.forward),
   },
   saveReference: { run: () => saveReference(OTHER_REFERENCE) },
   renameReference: { run: ({ ids }) => renameReference(ids.reference, 'Renamed') },

@@ -15,7 +15,7 @@ import { CLONE_REFERENCE, CLONE_SEQUENCE, MUTANT_SEQUENCE } from '../../test/clo
 import { insertTestTrace } from '../../test/insertTestTrace';
 import { startTestApp } from '../../test/testDevice';
 
-const HOSTILE_NAME = '=1+1 <img src=x>/"🧬"';
+const UNSAFE_NAME = '=1+1 <img src=x>/"🧬"';
 
 async function startWithRead(traceOptions = {}, choiceFields = {}) {
   const app = await startTestApp();
@@ -169,26 +169,26 @@ describe('exports', () => {
   test('the PDF escapes every name', async () => {
     const reference = {
       ...CLONE_REFERENCE,
-      name: HOSTILE_NAME,
-      features: [{ ...CLONE_REFERENCE.features[1], name: HOSTILE_NAME }],
+      name: UNSAFE_NAME,
+      features: [{ ...CLONE_REFERENCE.features[1], name: UNSAFE_NAME }],
     };
     const html = await (
-      await startWithCheck({ name: HOSTILE_NAME }, { reference })
+      await startWithCheck({ name: UNSAFE_NAME }, { reference })
     ).exportText('pdf');
     expect(html).toContain('&lt;img src=x&gt;');
     expect(html).not.toContain('<img');
   });
 
   test('the CSV neutralises a formula in a name', async () => {
-    const { exportText } = await startWithCheck({ name: HOSTILE_NAME });
+    const { exportText } = await startWithCheck({ name: UNSAFE_NAME });
     expect(parseCsv(await exportText('csv'))).toMatchObject([
-      { supporting_reads: `'${HOSTILE_NAME} (Q40)` },
+      { supporting_reads: `'${UNSAFE_NAME} (Q40)` },
     ]);
   });
 
   test('the FASTA has one header line whatever the names', async () => {
-    const reference = { ...CLONE_REFERENCE, name: `${HOSTILE_NAME}\n>second` };
-    const { exportText } = await startWithCheck({ name: HOSTILE_NAME }, { reference });
+    const reference = { ...CLONE_REFERENCE, name: `${UNSAFE_NAME}\n>second` };
+    const { exportText } = await startWithCheck({ name: UNSAFE_NAME }, { reference });
     expect((await exportText('fasta')).split('\n').slice(1).join('')).toBe(MUTANT_SEQUENCE);
   });
 

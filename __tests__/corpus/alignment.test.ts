@@ -41,11 +41,11 @@ function loadKeptBases(path) {
 describe.each(cases)(
   '$readPath',
   ({ readPath, referencePath, reference, keptRead, orientation }) => {
-    it(`aligns to ${referencePath} in one piece, in the listed orientation`, async () => {
+    test(`aligns to ${referencePath} as one segment, in the listed orientation`, async () => {
       expect(await alignRead(keptRead, reference)).toMatchObject({ orientation, largeEvents: [] });
     });
 
-    it("has no significant alignment to another source's reference", async () => {
+    test("has no significant alignment to another source's reference", async () => {
       for (const path of referencePaths.filter(path => dirname(path) !== dirname(readPath))) {
         const alignment = await alignRead(keptRead, readCorpusSequence(path));
         expect({ path, status: alignment?.coverage.status }).toEqual({
@@ -57,7 +57,7 @@ describe.each(cases)(
   },
 );
 
-it.each(['keptRead', 'wholeRead'])("gives Biopython's score for every %s", async readKey => {
+test.each(['keptRead', 'wholeRead'])("gives Biopython's score for every %s", async readKey => {
   const expectedScores = scoreWithBiopython(
     cases.map(entry => ({ read: entry[readKey].bases, reference: entry.reference })),
   );
@@ -68,7 +68,7 @@ it.each(['keptRead', 'wholeRead'])("gives Biopython's score for every %s", async
   expect(expectedScores.length).toBeGreaterThanOrEqual(25);
 });
 
-it.each(workflows.filter(workflow => workflow.kind === 'pair'))(
+test.each(workflows.filter(workflow => workflow.kind === 'pair'))(
   'overlaps $forward with its mate as plain Gotoh does',
   ({ forward, reverse }) => {
     const first = loadKeptBases(forward);

@@ -143,7 +143,7 @@ test('signing secrets come only from the environment', () => {
   ]);
 });
 
-test('react-native-share is patched to hear which target was chosen', () => {
+test('react-native-share is patched to report which target was chosen', () => {
   const source = readProjectText(
     'node_modules/react-native-share/android/src/main/java/cl/json/social/TargetChosenReceiver.java',
   );

@@ -50,7 +50,7 @@ export function CardList<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      // The default keeps the previous first row in place, which hides a row added at the top.
+      // The default anchors the previous first row, which hides a row added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -14,7 +14,7 @@ interface TouchOptions {
 }
 
 const FRAME_SECONDS = 1 / 60;
-/** After a shorter rest Chromium assumes a fling, and swallows the next tap. */
+/** After a shorter rest Chromium assumes a fling, and suppresses the next tap. */
 const REST_SECONDS = 0.12;
 
 /** Moves each finger along a straight line, one step a frame, with real touch events. */

@@ -1,4 +1,4 @@
-// How each operating system hands another app's files to Dyeline.
+// How each operating system delivers another app's files to Dyeline.
 import { pathToFileURL } from 'node:url';
 import { phone } from './phone';
 

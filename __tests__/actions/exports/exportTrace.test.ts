@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { shareOriginalFile } from '../../../src/actions/exports/shareOriginalFile';
 import { deleteBase, editBase, insertBase } from '../../../src/actions/trace/editBases';
-import { undo } from '../../../src/actions/trace/undoRedo';
+import { undoChange } from '../../../src/actions/trace/undoRedo';
 import { alignToTemplate, exportFile, TEMPLATE } from '../../../test/exportFixtures';
 import { createPosition, startWithTrace } from '../../../test/startWithTrace';
 
@@ -211,7 +211,7 @@ describe('an aligned trace', () => {
   test('prefers an up-to-date alignment to a newer one', async () => {
     const app = await startWithOutOfDateAlignment();
     await alignTo(app, 'pSecond', 'ACGT');
-    await app.dispatch(undo(app.traceId));
+    await app.dispatch(undoChange(app.traceId));
     expect((await exportTrace(app, 'alignmentReport')).text).toContain('pFirst');
   });
 });

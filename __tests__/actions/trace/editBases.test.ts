@@ -6,7 +6,7 @@ import {
   revertBase,
 } from '../../../src/actions/trace/editBases';
 import { openTrace } from '../../../src/actions/trace/openTrace';
-import { redo, undo } from '../../../src/actions/trace/undoRedo';
+import { redoChange, undoChange } from '../../../src/actions/trace/undoRedo';
 import { selectCanUndo, selectFlags } from '../../../src/state/openTraceSelectors';
 import { selectOpenTrace, traceClosed } from '../../../src/state/openTraceSlice';
 import { createPosition, startWithTrace } from '../../../test/startWithTrace';
@@ -67,8 +67,8 @@ test('each kind of change is logged', async () => {
   await dispatch(deleteBase(traceId, createPosition(5)));
   await dispatch(revertBase(traceId, createPosition(2)));
   await dispatch(revertAllBases(traceId));
-  await dispatch(undo(traceId));
-  await dispatch(redo(traceId));
+  await dispatch(undoChange(traceId));
+  await dispatch(redoChange(traceId));
   expect((await listLogEntries()).map(({ action, detail }) => [action, detail])).toEqual([
     ['edit', 'read: base 2 changed from C to N'],
     ['edit', 'read: base 3+1 (A) inserted'],
@@ -91,7 +91,7 @@ test('two undos dispatched at once undo two different edits', async () => {
   const { dispatch, traceId, readKeptRead } = await startWithTrace(SIGNAL);
   for (const baseNumber of [1, 2, 3])
     await dispatch(editBase(traceId, createInput(baseNumber, 'N')));
-  await Promise.all([dispatch(undo(traceId)), dispatch(undo(traceId))]);
+  await Promise.all([dispatch(undoChange(traceId)), dispatch(undoChange(traceId))]);
   expect((await readKeptRead()).bases).toBe('NCGTAC');
 });
 

@@ -6,7 +6,7 @@ import {
   insertBase,
   revertAllBases,
 } from '../../../src/actions/trace/editBases';
-import { redo, undo } from '../../../src/actions/trace/undoRedo';
+import { redoChange, undoChange } from '../../../src/actions/trace/undoRedo';
 import { selectOpenTrace } from '../../../src/state/openTraceSlice';
 import { createStepsArbitrary, getStepRange, signalArbitrary } from '../../../test/editArbitraries';
 import { getRunCount } from '../../../test/propertyRuns';
@@ -23,8 +23,8 @@ function createAction(trace, step) {
     delete: deleteBase(trace.id, position),
     revertAll: revertAllBases(trace.id),
     trim: applyTrim(trace.id, { method: 'manual', range: getStepRange(step, trace.calls.length) }),
-    undo: undo(trace.id),
-    redo: redo(trace.id),
+    undo: undoChange(trace.id),
+    redo: redoChange(trace.id),
   };
   return actionByKind[step.kind];
 }

@@ -104,7 +104,7 @@ describe.each(['fwd', 'rev'])('in orientation %s', orientation => {
     expect(await readVisibleBases(page)).toBe(getExpectedBases(orientation, 179, 221));
   });
 
-  test('next and previous step through the things to check', async () => {
+  test('next and previous step through the review items', async () => {
     const page = await openReadAt(200, orientation);
     const [rightNumber, leftNumber] = orientation === 'fwd' ? [250, 150] : [150, 250];
 

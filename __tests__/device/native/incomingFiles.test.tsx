@@ -16,7 +16,7 @@ const FORWARD = { name: 'Müller #1 F.ab1', bytes: Uint8Array.of(1, 2) };
 const REVERSE = { name: 'Müller #1 R.ab1', bytes: Uint8Array.of(3) };
 const DESTINATION = { area: 'cache', path: 'temporary/1/import' };
 
-async function subscribe(incomingFiles = createNativeServices().incomingFiles) {
+async function subscribeToFiles(incomingFiles = createNativeServices().incomingFiles) {
   const deliveries = [];
   const unsubscribe = incomingFiles.subscribe(files => deliveries.push(files));
   await flushPromises();
@@ -38,49 +38,51 @@ describe.each(PLATFORMS)('on %s', platform => {
   setUpPhone(platform);
 
   test('delivers nothing on an ordinary launch', async () => {
-    expect(await listDeliveredNames(await subscribe())).toEqual([]);
+    expect(await listDeliveredNames(await subscribeToFiles())).toEqual([]);
   });
 
   test('delivers all files of a cold start together, under their real names', async () => {
     launchWithFiles([FORWARD, REVERSE]);
-    expect(await listDeliveredNames(await subscribe())).toEqual([[FORWARD.name, REVERSE.name]]);
+    expect(await listDeliveredNames(await subscribeToFiles())).toEqual([
+      [FORWARD.name, REVERSE.name],
+    ]);
   });
 
   test('delivers all files of a warm start together, under their real names', async () => {
-    const subscription = await subscribe();
+    const subscription = await subscribeToFiles();
     sendFilesToRunningApp([FORWARD, REVERSE]);
     expect(await listDeliveredNames(subscription)).toEqual([[FORWARD.name, REVERSE.name]]);
   });
 
   test("delivers a file's content", async () => {
     launchWithFiles([FORWARD]);
-    expect(await readFirstDeliveredFile(await subscribe())).toEqual(FORWARD.bytes);
+    expect(await readFirstDeliveredFile(await subscribeToFiles())).toEqual(FORWARD.bytes);
   });
 
   test('does not repeat a file for a second subscription', async () => {
     launchWithFiles([FORWARD]);
     const { incomingFiles } = createNativeServices();
-    (await subscribe(incomingFiles)).unsubscribe();
-    expect(await listDeliveredNames(await subscribe(incomingFiles))).toEqual([]);
+    (await subscribeToFiles(incomingFiles)).unsubscribe();
+    expect(await listDeliveredNames(await subscribeToFiles(incomingFiles))).toEqual([]);
   });
 
   test('does not repeat a file after the JavaScript bundle reloads', async () => {
     launchWithFiles([FORWARD]);
-    await subscribe(createNativeServices().incomingFiles);
-    const subscription = await subscribe(createNativeServices().incomingFiles);
+    await subscribeToFiles(createNativeServices().incomingFiles);
+    const subscription = await subscribeToFiles(createNativeServices().incomingFiles);
     expect(await listDeliveredNames(subscription)).toEqual([]);
   });
 
   test('does not repeat a file when the app returns to the foreground', async () => {
     launchWithFiles([FORWARD]);
-    const subscription = await subscribe();
+    const subscription = await subscribeToFiles();
     resumeApp();
     expect(await listDeliveredNames(subscription)).toEqual([[FORWARD.name]]);
   });
 
   test('delivers a file again, under the same name, when the user opens it again', async () => {
     launchWithFiles([FORWARD]);
-    const subscription = await subscribe();
+    const subscription = await subscribeToFiles();
     sendFilesToRunningApp([FORWARD]);
     expect(await listDeliveredNames(subscription)).toEqual([[FORWARD.name], [FORWARD.name]]);
   });
@@ -89,7 +91,9 @@ describe.each(PLATFORMS)('on %s', platform => {
     const { incomingFiles } = createNativeServices();
     sendFilesToRunningApp([FORWARD]);
     await flushPromises();
-    expect(await listDeliveredNames(await subscribe(incomingFiles))).toEqual([[FORWARD.name]]);
+    expect(await listDeliveredNames(await subscribeToFiles(incomingFiles))).toEqual([
+      [FORWARD.name],
+    ]);
   });
 
   test('retains a file when its subscriber unsubscribes before the delivery', async () => {
@@ -98,12 +102,14 @@ describe.each(PLATFORMS)('on %s', platform => {
     const unsubscribe = incomingFiles.subscribe(jest.fn());
     unsubscribe();
     await flushPromises();
-    expect(await listDeliveredNames(await subscribe(incomingFiles))).toEqual([[FORWARD.name]]);
+    expect(await listDeliveredNames(await subscribeToFiles(incomingFiles))).toEqual([
+      [FORWARD.name],
+    ]);
   });
 
   test('leaves no system copy after a file is released', async () => {
     launchWithFiles([FORWARD]);
-    const { deliveries } = await subscribe();
+    const { deliveries } = await subscribeToFiles();
     await deliveries[0][0].release();
     expect(phone.bytesByPath.size).toBe(0);
   });
@@ -114,7 +120,7 @@ describe('on Android only', () => {
 
   test('delivers shared text as a file', async () => {
     phone.pendingContent.texts.push('>insert\nACGT');
-    const bytes = await readFirstDeliveredFile(await subscribe());
+    const bytes = await readFirstDeliveredFile(await subscribeToFiles());
     expect(Buffer.from(bytes).toString()).toBe('>insert\nACGT');
   });
 });
@@ -124,11 +130,11 @@ describe('on iOS only', () => {
 
   test('delivers a launch file from the temporary inbox', async () => {
     phone.initialUrl = copyToIosInbox(FORWARD, getIosTemporaryInbox());
-    expect(await listDeliveredNames(await subscribe())).toEqual([[FORWARD.name]]);
+    expect(await listDeliveredNames(await subscribeToFiles())).toEqual([[FORWARD.name]]);
   });
 
   test('delivers a later file from the temporary inbox', async () => {
-    const subscription = await subscribe();
+    const subscription = await subscribeToFiles();
     emitOpenedUrl(copyToIosInbox(FORWARD, getIosTemporaryInbox()));
     expect(await listDeliveredNames(subscription)).toEqual([[FORWARD.name]]);
   });

@@ -18,7 +18,7 @@ function overlapByGotoh(first, second) {
 }
 
 describe('alignOverlap', () => {
-  it.each(Object.entries(ALIGNMENT_CASES))('equals plain Gotoh with %s', (_, drawCase) => {
+  test.each(Object.entries(ALIGNMENT_CASES))('equals plain Gotoh with %s', (_, drawCase) => {
     for (let seed = 0; seed < getRunCount(25, 1000); seed++) {
       const random = createRandom(seed);
       const { read, reference } = drawCase(random);

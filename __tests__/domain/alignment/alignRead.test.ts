@@ -19,7 +19,7 @@ const alignBases = (bases, reference, options?) =>
   alignRead(buildUniformRead(bases), reference, options);
 
 describe('scoring', () => {
-  it.each([
+  test.each([
     ['a match', 'A', 'A', 2],
     ['a mismatch', 'C', 'A', -3],
     ['a compatible code in the read', 'R', 'A', 0],
@@ -33,7 +33,7 @@ describe('scoring', () => {
     expect(score).toBe(240 + expectedScore);
   });
 
-  it('counts ambiguous and gap columns against identity', async () => {
+  test('counts ambiguous and gap columns against identity', async () => {
     const alignment = await alignBases(addFlanks('RC'), addFlanks('ACTT'));
     expect(alignment).toMatchObject({
       matchCount: 121,
@@ -42,7 +42,7 @@ describe('scoring', () => {
     });
   });
 
-  it('does not overflow on the longest read', async () => {
+  test('does not overflow on the longest read', async () => {
     const bases = substituteBase(LONG_REFERENCE.slice(500, 500 + MAXIMUM_BASE_COUNT), 9000);
     const { score } = await alignBases(bases, LONG_REFERENCE);
     expect(score).toBe(2 * MAXIMUM_BASE_COUNT - 5);
@@ -52,7 +52,7 @@ describe('scoring', () => {
 describe('significance', () => {
   const padRead = bases => bases.padEnd(700, 'N');
 
-  it.each([
+  test.each([
     [1000, 22],
     [100_000, 26],
   ])('needs, on %i bases, %i matches of a 700-base read', async (length, matchCount) => {
@@ -62,7 +62,7 @@ describe('significance', () => {
     expect(await alignBases(padRead(match.slice(1)), reference)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['an unrelated read', drawSequence(random, 300), LEFT + RIGHT],
     ['an empty read', '', LEFT],
     ['a read of only N', 'N'.repeat(100), LEFT],
@@ -74,7 +74,7 @@ describe('significance', () => {
 });
 
 describe('orientation and ties', () => {
-  it('gives a reverse read in reference coordinates, with indexes in the read as given', async () => {
+  test('gives a reverse read in reference coordinates, with indexes in the read as given', async () => {
     const bases = reverseComplement(`${LEFT.slice(10)}C${RIGHT}NNN`);
     expect(await alignBases(bases, addFlanks('A'))).toMatchObject({
       orientation: 'rev',
@@ -84,12 +84,12 @@ describe('orientation and ties', () => {
     });
   });
 
-  it('prefers the forward strand in a tie', async () => {
+  test('prefers the forward strand in a tie', async () => {
     const { orientation } = await alignBases(LEFT, reverseComplement(LEFT) + RIGHT + LEFT);
     expect(orientation).toBe('fwd');
   });
 
-  it('prefers the first of two equal copies', async () => {
+  test('prefers the first of two equal copies', async () => {
     const { referenceRanges } = await alignBases(LEFT, RIGHT + LEFT + RIGHT + LEFT);
     expect(referenceRanges).toEqual([{ start: 60, end: 120 }]);
   });
@@ -102,26 +102,26 @@ describe.each([
   const listDiffs = async (readMiddle, referenceMiddle) =>
     (await alignBases(orient(addFlanks(readMiddle)), addFlanks(referenceMiddle))).diffs;
 
-  it('reports a deletion at the leftmost base of a run', async () => {
+  test('reports a deletion at the leftmost base of a run', async () => {
     expect(await listDiffs('AAAA', 'AAAAA')).toMatchObject([
       { refPos: 61, type: 'del', ref: 'A', read: '-' },
     ]);
   });
 
-  it('reports an insertion at the reference base before the repeat', async () => {
+  test('reports an insertion at the reference base before the repeat', async () => {
     expect(await listDiffs('CACACA', 'CACA')).toMatchObject([
       { refPos: 60, type: 'ins', ref: '-', read: 'C' },
       { refPos: 60, type: 'ins', ref: '-', read: 'A' },
     ]);
   });
 
-  it('reports a compatible code as ambiguous', async () => {
+  test('reports a compatible code as ambiguous', async () => {
     expect(await listDiffs('Y', 'T')).toMatchObject([
       { refPos: 61, type: 'amb', ref: 'T', read: 'Y' },
     ]);
   });
 
-  it('reports an incompatible code as a substitution', async () => {
+  test('reports an incompatible code as a substitution', async () => {
     expect(await listDiffs('Y', 'A')).toMatchObject([{ refPos: 61, type: 'sub' }]);
   });
 });
@@ -129,18 +129,18 @@ describe.each([
 describe('qualities', () => {
   const buildRampRead = bases => ({ bases, quals: [...bases].map((_, index) => index) });
 
-  it("takes a substitution's quality from the base as it was read", async () => {
+  test("takes a substitution's quality from the base as it was read", async () => {
     const read = buildRampRead(reverseComplement(`${LEFT}C${RIGHT.slice(0, 30)}`));
     expect((await alignRead(read, addFlanks('A'))).diffs).toMatchObject([{ q: 30 }]);
   });
 
-  it.each([59, 60])('gives a deletion the lower quality of its neighbour %i', async index => {
+  test.each([59, 60])('gives a deletion the lower quality of its neighbour %i', async index => {
     const quals = new Array(120).fill(50).fill(7, index, index + 1);
     const { diffs } = await alignRead({ bases: addFlanks(''), quals }, addFlanks('AT'));
     expect(diffs.map(difference => difference.q)).toEqual([7, 7]);
   });
 
-  it('keeps an estimated quality out of q', async () => {
+  test('keeps an estimated quality out of q', async () => {
     const read = {
       ...buildUniformRead(addFlanks('C'), 0),
       effectiveQuals: new Array(121).fill(35),
@@ -150,21 +150,21 @@ describe('qualities', () => {
 });
 
 describe('listChanges', () => {
-  it('lists a gap as one change', async () => {
+  test('lists a gap as one change', async () => {
     const alignment = await alignBases(addFlanks(''), addFlanks('ACT'));
     expect(listChanges(alignment)).toMatchObject([
       { type: 'del', refPos: 61, ref: 'ACT', read: '-', column: 60, columnCount: 3 },
     ]);
   });
 
-  it('lists neighbouring substitutions separately', async () => {
+  test('lists neighbouring substitutions separately', async () => {
     const alignment = await alignBases(addFlanks('CC'), addFlanks('AT'));
     expect(listChanges(alignment).map(change => change.refPos)).toEqual([61, 62]);
   });
 });
 
 describe('listAlignmentColumns', () => {
-  it('counts a reverse read down and marks a gap with null', async () => {
+  test('counts a reverse read down and marks a gap with null', async () => {
     const alignment = await alignBases(reverseComplement(addFlanks('')), addFlanks('A'));
     expect(listAlignmentColumns(alignment).slice(59, 62)).toEqual([
       { referenceIndex: 59, readIndex: 60 },
@@ -185,17 +185,17 @@ describe('running', () => {
 
   afterEach(() => jest.restoreAllMocks());
 
-  it('gives the same result for a prepared reference', async () => {
+  test('gives the same result for a prepared reference', async () => {
     const prepared = runTaskSync(prepareReference(LONG_REFERENCE));
     expect(await alignBases(bases, prepared)).toEqual(await alignBases(bases, LONG_REFERENCE));
   });
 
-  it('gives a result that survives JSON', async () => {
+  test('gives a result that survives JSON', async () => {
     const alignment = await alignBases(bases, LONG_REFERENCE);
     expect(JSON.parse(JSON.stringify(alignment))).toEqual(alignment);
   });
 
-  it('reports progress that rises from 0 to 1', async () => {
+  test('reports progress that rises from 0 to 1', async () => {
     useFastClock();
     const fractions = [];
     await alignBases(bases, LONG_REFERENCE, { onProgress: fraction => fractions.push(fraction) });
@@ -203,7 +203,7 @@ describe('running', () => {
     expect([fractions[0], fractions.at(-1)]).toEqual([0, 1]);
   });
 
-  it('stops at the first step after it is cancelled', async () => {
+  test('stops at the first step after it is cancelled', async () => {
     useFastClock();
     const controller = new AbortController();
     const onProgress = jest.fn(fraction => fraction > 0.2 && controller.abort());

@@ -8,7 +8,7 @@ import {
 const BOUNDS = { extent: { startX: 0, endX: 1000 }, widthPx: 390 };
 const CAMERA = { centerX: 500, zoom: 1 };
 
-test('zooming keeps the point under the fingers in place', () => {
+test('zooming keeps the focal point fixed', () => {
   const zoomed = zoomCamera(CAMERA, 3, 60, BOUNDS);
 
   expect(toLayoutX(60, zoomed, 390)).toBeCloseTo(toLayoutX(60, CAMERA, 390));

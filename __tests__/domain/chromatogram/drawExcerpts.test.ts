@@ -41,7 +41,7 @@ test('only a gap between two bases gets a dash', () => {
   expect(listPathPoints(shapes, 'gaps')).toMatchObject([{ x: 46 }]);
 });
 
-test('the signal of a long skipped stretch is not squeezed between two columns', () => {
+test('the signal of a long skipped stretch is not compressed between two columns', () => {
   const shapes = drawColumnExcerpt(FRAME, { columns: listColumns(1, 2, 18, 19, 20) });
 
   expect(new Set(listPathPoints(shapes, 'curve-A').map(point => point.y)).size).toBe(1);

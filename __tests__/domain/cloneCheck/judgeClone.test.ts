@@ -9,7 +9,7 @@ import {
 import { spliceBases } from '../../../test/sequenceMutations';
 import { buildTestTraceRecord } from '../../../test/traceBuilders';
 
-const FOREIGN_SEQUENCE = drawSequence(createRandom(99), 300);
+const UNRELATED_SEQUENCE = drawSequence(createRandom(99), 300);
 const FLAG_AT_150 = { mixedPeaks: [{ position: 150, secondary: 'C' }] };
 const PROMOTER_INDEX = 0;
 const GENE_INDEX = 1;
@@ -59,7 +59,7 @@ describe('confirmed', () => {
   });
 
   test('when a read runs past both ends of a linear reference', () => {
-    expect(getVerdict(buildRead(spliceBases(FOREIGN_SEQUENCE, 150, 0, CLONE_SEQUENCE)))).toBe(
+    expect(getVerdict(buildRead(spliceBases(UNRELATED_SEQUENCE, 150, 0, CLONE_SEQUENCE)))).toBe(
       'confirmed',
     );
   });
@@ -94,7 +94,7 @@ describe('differs', () => {
   });
 
   test('when two reads show one long insertion and one miscalls a base in it', () => {
-    const clone = spliceBases(CLONE_SEQUENCE, 150, 0, FOREIGN_SEQUENCE.slice(0, 40));
+    const clone = spliceBases(CLONE_SEQUENCE, 150, 0, UNRELATED_SEQUENCE.slice(0, 40));
     expect(getVerdict(buildRead(clone), buildRead(spliceBases(clone, 170, 1, 'N')))).toBe(
       'differs',
     );
@@ -133,7 +133,7 @@ describe('needs a look', () => {
     expect(
       getVerdict(
         buildRead(CLONE_SEQUENCE),
-        buildRead(CLONE_SEQUENCE.slice(0, 150) + FOREIGN_SEQUENCE.slice(0, 100)),
+        buildRead(CLONE_SEQUENCE.slice(0, 150) + UNRELATED_SEQUENCE.slice(0, 100)),
       ),
     ).toBe('needsLook');
   });
@@ -146,7 +146,7 @@ describe('needs a look', () => {
   });
 
   test('when a good read does not align at all', () => {
-    expect(getVerdict(buildRead(CLONE_SEQUENCE), buildRead(FOREIGN_SEQUENCE))).toBe('needsLook');
+    expect(getVerdict(buildRead(CLONE_SEQUENCE), buildRead(UNRELATED_SEQUENCE))).toBe('needsLook');
   });
 
   test('when the only other read of a flagged base is below Q20', () => {
@@ -239,14 +239,14 @@ describe('not fully covered', () => {
   });
 
   test('where two reads enter an insertion from either side and none crosses it', () => {
-    const clone = spliceBases(CLONE_SEQUENCE, 150, 0, `AAA${FOREIGN_SEQUENCE}CCC`);
+    const clone = spliceBases(CLONE_SEQUENCE, 150, 0, `AAA${UNRELATED_SEQUENCE}CCC`);
     expectUncovered([buildRead(clone.slice(0, 153)), buildRead(clone.slice(-153))], 149, 151);
   });
 
   test('when the read fits two copies of a repeat', () => {
     const reference = {
       ...CLONE_REFERENCE,
-      sequence: CLONE_SEQUENCE + FOREIGN_SEQUENCE + reverseComplement(CLONE_SEQUENCE),
+      sequence: CLONE_SEQUENCE + UNRELATED_SEQUENCE + reverseComplement(CLONE_SEQUENCE),
     };
     expect(checkAndJudge([buildRead(CLONE_SEQUENCE)], reference, GENE_INDEX).verdict).toBe(
       'notCovered',

@@ -22,9 +22,11 @@ function judgeInsert(sequence, insert, readOptions) {
 }
 
 describe.each(STRANDS)('a %s read with 25 vector bases beside the insert', (_strand, orient) => {
-  const ligate = insert => UPSTREAM + ECORI_SITE + insert + ECORI_SITE + DOWNSTREAM;
+  const ligateInsert = insert => UPSTREAM + ECORI_SITE + insert + ECORI_SITE + DOWNSTREAM;
   const judgeLigation = insert =>
-    judgeInsert(ligate(INSERT), INSERT, { calls: orient(ligate(insert).slice(175, -175)) });
+    judgeInsert(ligateInsert(INSERT), INSERT, {
+      calls: orient(ligateInsert(insert).slice(175, -175)),
+    });
 
   test('confirms the correct insert', () => {
     expect(judgeLigation(INSERT).verdict).toBe('confirmed');

@@ -1,16 +1,15 @@
 import { buildConsensus } from '../../../src/domain/consensus/buildConsensus';
 import { createRandom, drawSequence } from '../../../src/domain/sample/random';
 import { complementCode, reverseComplement } from '../../../src/domain/sequence/iupac';
+import { buildUniformRead } from '../../../test/alignmentCases';
 
 const QUALITY_GAP = 10;
 const TEMPLATE = drawSequence(createRandom(1), 300);
 
-const buildRead = (bases, quality = 40) => ({ bases, quals: Array.from(bases, () => quality) });
-
 /** Both sequences are given on the forward strand. */
 function mergeSequences(forward, reverse, { quality = 40, ...options } = {}) {
-  const reverseRead = buildRead(reverseComplement(reverse), quality);
-  return buildConsensus(buildRead(forward, quality), reverseRead, QUALITY_GAP, options);
+  const reverseRead = buildUniformRead(reverseComplement(reverse), quality);
+  return buildConsensus(buildUniformRead(forward, quality), reverseRead, QUALITY_GAP, options);
 }
 
 /** Substitutes `count` bases of the template, 8 apart. */
@@ -39,7 +38,7 @@ test.each([
 });
 
 test('takes the higher quality in the overlap and the single read’s outside it', () => {
-  const forward = buildRead(TEMPLATE.slice(0, 40), 25);
+  const forward = buildUniformRead(TEMPLATE.slice(0, 40), 25);
   const reverse = {
     bases: reverseComplement(TEMPLATE.slice(10, 50)),
     quals: Array.from({ length: 40 }, (_, index) => 50 - index),
@@ -64,8 +63,8 @@ test('a shared stretch inside two otherwise unrelated reads is no overlap', () =
 
 test('recognises two reads of the same strand', () => {
   const outcome = buildConsensus(
-    buildRead(TEMPLATE.slice(0, 200)),
-    buildRead(TEMPLATE.slice(100)),
+    buildUniformRead(TEMPLATE.slice(0, 200)),
+    buildUniformRead(TEMPLATE.slice(100)),
     QUALITY_GAP,
   );
   expect(outcome.status).toBe('sameStrand');

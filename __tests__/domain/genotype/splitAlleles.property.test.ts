@@ -50,7 +50,7 @@ async function judgeTwoIndels(seed: number) {
 }
 
 test(
-  'sizes and places a random heterozygous indel',
+  'sizes and locates a random heterozygous indel',
   () => expectReliableOutcomes(judgeHeterozygousIndel),
   TIMEOUT_MS,
 );

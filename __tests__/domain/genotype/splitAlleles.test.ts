@@ -61,7 +61,7 @@ describe('splitAlleles', () => {
     expect(alleles[1].share).toBeCloseTo(share, 1);
   });
 
-  test('places an indel in a microsatellite leftmost', async () => {
+  test('left-aligns an indel in a microsatellite', async () => {
     const buildAllele = unitCount => LEFT_FLANK + 'GT'.repeat(unitCount) + RIGHT_FLANK;
     const split = await splitMixture([buildAllele(14), buildAllele(12)], buildAllele(14));
     expect(split.alleles[1].indels).toMatchObject([{ type: 'del', refPos: 201, ref: 'GTGT' }]);

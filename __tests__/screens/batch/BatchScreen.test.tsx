@@ -54,7 +54,7 @@ test('returns to the Library after deleting the batch', async () => {
 
 test('can filter the Library', async () => {
   await pressButton('Back');
-  await importFiles(device, [buildReadFile('loose', drawTemplate(2))]);
+  await importFiles(device, [buildReadFile('unbatched', drawTemplate(2))]);
   await pressButton('Batch: All traces');
   await pressControl('radio', /^plate7/);
   await waitForTraceNames(['blank', 'iso1_27F_A01', 'iso1_1492R_B01']);

@@ -39,7 +39,7 @@ test('keeps a correction with its batch', async () => {
   expect(await screen.findByRole('button', { name: /^s1, s1_R/ })).toBeOnTheScreen();
 });
 
-test('merges selected reads that the user pairs by hand', async () => {
+test('merges selected reads that the user pairs manually', async () => {
   const device = await renderApp();
   await importFiles(device, [
     { ...FORWARD, name: 'left.ab1' },

@@ -31,7 +31,7 @@ function listDrawnNodes(testId: string | RegExp) {
 }
 
 describe('a screen-reader user', () => {
-  test('hears each base with its quality and flag', async () => {
+  test('is told each base with its quality and flag', async () => {
     await renderTrace({ mixedPeaks: [{ position: 1, secondary: 'T' }] });
 
     await performAction('Chromatogram', 'increment');

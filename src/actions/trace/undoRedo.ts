@@ -16,7 +16,7 @@ import { requireTrace } from '../storage/requireTrace';
 import { storeChange } from './changeTrace';
 
 /** Undoes the open trace's last edit or trim. Returns that change, or null when there is none. */
-export function undo(traceId: string): AppThunk<TraceChange | null> {
+export function undoChange(traceId: string): AppThunk<TraceChange | null> {
   return async dispatch => {
     const change = await dispatch(commitHistoryStep(traceId, selectUndoChange, invertChange));
     if (change) dispatch(changeUndone({ traceId, change }));
@@ -25,7 +25,7 @@ export function undo(traceId: string): AppThunk<TraceChange | null> {
 }
 
 /** Applies the last undone change again. Returns that change, or null when there is none. */
-export function redo(traceId: string): AppThunk<TraceChange | null> {
+export function redoChange(traceId: string): AppThunk<TraceChange | null> {
   return async dispatch => {
     const change = await dispatch(commitHistoryStep(traceId, selectRedoChange, repeatChange));
     if (change) dispatch(changeRedone({ traceId, change }));

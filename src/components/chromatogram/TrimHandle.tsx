@@ -74,7 +74,7 @@ export function TrimHandle({
       <Animated.View style={[styles.handle, { top: centerYPx - TARGET_HEIGHT / 2 }, positionStyle]}>
         <GestureDetector gesture={drag}>
           <View {...buildAdjustableProps(adjustable)} style={styles.target}>
-            <Animated.View style={[styles.knob, fillStyle, pressStyle]} />
+            <Animated.View style={[styles.thumb, fillStyle, pressStyle]} />
           </View>
         </GestureDetector>
       </Animated.View>
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   target: { height: TARGET_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  knob: { width: 12, height: 40, borderRadius: 6 },
+  thumb: { width: 12, height: 40, borderRadius: 6 },
 });

@@ -1,6 +1,6 @@
 import { runTask, scaleProgress, type Task, type TaskOptions } from '../tasks/task';
 import type { AlignableRead, Alignment } from './alignment';
-import { placeRead } from './placeRead';
+import { mapRead } from './mapRead';
 import { prepareReference, type AlignableReference } from './prepareReference';
 import { buildAlignment } from './result/buildAlignment';
 
@@ -19,6 +19,6 @@ export function* alignReadTask(
   reference: AlignableReference,
 ): Task<Alignment | null> {
   const preparedReference = yield* scaleProgress(prepareReference(reference), 0, 0.05);
-  const placedRead = yield* scaleProgress(placeRead(read, preparedReference), 0.05, 1);
-  return placedRead && (yield* scaleProgress(buildAlignment(placedRead), 1, 1));
+  const mappedRead = yield* scaleProgress(mapRead(read, preparedReference), 0.05, 1);
+  return mappedRead && (yield* scaleProgress(buildAlignment(mappedRead), 1, 1));
 }

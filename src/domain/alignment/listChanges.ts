@@ -15,7 +15,7 @@ export function listChanges(alignment: Pick<Alignment, 'diffs' | 'largeEvents'>)
       groups.push([difference]);
     }
   });
-  return [...groups.map(mergeDifferences), ...alignment.largeEvents].sort(
+  return [...groups.map(mergeGapColumns), ...alignment.largeEvents].sort(
     (first, second) => first.column - second.column,
   );
 }
@@ -25,7 +25,7 @@ function isSameGap(previous: Difference, next: Difference): boolean {
   return isGap && next.type === previous.type && next.column === previous.column + 1;
 }
 
-function mergeDifferences(group: readonly Difference[]): SequenceChange {
+function mergeGapColumns(group: readonly Difference[]): SequenceChange {
   const [first] = group;
   return {
     ...first,

@@ -117,12 +117,12 @@ function describeLargeEvents({ alignment, allele }: AlignmentView): Headline[] {
     .filter(event => !allele?.indels.some(indel => indel.column === event.column))
     .map(event => ({
       tone: 'warning',
-      title: describeLargeEvent(event),
+      title: formatEventTitle(event),
       detail: 'The read matches on both sides of it. The identity does not count it.',
     }));
 }
 
-function describeLargeEvent({ type, ref, read, refPos, isTandemDuplication }: LargeEvent): string {
+function formatEventTitle({ type, ref, read, refPos, isTandemDuplication }: LargeEvent): string {
   const position = formatInteger(refPos);
   switch (type) {
     case 'del':

@@ -14,7 +14,7 @@ import { countEquivalentShifts, getVariantType, listAffectedRanges, type Variant
 export interface FeatureEffect {
   featureName: string;
   /**
-   * 'edge': an indel that can be placed directly beside the feature, which leaves its bases intact.
+   * 'edge': an indel with an equivalent position directly beside the feature, outside its bases.
    * 'whole': every base of the feature is deleted or replaced.
    */
   extent: 'inside' | 'edge' | 'whole';

@@ -54,7 +54,7 @@ export function listOutcomes<Status extends ImportOutcome['status']>(
   );
 }
 
-/** True when the new Library rows say all there is to say: loose traces, each of them imported. */
+/** True when the new Library rows show the whole outcome: traces without a batch, all imported. */
 export function isPlainSuccess({ outcomes, batches, unprocessedCount }: ImportReport): boolean {
   return (
     batches.length === 0 &&

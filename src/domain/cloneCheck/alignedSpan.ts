@@ -3,7 +3,7 @@ import { toVariant } from '../annotation/variant';
 import { splitAtOrigin, wrapIndex } from '../sequence/circularRanges';
 import { getRangeLength, sumRangeLengths, type IndexRange } from '../sequence/indexRange';
 
-/** An alignment can run this many bases into foreign sequence by chance. */
+/** An alignment can run this many bases into unrelated sequence by chance. */
 export const CHANCE_MATCH_LENGTH = 10;
 
 /** The reference from the alignment's first column to its last. `end` counts on past the origin. */

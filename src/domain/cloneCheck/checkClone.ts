@@ -23,7 +23,7 @@ import { collectEvidence, type ReadEvidence } from './readEvidence';
 
 const ALIGNMENT_PROGRESS_SHARE = 0.9;
 
-interface Placement extends Omit<CheckedRead, 'divergences' | 'suspectRanges'> {
+interface ReadAnalysis extends Omit<CheckedRead, 'divergences' | 'suspectRanges'> {
   evidence: ReadEvidence | null;
 }
 
@@ -35,14 +35,14 @@ export function* checkClone(
 ): Task<CloneCheck> {
   const prepared = yield* scaleProgress(prepareReference(reference), 0, 0);
   const progressStep = ALIGNMENT_PROGRESS_SHARE / traces.length;
-  const placements: Placement[] = [];
+  const analyses: ReadAnalysis[] = [];
   for (const [index, trace] of traces.entries()) {
-    const task = placeRead(trace, prepared, mixedPeakShare);
-    placements.push(yield* scaleProgress(task, index * progressStep, (index + 1) * progressStep));
+    const task = analyzeRead(trace, prepared, mixedPeakShare);
+    analyses.push(yield* scaleProgress(task, index * progressStep, (index + 1) * progressStep));
     yield (index + 1) * progressStep;
   }
-  const alignedReads = placements.flatMap(({ evidence }) => evidence ?? []);
-  const reads = placements.map(({ evidence, ...fields }): CheckedRead => {
+  const alignedReads = analyses.flatMap(({ evidence }) => evidence ?? []);
+  const reads = analyses.map(({ evidence, ...fields }): CheckedRead => {
     const divergences = evidence ? findDivergences(evidence, alignedReads, reference.sequence) : [];
     const read = { ...fields, divergences };
     return { ...read, suspectRanges: findSuspectRanges(read, reference.sequence.length) };
@@ -53,7 +53,9 @@ export function* checkClone(
     ALIGNMENT_PROGRESS_SHARE,
     1,
   );
-  const mixedSites = findMixedSites(alignedReads).map(site => annotateSite(site, reference));
+  const mixedSites = findMixedSites(alignedReads).map(site =>
+    annotateFirstOtherBase(site, reference),
+  );
   yield 1;
   const standingFlagIndexes = findStandingFlags(alignedReads, mixedSites);
   const standingSites = mixedSites.filter(site =>
@@ -78,11 +80,11 @@ export function* checkClone(
   };
 }
 
-function* placeRead(
+function* analyzeRead(
   trace: TraceRecord,
   reference: PreparedReference,
   mixedPeakShare: number,
-): Task<Placement> {
+): Task<ReadAnalysis> {
   const range = getCheckedRange(trace);
   const read = buildTraceRead(trace, range, findMixedPeaks(trace, mixedPeakShare));
   const alignment = yield* scaleProgress(alignReadTask(read, reference), 0, 0.8);
@@ -102,7 +104,7 @@ function* placeRead(
   };
 }
 
-function annotateSite(site: MixedSite, reference: Reference): AnnotatedMixedSite {
+function annotateFirstOtherBase(site: MixedSite, reference: Reference): AnnotatedMixedSite {
   const { referenceIndex, referenceBase, bases } = site;
   const otherBase = bases[0] === referenceBase ? bases[1] : bases[0];
   const [annotation] = annotateVariants(reference, [

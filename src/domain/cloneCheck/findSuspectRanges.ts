@@ -7,7 +7,7 @@ import { getAlignedSpan } from './alignedSpan';
 import type { CheckedRead } from './cloneCheck';
 
 /** A read that does not align is a failed reaction below this many Q20 bases, and else other DNA. */
-const MINIMUM_FOREIGN_BASE_COUNT = 40;
+const MINIMUM_UNRELATED_BASE_COUNT = 40;
 
 type ReadFindings = Omit<CheckedRead, 'suspectRanges'>;
 
@@ -32,7 +32,8 @@ export function findSuspectRanges(read: ReadFindings, referenceLength: number): 
 
 function hasUnlocatedProblem(read: ReadFindings): boolean {
   const { alignment, genotype } = read;
-  if (!alignment) return genotype !== null || read.reliableBaseCount >= MINIMUM_FOREIGN_BASE_COUNT;
+  if (!alignment)
+    return genotype !== null || read.reliableBaseCount >= MINIMUM_UNRELATED_BASE_COUNT;
   if (!read.isMultiMapped) return genotype !== null && !genotype.slippage;
   return (
     genotype !== null ||

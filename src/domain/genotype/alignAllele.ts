@@ -11,7 +11,7 @@ import { getIndelEnd, type AlleleModel } from './readTemplate';
 export type AlignedAllele = Omit<Allele, 'share' | 'refPosBounds'>;
 
 /**
- * Aligns an allele like any read, so that its indel is placed by the same rules. Returns null
+ * Aligns an allele like any read, so that its indel is located by the same rules. Returns null
  * unless the alignment spans the indel of `model` and has gaps of that net size.
  */
 export function* alignAllele(

@@ -49,7 +49,7 @@ export function inspectBase(
 
 /** Returns text such as "Called C · Q45" or "C changed to N · Q0". */
 export function describeBase({ base, originalBase, isEdited, quality }: BaseInspection): string {
-  const qualityText = quality === null ? ' · no Q value' : ` · Q${quality}`;
+  const qualityText = quality === null ? ' · no quality value' : ` · Q${quality}`;
   if (!isEdited) return `Called ${base}${qualityText}`;
   if (base === originalBase) return `Confirmed ${base}${qualityText}`;
   if (base === GAP) return `Deleted ${originalBase}`;

@@ -13,7 +13,7 @@ const ORIGIN_LINE = /^ORIGIN\b|^\s{1,8}ORIGIN\s*$/i;
 const TERMINATOR_LINE = /^\s*\/\//;
 const TABLE_END_LINE = /^\s{0,8}(BASE\s+COUNT|CONTIG|COMMENT)\s/;
 
-/** Names that editors write in place of a real one. */
+/** Names that editors write instead of a real one. */
 const PLACEHOLDER_NAME = /^(Exported( File)?|Untitled|New_DNA|\.)$/i;
 
 /** Parses one record. `lines[0]` is its LOCUS line, at `firstLineIndex` in the text. */

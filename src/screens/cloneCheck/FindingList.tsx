@@ -52,14 +52,14 @@ export function FindingList({ check, children }: { check: JudgedCheck; children:
   const credibleDifferences = differences.filter(({ status }) => status !== 'overruled');
   const miscallCount = differences.length - credibleDifferences.length;
   const siteIndexes = new Set(mixedSites.map(site => site.referenceIndex));
-  const loneFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
+  const nonSiteFlagIndexes = standingFlagIndexes.filter(index => !siteIndexes.has(index));
   const standingIndexes = new Set(standingFlagIndexes);
   const findingsByTab: Record<Tab, readonly Finding[]> = {
     differences: sortBySeverity(areMiscallsShown ? differences : credibleDifferences),
     mixed: [
       ...reads.filter(read => read.genotype),
       ...mixedSites.filter(site => standingIndexes.has(site.referenceIndex)),
-      ...loneFlagIndexes,
+      ...nonSiteFlagIndexes,
       ...mixedSites.filter(site => !standingIndexes.has(site.referenceIndex)),
     ],
     coverage: [

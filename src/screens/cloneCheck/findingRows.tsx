@@ -13,7 +13,10 @@ import {
   formatVariantPosition,
   listSiteReadNames,
 } from '../../domain/cloneCheck/text/describeDifference';
-import { describePlacement, describeReadProblem } from '../../domain/cloneCheck/text/describeRead';
+import {
+  describeReadAlignment,
+  describeReadProblem,
+} from '../../domain/cloneCheck/text/describeRead';
 import { OTHER_STRAND_LABELS } from '../../domain/genotype/mixedSites';
 import { getRangeLength, type IndexRange } from '../../domain/sequence/indexRange';
 import { formatList } from '../../domain/text/formatList';
@@ -168,7 +171,7 @@ export function CheckedReadRow({ check, traceId }: { check: JudgedCheck; traceId
       title={read.name}
       badge={SOURCE_BADGES[read.status]}
       note={describeReadProblem(read) ?? ''}
-      captions={[describePlacement(read)]}
+      captions={[describeReadAlignment(read)]}
       onPress={read.status === 'deleted' ? undefined : openPeaks}
     >
       <NameText name={read.name} />

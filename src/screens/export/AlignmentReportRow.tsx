@@ -9,7 +9,7 @@ interface AlignmentReportRowProps {
   alignmentId: string | undefined;
   isDisabled: boolean;
   onExport: () => void;
-  /** Called in place of `onExport` when the read has no up-to-date alignment. */
+  /** Called instead of `onExport` when the read has no up-to-date alignment. */
   onAlign: () => void;
 }
 

@@ -24,7 +24,7 @@ export function OutcomeSheet({ control, onEdit, onMergeAnyway }: OutcomeSheetPro
   if (!control.value) return null;
   const { sample, source, note, refusal } = control.value;
   const traces = isReadPair(source) ? [source.forward, source.reverse] : [source];
-  const closeThen = (nextStep: () => void) => () => control.close().then(nextStep);
+  const runAfterClosing = (nextStep: () => void) => () => control.close().then(nextStep);
 
   return (
     <Sheet control={control} title={sample}>
@@ -37,7 +37,7 @@ export function OutcomeSheet({ control, onEdit, onMergeAnyway }: OutcomeSheetPro
             isName
             subtitle={verdict.reason}
             badge={getVerdictBadge(verdict.kind)}
-            onPress={closeThen(() => navigation.navigate('Trace', { traceId: id }))}
+            onPress={runAfterClosing(() => navigation.navigate('Trace', { traceId: id }))}
           />
         ))}
       </Card>
@@ -45,13 +45,13 @@ export function OutcomeSheet({ control, onEdit, onMergeAnyway }: OutcomeSheetPro
         <Button
           label="Change pairing"
           variant="secondary"
-          onPress={closeThen(() => onEdit(source))}
+          onPress={runAfterClosing(() => onEdit(source))}
         />
         {refusal?.status === 'differentSamples' && isReadPair(source) && (
           <Button
             label="Merge anyway"
             variant="secondary"
-            onPress={closeThen(() => onMergeAnyway(source))}
+            onPress={runAfterClosing(() => onMergeAnyway(source))}
           />
         )}
       </ButtonRow>

@@ -39,7 +39,7 @@ export function ReferenceInput({ chooser }: { chooser: ReferenceChooserState }) 
       if (fileRecords) chooser.changeSource({ kind: 'loaded', records: fileRecords });
     });
 
-  const isTextSetAside = source.kind !== 'text' && chooser.text.trim() !== '';
+  const hasInactiveText = source.kind !== 'text' && chooser.text.trim() !== '';
   return (
     <>
       <TextField
@@ -59,7 +59,7 @@ export function ReferenceInput({ chooser }: { chooser: ReferenceChooserState }) 
       <ButtonRow>
         <Button label="Paste" variant="secondary" icon={ClipboardPaste} onPress={pasteText} />
         <Button label="Open file" variant="secondary" icon={FolderOpen} onPress={openFile} />
-        {isTextSetAside && (
+        {hasInactiveText && (
           <Button
             label="Use this text"
             variant="secondary"

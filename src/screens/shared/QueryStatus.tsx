@@ -5,7 +5,7 @@ import { useTheme } from '../../components/theme/theme';
 import { SPACING } from '../../components/theme/tokens';
 import type { QueryResult } from './useQuery';
 
-/** Shown in place of a query's data while it has none: a spinner, or the error with a retry. */
+/** Shown instead of a query's data while it has none: a spinner, or the error with a retry. */
 export function QueryStatus({ query }: { query: Omit<QueryResult<unknown>, 'data'> }) {
   const { colors } = useTheme();
   if (!query.error) {

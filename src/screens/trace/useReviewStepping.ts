@@ -17,7 +17,7 @@ import { selectReviewItems } from '../../state/openTraceSelectors';
 import type { BaseSelection } from './useBaseSelection';
 import type { TraceView } from './useTraceView';
 
-/** Returns a function that shows the previous or next thing to check. */
+/** Returns a function that shows the previous or next review item. */
 export function useReviewStepping(
   view: TraceView,
   selection: BaseSelection,

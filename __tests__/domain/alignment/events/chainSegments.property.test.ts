@@ -42,7 +42,7 @@ function findLeftmostIndex(sequence, index, length) {
 }
 
 describe('large events', () => {
-  it('reports a deletion once, with its bases and its leftmost position', () => {
+  test('reports a deletion once, with its bases and its leftmost position', () => {
     for (const seed of SEEDS) {
       const { alignment, reference, deletedCount } = alignAcrossEvent(seed, random => ({
         deletedCount: drawInteger(random, 200, 3000),
@@ -64,7 +64,7 @@ describe('large events', () => {
     }
   });
 
-  it('reports an insertion once, with its bases and its leftmost position', () => {
+  test('reports an insertion once, with its bases and its leftmost position', () => {
     for (const seed of SEEDS) {
       const { alignment, reference, inserted } = alignAcrossEvent(seed, random => ({
         inserted: drawSequence(random, drawInteger(random, 200, 500)),
@@ -80,7 +80,7 @@ describe('large events', () => {
     }
   });
 
-  it('reports a tandem duplication as an insertion before the first copy', () => {
+  test('reports a tandem duplication as an insertion before the first copy', () => {
     for (const seed of SEEDS) {
       const { alignment, reference, inserted } = alignAcrossEvent(seed, (random, sequence) => {
         const unit = sequence.slice(EVENT_INDEX, EVENT_INDEX + drawInteger(random, 210, 350));
@@ -96,7 +96,7 @@ describe('large events', () => {
     }
   });
 
-  it('gives the size of a duplication that the read starts and ends in', () => {
+  test('gives the size of a duplication that the read starts and ends in', () => {
     for (const seed of SEEDS) {
       const reference = drawSequence(createRandom(seed), 2000);
       const { alignment } = alignBySeed(
@@ -111,7 +111,7 @@ describe('large events', () => {
     }
   });
 
-  it('reports a wrong insert between two matching flanks as a replacement', () => {
+  test('reports a wrong insert between two matching flanks as a replacement', () => {
     for (const seed of SEEDS) {
       const { alignment, deletedCount, inserted } = alignAcrossEvent(seed, random => ({
         deletedCount: drawInteger(random, 700, 2000),
@@ -121,19 +121,23 @@ describe('large events', () => {
       const isNear = (actual, expected) => Math.abs(actual - expected) <= 15;
       const changes = listChanges(alignment).map(({ type, refPos, ref, read }) => ({
         type,
-        isInPlace: isNear(refPos, EVENT_INDEX) && isNear(read.length, inserted.length),
+        isAtExpectedPosition: isNear(refPos, EVENT_INDEX) && isNear(read.length, inserted.length),
         netLength: read.length - ref.length,
       }));
       expect({ seed, changes }).toEqual({
         seed,
         changes: [
-          { type: 'replacement', isInPlace: true, netLength: inserted.length - deletedCount },
+          {
+            type: 'replacement',
+            isAtExpectedPosition: true,
+            netLength: inserted.length - deletedCount,
+          },
         ],
       });
     }
   });
 
-  it('never lets a wrong insert of the expected length look clean', () => {
+  test('never lets a wrong insert of the expected length look clean', () => {
     for (const seed of SEEDS) {
       const { alignment, inserted } = alignAcrossEvent(seed, random => {
         const length = drawInteger(random, 20, 600);
@@ -147,21 +151,21 @@ describe('large events', () => {
     }
   });
 
-  it.each([
+  test.each([
     ['longer', 30],
     ['shorter', 2050],
-  ])('ignores a piece of the %s flank that recurs in a wrong insert', (_, pieceStart) => {
+  ])('ignores a fragment of the %s flank that recurs in a wrong insert', (_, fragmentStart) => {
     const random = createRandom(0);
     const reference = drawSequence(random, 3000);
-    const piece = reference.slice(pieceStart, pieceStart + 30);
-    const insert = drawSequence(random, 35) + piece + drawSequence(random, 150);
+    const fragment = reference.slice(fragmentStart, fragmentStart + 30);
+    const insert = drawSequence(random, 35) + fragment + drawSequence(random, 150);
     const bases = reference.slice(0, 400) + insert + reference.slice(2000, 2100);
     expect(listChanges(alignBySeed(bases, reference, 0).alignment)).toMatchObject([
       { type: 'replacement', refPos: expect.closeTo(401, -1) },
     ]);
   });
 
-  it('reports two deletions and a substitution between them', () => {
+  test('reports two deletions and a substitution between them', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const reference = drawSequence(random, 3000);
@@ -182,7 +186,7 @@ describe('large events', () => {
     }
   });
 
-  it('keeps the net size of a deletion in a read with 2% errors', () => {
+  test('keeps the net size of a deletion in a read with 2% errors', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const reference = drawSequence(random, 3000);
@@ -198,7 +202,7 @@ describe('large events', () => {
     }
   });
 
-  it('does not read a duplication as the loss of nearly all of a circle', () => {
+  test('does not read a duplication as the loss of nearly all of a circle', () => {
     const reference = drawSequence(createRandom(0), 6000);
     const bases = reference.slice(1000, 1300) + reference.slice(500, 700);
     expect(alignBySeed(bases, reference, 2).alignment).toMatchObject({
@@ -207,7 +211,7 @@ describe('large events', () => {
     });
   });
 
-  it('leaves an inversion as a partial match', () => {
+  test('leaves an inversion as a partial match', () => {
     const reference = drawSequence(createRandom(0), 2000);
     const bases = reference.slice(100, 400) + reverseComplement(reference.slice(800, 1000));
     expect(alignBySeed(bases, reference, 0).alignment).toMatchObject({
@@ -216,7 +220,7 @@ describe('large events', () => {
     });
   });
 
-  it('gives rows that spell the read and the reference, however the read is rearranged', () => {
+  test('gives rows that spell the read and the reference, however the read is rearranged', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const { reference } = drawItem(random, Object.values(ALIGNMENT_CASES))(random);

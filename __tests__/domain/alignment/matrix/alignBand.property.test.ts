@@ -8,7 +8,7 @@ import { getRunCount } from '../../../../test/propertyRuns';
 import { drawItem } from '../../../../test/sequenceMutations';
 
 describe('alignBand', () => {
-  it.each(['local', 'overlap'])('finds the same %s path when it must recompute rows', mode => {
+  test.each(['local', 'overlap'])('finds the same %s path when it must recompute rows', mode => {
     for (let seed = 0; seed < getRunCount(60, 2000); seed++) {
       const random = createRandom(seed);
       const { read, reference } = drawItem(random, Object.values(ALIGNMENT_CASES))(random);

@@ -24,7 +24,7 @@ async function getCoverage(read, reference = REFERENCE) {
 }
 
 describe('coverage of the read', () => {
-  it('is full when every base aligns', async () => {
+  test('is full when every base aligns', async () => {
     expect(await getCoverage(buildUniformRead(MATCH))).toEqual({
       status: 'full',
       alignedBaseCount: 120,
@@ -33,7 +33,7 @@ describe('coverage of the read', () => {
     });
   });
 
-  it('is partial from 40 unaligned bases of mean Q20', async () => {
+  test('is partial from 40 unaligned bases of mean Q20', async () => {
     expect(await getCoverage(buildTailedRead(repeatQuality(40, 20)))).toEqual({
       status: 'partial',
       alignedBaseCount: 120,
@@ -42,7 +42,7 @@ describe('coverage of the read', () => {
     });
   });
 
-  it.each([
+  test.each([
     [39, 50],
     [200, 19],
   ])('is full with %i unaligned bases of Q%i', async (count, quality) => {
@@ -52,18 +52,18 @@ describe('coverage of the read', () => {
     });
   });
 
-  it('is partial when a noisy tail follows the reliable unaligned bases', async () => {
+  test('is partial when a noisy tail follows the reliable unaligned bases', async () => {
     const read = buildTailedRead([...repeatQuality(60, 40), ...repeatQuality(300, 5)]);
     expect((await getCoverage(read)).status).toBe('partial');
   });
 
-  it('judges a read without quality values by its estimates', async () => {
+  test('judges a read without quality values by its estimates', async () => {
     const { bases, quals } = buildTailedRead(repeatQuality(80, 30));
     const read = { ...buildUniformRead(bases, 0), effectiveQuals: quals };
     expect((await getCoverage(read)).status).toBe('partial');
   });
 
-  it("lists a reverse read's ends in the order of the read as given", async () => {
+  test("lists a reverse read's ends in the order of the read as given", async () => {
     const bases = reverseComplement('C'.repeat(10) + MATCH + 'C'.repeat(50));
     const quals = [...repeatQuality(50, 40), ...repeatQuality(130, 5)];
     expect((await getCoverage({ bases, quals })).unalignedEnds).toEqual([
@@ -72,7 +72,7 @@ describe('coverage of the read', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [0, 'pastReferenceEnd'],
     [39, 'pastReferenceEnd'],
     [40, 'partial'],
@@ -83,7 +83,7 @@ describe('coverage of the read', () => {
     );
   });
 
-  it('is partial when one end overhangs and the other does not match', async () => {
+  test('is partial when one end overhangs and the other does not match', async () => {
     const read = buildUniformRead('C'.repeat(80) + MATCH + 'C'.repeat(80));
     expect(await getCoverage(read, REFERENCE.slice(500))).toMatchObject({
       status: 'partial',
@@ -91,7 +91,7 @@ describe('coverage of the read', () => {
     });
   });
 
-  it('leaves a mismatch in the last bases of the reference uncovered', async () => {
+  test('leaves a mismatch in the last bases of the reference uncovered', async () => {
     const alignment = await alignRead(buildUniformRead(substituteBase(MATCH, 118)), MATCH);
     expect(alignment).toMatchObject({
       referenceRanges: [{ start: 0, end: 118 }],

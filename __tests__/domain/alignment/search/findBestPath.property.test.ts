@@ -35,21 +35,21 @@ describe.each(Object.entries(ALIGNMENT_CASES))('findBestPath with %s', (_, drawC
     }).filter(({ expected }) => expected.score > 0);
   });
 
-  it('equals plain Gotoh in score, strand and columns', () => {
+  test('equals plain Gotoh in score, strand and columns', () => {
     for (const { seed, read, reference, expected } of cases) {
       const path = searchBothStrands(read, reference, Math.min(20, expected.score));
       expect({ seed, ...path }).toEqual({ seed, ...expected });
     }
   });
 
-  it('finds a path that scores exactly the minimum', () => {
+  test('finds a path that scores exactly the minimum', () => {
     for (const { seed, read, reference, expected } of cases) {
       const path = searchBothStrands(read, reference, expected.score);
       expect({ seed, ...path }).toEqual({ seed, ...expected });
     }
   });
 
-  it('finds nothing above the best score', () => {
+  test('finds nothing above the best score', () => {
     for (const { seed, read, reference, expected } of cases) {
       const path = searchBothStrands(read, reference, expected.score + 1);
       expect({ seed, path }).toEqual({ seed, path: null });
@@ -58,7 +58,7 @@ describe.each(Object.entries(ALIGNMENT_CASES))('findBestPath with %s', (_, drawC
 });
 
 describe('findBestPath on a long reference', () => {
-  it('equals plain Gotoh with the longest words of the index', () => {
+  test('equals plain Gotoh with the longest words of the index', () => {
     const padding = drawSequence(createRandom(0), 66_000);
     for (let seed = 0; seed < getRunCount(1, 40); seed++) {
       const random = createRandom(seed);
@@ -70,7 +70,7 @@ describe('findBestPath on a long reference', () => {
     }
   });
 
-  it('equals plain Gotoh on a repeat that is searched in stripes', () => {
+  test('equals plain Gotoh on a repeat that is searched in stripes', () => {
     for (let seed = 0; seed < getRunCount(2, 60); seed++) {
       const random = createRandom(seed);
       const reference = addDifferences(random, 'CA'.repeat(8500), 0.01);

@@ -1,8 +1,8 @@
 import type { PreparedReference } from '../prepareReference';
 import type { Junction } from './joinSegments';
 
-/** Two ends count as meeting when at most this many bases lie between them. */
-const MEETING_TOLERANCE = 20;
+/** Two ends count as adjacent when at most this many bases lie between them. */
+const ADJACENCY_TOLERANCE = 20;
 const MINIMUM_PLASMID_LENGTH = 1000;
 
 /** False when two segments are better explained by something other than one event between them. */
@@ -20,17 +20,18 @@ export function isPlausibleJunction(
  */
 function isDispersedRepeat({ left, right }: Junction, readLength: number): boolean {
   // The search for one segment stops at the far end of the other, which can hide where they meet.
-  const mayMeet =
+  const mayBeAdjacent =
     Math.min(
       right.readStart - left.readEnd,
       Math.abs(right.referenceStart - left.referenceStart),
       Math.abs(right.referenceEnd - left.referenceEnd),
-    ) <= MEETING_TOLERANCE;
-  const isLeftCutShort = mayMeet && left.readStart < left.readEnd - left.readStart;
-  const isRightCutShort = mayMeet && readLength - right.readEnd < right.readEnd - right.readStart;
+    ) <= ADJACENCY_TOLERANCE;
+  const isLeftTruncated = mayBeAdjacent && left.readStart < left.readEnd - left.readStart;
+  const isRightTruncated =
+    mayBeAdjacent && readLength - right.readEnd < right.readEnd - right.readStart;
   return (
-    (left.referenceStart >= right.referenceStart && !isLeftCutShort) ||
-    (right.referenceEnd <= left.referenceEnd && !isRightCutShort)
+    (left.referenceStart >= right.referenceStart && !isLeftTruncated) ||
+    (right.referenceEnd <= left.referenceEnd && !isRightTruncated)
   );
 }
 

@@ -42,7 +42,7 @@ function countFreePairs({ left, right }: Junction): number {
   return Math.min(right.readStart - left.readEnd, right.referenceStart - left.referenceEnd);
 }
 
-/** Places a single gap at the leftmost of its best positions. Returns null if that fits poorly. */
+/** Opens a single gap at the leftmost of its best positions. Returns null if that fits poorly. */
 function joinByGap(junction: Junction, scorePair: PairScorer): Junction | null {
   const { left, right } = junction;
   const freeCount = countFreePairs(junction);

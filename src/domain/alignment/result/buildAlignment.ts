@@ -4,18 +4,18 @@ import type { Alignment, Difference, LargeEvent } from '../alignment';
 import { buildGappedRows } from '../alignmentPath';
 import { describeLargeEvent } from './describeLargeEvent';
 import { listDifferences } from './listDifferences';
+import { toReadRange, type MappedRead } from './mappedRead';
 import { measureCoverage } from './measureCoverage';
-import { toReadRange, type PlacedRead } from './placedRead';
 
-export function* buildAlignment(placedRead: PlacedRead): Task<Alignment> {
-  const { segments, strandBases, referenceSequence } = placedRead;
-  const columns = yield* buildColumns(placedRead);
+export function* buildAlignment(mappedRead: MappedRead): Task<Alignment> {
+  const { segments, strandBases, referenceSequence } = mappedRead;
+  const columns = yield* buildColumns(mappedRead);
   const matchCount = columns.alignedColumnCount - columns.diffs.length;
   const first = segments[0];
   const last = segments[segments.length - 1];
   return {
-    score: placedRead.score,
-    orientation: placedRead.orientation,
+    score: mappedRead.score,
+    orientation: mappedRead.orientation,
     identity: matchCount / columns.alignedColumnCount,
     matchCount,
     referenceLength: referenceSequence.length,
@@ -24,14 +24,14 @@ export function* buildAlignment(placedRead: PlacedRead): Task<Alignment> {
       referenceSequence.length,
     ),
     readLength: strandBases.length,
-    readRange: toReadRange(placedRead, first.readStart, last.readEnd),
+    readRange: toReadRange(mappedRead, first.readStart, last.readEnd),
     ...columns,
-    coverage: measureCoverage(placedRead),
+    coverage: measureCoverage(mappedRead),
   };
 }
 
-function* buildColumns(placedRead: PlacedRead) {
-  const { segments, strandBases, referenceSequence } = placedRead;
+function* buildColumns(mappedRead: MappedRead) {
+  const { segments, strandBases, referenceSequence } = mappedRead;
   const largeEvents: LargeEvent[] = [];
   let diffs: Difference[] = [];
   let referenceRow = '';
@@ -42,7 +42,7 @@ function* buildColumns(placedRead: PlacedRead) {
     yield index / segments.length;
     if (index > 0) {
       const { event, rows } = describeLargeEvent(
-        placedRead,
+        mappedRead,
         segments[index - 1],
         segment,
         readRow.length,
@@ -56,7 +56,7 @@ function* buildColumns(placedRead: PlacedRead) {
       strandBases.slice(segment.readStart, segment.readEnd),
       sliceCircular(referenceSequence, segment.referenceStart, segment.referenceEnd),
     );
-    diffs = diffs.concat(yield* listDifferences(placedRead, segment, rows, readRow.length));
+    diffs = diffs.concat(yield* listDifferences(mappedRead, segment, rows, readRow.length));
     referenceRow += rows.referenceRow;
     readRow += rows.readRow;
     alignedColumnCount += rows.readRow.length;

@@ -3,19 +3,19 @@ import { areCodesCompatible, GAP } from '../../sequence/iupac';
 import type { LargeEvent } from '../alignment';
 import type { AlignmentPath, GappedRows } from '../alignmentPath';
 import { describeChange } from './describeChange';
-import type { PlacedRead } from './placedRead';
+import type { MappedRead } from './mappedRead';
 
 /** Leaves room for miscalls in the inserted copy. */
 const MINIMUM_DUPLICATION_IDENTITY = 0.9;
 
 /** Describes what lies between two consecutive segments, and gives its columns. */
 export function describeLargeEvent(
-  placedRead: PlacedRead,
+  mappedRead: MappedRead,
   left: AlignmentPath,
   right: AlignmentPath,
   column: number,
 ): { event: LargeEvent; rows: GappedRows } {
-  const { strandBases, referenceSequence } = placedRead;
+  const { strandBases, referenceSequence } = mappedRead;
   const deleted = sliceCircular(referenceSequence, left.referenceEnd, right.referenceStart);
   const inserted = strandBases.slice(left.readEnd, right.readStart);
   const type = classifyEvent(deleted, inserted);
@@ -23,7 +23,7 @@ export function describeLargeEvent(
   return {
     event: {
       type,
-      ...describeChange(placedRead, start, deleted || GAP, inserted || GAP),
+      ...describeChange(mappedRead, start, deleted || GAP, inserted || GAP),
       columnCount: deleted.length + inserted.length,
       isTandemDuplication:
         type === 'ins' && repeatsReference(inserted, referenceSequence, left.referenceEnd),

@@ -3,13 +3,13 @@ import type { Task } from '../../tasks/task';
 import type { Difference, DifferenceType } from '../alignment';
 import type { AlignmentPath, GappedRows } from '../alignmentPath';
 import { describeChange } from './describeChange';
-import type { PlacedRead } from './placedRead';
+import type { MappedRead } from './mappedRead';
 
 const DIFFERENCES_PER_STEP = 200;
 
 /** Lists the columns of `segment` that are not matches. Its rows start at `firstColumn`. */
 export function* listDifferences(
-  placedRead: PlacedRead,
+  mappedRead: MappedRead,
   segment: AlignmentPath,
   { referenceRow, readRow }: GappedRows,
   firstColumn: number,
@@ -24,7 +24,7 @@ export function* listDifferences(
       const start = { column: firstColumn + index, strandIndex, referenceIndex };
       diffs.push({
         type: classifyColumn(ref, read),
-        ...describeChange(placedRead, start, ref, read),
+        ...describeChange(mappedRead, start, ref, read),
       });
       if (diffs.length % DIFFERENCES_PER_STEP === 0) yield index / readRow.length;
     }

@@ -1,15 +1,15 @@
 import { getRangeLength, type IndexRange } from '../../sequence/indexRange';
 import { RELIABLE_QUALITY } from '../../sequence/read';
 import type { ReadCoverage, UnalignedEnd } from '../alignment';
-import { toReadRange, type PlacedRead } from './placedRead';
+import { toReadRange, type MappedRead } from './mappedRead';
 
 /** Fewer unaligned bases than this may be a primer tail. */
 const MINIMUM_UNMATCHED_LENGTH = 40;
 
-export function measureCoverage(placedRead: PlacedRead): ReadCoverage {
-  const { segments, strandBases } = placedRead;
+export function measureCoverage(mappedRead: MappedRead): ReadCoverage {
+  const { segments, strandBases } = mappedRead;
   const alignedBaseCount = segments.reduce((sum, path) => sum + path.readEnd - path.readStart, 0);
-  const unalignedEnds = listUnalignedEnds(placedRead);
+  const unalignedEnds = listUnalignedEnds(mappedRead);
   return {
     status: getCoverageStatus(unalignedEnds),
     alignedBaseCount,
@@ -24,14 +24,14 @@ function getCoverageStatus(unalignedEnds: readonly UnalignedEnd[]): ReadCoverage
 }
 
 /** True when the read would overhang an end of the reference if its alignment went on. */
-export function overhangsReference(placedRead: PlacedRead): boolean {
-  return getRangeLength(getFacingRange(placedRead)) < placedRead.strandBases.length;
+export function overhangsReference(mappedRead: MappedRead): boolean {
+  return getRangeLength(getFacingRange(mappedRead)) < mappedRead.strandBases.length;
 }
 
 /** Returns the part of `strandBases` that would face the reference if its alignment went on. */
-function getFacingRange(placedRead: PlacedRead): IndexRange {
-  const { segments, strandBases, referenceSequence } = placedRead;
-  if (placedRead.isCircular) return { start: 0, end: strandBases.length };
+function getFacingRange(mappedRead: MappedRead): IndexRange {
+  const { segments, strandBases, referenceSequence } = mappedRead;
+  if (mappedRead.isCircular) return { start: 0, end: strandBases.length };
   const first = segments[0];
   const last = segments[segments.length - 1];
   return {
@@ -40,21 +40,21 @@ function getFacingRange(placedRead: PlacedRead): IndexRange {
   };
 }
 
-function listUnalignedEnds(placedRead: PlacedRead): UnalignedEnd[] {
-  const { read, segments, strandBases, orientation } = placedRead;
+function listUnalignedEnds(mappedRead: MappedRead): UnalignedEnd[] {
+  const { read, segments, strandBases, orientation } = mappedRead;
   const { readStart } = segments[0];
   const { readEnd } = segments[segments.length - 1];
-  const facingRange = getFacingRange(placedRead);
+  const facingRange = getFacingRange(mappedRead);
   const quals = read.effectiveQuals ?? read.quals;
   const strandQuals = orientation === 'fwd' ? quals : quals.slice().reverse();
 
   const ends = [
     {
-      readRange: toReadRange(placedRead, 0, readStart),
+      readRange: toReadRange(mappedRead, 0, readStart),
       kind: classifyEnd(readStart, strandQuals.slice(facingRange.start, readStart).reverse()),
     },
     {
-      readRange: toReadRange(placedRead, readEnd, strandBases.length),
+      readRange: toReadRange(mappedRead, readEnd, strandBases.length),
       kind: classifyEnd(strandBases.length - readEnd, strandQuals.slice(readEnd, facingRange.end)),
     },
   ].filter(end => getRangeLength(end.readRange) > 0);

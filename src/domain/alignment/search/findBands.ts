@@ -7,7 +7,7 @@ import type { SearchTarget } from './searchTarget';
 import type { SeededStrand } from './seeds';
 import { computeScoreBound, MISSED_SEED_LOSS } from './upperBounds';
 
-/** A diagonal that some paths touch, and how far from it they can stray. */
+/** A diagonal that some paths touch, and their maximum distance from it. */
 interface Anchor {
   diagonal: number;
   maximumShift: number;

@@ -8,7 +8,7 @@ const LOCAL_SEED_LENGTH = 11;
 /** A partial overlap needs tighter bounds, so its seeds are only this much longer than a word. */
 const OVERLAP_SEED_EXTRA_LENGTH = 2;
 
-/** A piece of a repeat says little about where the read belongs, so it is not used as a seed. */
+/** A k-mer of a repeat does not locate the read, so it is not used as a seed. */
 const MAXIMUM_BUCKET_SIZE = 256;
 const MAXIMUM_HIT_COUNT = 16;
 const SEEDS_PER_STEP = 50;
@@ -44,7 +44,7 @@ export function* seedStrand(bases: string, target: SearchTarget): Task<SeededStr
       ? LOCAL_SEED_LENGTH
       : target.index.wordLength + OVERLAP_SEED_EXTRA_LENGTH;
   const seeds: Seed[] = [];
-  let pieceCount = 0;
+  let kmerCount = 0;
   let perfectScore = 0;
   for (const run of bases.matchAll(/[ACGT]+/g)) {
     perfectScore += run[0].length * MATCH_SCORE;
@@ -52,13 +52,13 @@ export function* seedStrand(bases: string, target: SearchTarget): Task<SeededStr
     for (let readStart = run.index; readStart <= lastStart; readStart += seedLength) {
       const hitDiagonals = findHitDiagonals(masks, readStart, seedLength, target);
       if (hitDiagonals) seeds.push({ readStart, hitDiagonals });
-      if (++pieceCount % SEEDS_PER_STEP === 0) yield readStart / masks.length;
+      if (++kmerCount % SEEDS_PER_STEP === 0) yield readStart / masks.length;
     }
   }
   return { masks, perfectScore, seedLength, seeds, hitGroups: groupHits(seeds) };
 }
 
-/** Returns null for a piece that occurs too often. */
+/** Returns null for a k-mer that occurs too often. */
 function findHitDiagonals(
   readMasks: Uint8Array,
   readStart: number,

@@ -28,7 +28,7 @@ import {
   listSiteReadNames,
 } from '../text/describeDifference';
 import {
-  describePlacement,
+  describeReadAlignment,
   describeReadProblem,
   ESTIMATED_QUALITY_NOTE,
 } from '../text/describeRead';
@@ -158,7 +158,7 @@ function renderReads({ record }: JudgedCheck): HtmlContent {
   const reads = record.sources.map(source => getNamedRead(record, source.id));
   const rows = reads.map(read => [
     read.status === 'deleted' ? `${read.name} (deleted)` : read.name,
-    describePlacement(read),
+    describeReadAlignment(read),
     describeReadProblem(read),
   ]);
   return renderSection(

@@ -7,7 +7,7 @@ import { formatCount, formatInteger } from '../../text/formatNumbers';
 import type { MergedDifference, ReadCall } from '../cloneCheck';
 import { getNamedRead, type JudgedCheck } from '../judgedCheck';
 
-const MAXIMUM_SPELLED_LENGTH = 8;
+const MAXIMUM_LISTED_BASE_COUNT = 8;
 
 export const DIFFERENCE_STATUS_LABELS: Record<MergedDifference['status'], string> = {
   established: 'Differs',
@@ -38,7 +38,7 @@ export function describeVariant(variant: Variant, sequence: string): string {
 }
 
 function summarizeBases(bases: string): string {
-  return bases.length > MAXIMUM_SPELLED_LENGTH ? formatCount(bases.length, 'base') : bases;
+  return bases.length > MAXIMUM_LISTED_BASE_COUNT ? formatCount(bases.length, 'base') : bases;
 }
 
 /** Returns "name (Q52)" for each call. An estimated quality is left out. */

@@ -8,7 +8,7 @@ export const ESTIMATED_QUALITY_NOTE =
   'Reads without quality values were judged by a quality estimated from their signal.';
 
 /** Returns text such as "Forward · 2,210–2,930 · 99.4% identity". */
-export function describePlacement({
+export function describeReadAlignment({
   alignment,
   baseCount,
   editCount,

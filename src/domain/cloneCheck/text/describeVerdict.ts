@@ -17,7 +17,7 @@ import { describeReadProblem } from './describeRead';
 
 const MAXIMUM_LISTED_COUNT = 3;
 /** More findings of one kind than this are counted instead. */
-const MAXIMUM_SPELLED_COUNT = 2;
+const MAXIMUM_DESCRIBED_COUNT = 2;
 const CLAUSE_PREFIXES = { inside: ' in ', edge: ', at the ', whole: ', with ' };
 
 export const CLONE_VERDICT_LABELS: Record<CloneVerdict, string> = {
@@ -84,7 +84,7 @@ function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck
     differences.map(difference => describeWithPosition(difference, sequence)).join(' and ');
 
   const sentences: string[] = [];
-  if (established.length > MAXIMUM_SPELLED_COUNT) {
+  if (established.length > MAXIMUM_DESCRIBED_COUNT) {
     sentences.push(
       `${formatInteger(established.length)} differences. The first is ${listAll([established[0]])}.`,
     );
@@ -94,7 +94,7 @@ function describeDifferences({ judgement, reference: { sequence } }: JudgedCheck
   }
   if (disputed.length > 0) {
     const subject =
-      disputed.length > MAXIMUM_SPELLED_COUNT
+      disputed.length > MAXIMUM_DESCRIBED_COUNT
         ? `${formatInteger(disputed.length)} positions`
         : listAll(disputed);
     sentences.push(`Good reads disagree on ${subject}.`);
@@ -108,7 +108,7 @@ function formatAnnotationClause({ annotation }: MergedDifference): string {
 }
 
 function describeFlags(referenceIndexes: readonly number[]): string {
-  if (referenceIndexes.length > MAXIMUM_SPELLED_COUNT) {
+  if (referenceIndexes.length > MAXIMUM_DESCRIBED_COUNT) {
     return `${formatInteger(referenceIndexes.length)} mixed peaks that no other read clears.`;
   }
   const positions = referenceIndexes.map(index => formatInteger(index + 1));
@@ -119,7 +119,7 @@ function describeUncovered(ranges: readonly IndexRange[]): string {
   if (ranges.length <= MAXIMUM_LISTED_COUNT) return `Not covered: ${formatRanges(ranges)}.`;
   const longestRanges = [...ranges]
     .sort((first, second) => getRangeLength(second) - getRangeLength(first))
-    .slice(0, MAXIMUM_SPELLED_COUNT);
+    .slice(0, MAXIMUM_DESCRIBED_COUNT);
   const omittedCount = formatInteger(ranges.length - longestRanges.length);
   return `Not covered: ${formatRanges(mergeRanges(longestRanges))} and ${omittedCount} more.`;
 }

@@ -1,7 +1,7 @@
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { redo, undo } from '../../../actions/trace/undoRedo';
+import { redoChange, undoChange } from '../../../actions/trace/undoRedo';
 import { IconButton } from '../../../components/IconButton';
 import { useToast } from '../../../components/Toast';
 import type { Operation } from '../../../components/useOperation';
@@ -23,7 +23,7 @@ export const HistoryButtons = memo(function HistoryButtons({
   const canUndo = useAppSelector(state => selectCanUndo(state, traceId));
   const canRedo = useAppSelector(state => selectCanRedo(state, traceId));
 
-  const runStep = (step: typeof undo, outcome: string) =>
+  const runStep = (step: typeof undoChange, outcome: string) =>
     runOperation(async () => {
       const change = await dispatch(step(traceId));
       if (change) showToast(`${outcome}: ${change.description}`);
@@ -36,13 +36,13 @@ export const HistoryButtons = memo(function HistoryButtons({
         label="Undo"
         icon={Undo2}
         isDisabled={!canUndo}
-        onPress={() => runStep(undo, 'Undone')}
+        onPress={() => runStep(undoChange, 'Undone')}
       />
       <IconButton
         label="Redo"
         icon={Redo2}
         isDisabled={!canRedo}
-        onPress={() => runStep(redo, 'Redone')}
+        onPress={() => runStep(redoChange, 'Redone')}
       />
     </>
   );

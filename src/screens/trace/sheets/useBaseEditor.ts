@@ -6,7 +6,7 @@ import {
   revertAllBases,
   revertBase,
 } from '../../../actions/trace/editBases';
-import { redo, undo } from '../../../actions/trace/undoRedo';
+import { redoChange, undoChange } from '../../../actions/trace/undoRedo';
 import type { Operation } from '../../../components/useOperation';
 import {
   clampPosition,
@@ -73,7 +73,7 @@ export function useBaseEditor(options: BaseEditorOptions) {
   }
 
   /** Moves to the affected base, so that no edit changes out of sight. */
-  async function stepHistory(historyAction: typeof undo) {
+  async function stepHistory(historyAction: typeof undoChange) {
     const change = await dispatch(historyAction(trace.id));
     if (change?.position) onPositionChange(change.position);
   }
@@ -98,7 +98,7 @@ export function useBaseEditor(options: BaseEditorOptions) {
     deleteBase: () => runCommand(() => dispatch(deleteBase(trace.id, position))),
     revertBase: () => runCommand(() => dispatch(revertBase(trace.id, position))),
     revertAllBases: () => runCommand(revertAll),
-    undoChange: () => runCommand(() => stepHistory(undo)),
-    redoChange: () => runCommand(() => stepHistory(redo)),
+    undoChange: () => runCommand(() => stepHistory(undoChange)),
+    redoChange: () => runCommand(() => stepHistory(redoChange)),
   };
 }

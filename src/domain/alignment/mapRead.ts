@@ -4,50 +4,50 @@ import type { AlignableRead } from './alignment';
 import { shiftPath } from './alignmentPath';
 import { chainSegments } from './events/chainSegments';
 import { prepareReference, type PreparedReference } from './prepareReference';
+import type { MappedRead } from './result/mappedRead';
 import { overhangsReference } from './result/measureCoverage';
-import type { PlacedRead } from './result/placedRead';
 import { computeSignificantScore, SIGNIFICANT_EXTENSION_SCORE } from './scoring';
 import { findBestPath } from './search/findBestPath';
 
 /**
- * Places `read` on `reference`. A linear reference counts as a circle for a read that runs off one
+ * Maps `read` to `reference`. A linear reference counts as a circle for a read that runs off one
  * end and carries on at the other, because a pasted plasmid does not say that it is one.
  */
-export function* placeRead(
+export function* mapRead(
   read: AlignableRead,
   reference: PreparedReference,
-): Task<PlacedRead | null> {
-  const placedRead = yield* scaleProgress(placeOnTopology(read, reference), 0, 0.9);
-  if (reference.circular || !mayCrossOrigin(read, reference, placedRead)) return placedRead;
+): Task<MappedRead | null> {
+  const mappedRead = yield* scaleProgress(mapOnTopology(read, reference), 0, 0.9);
+  if (reference.circular || !mayCrossOrigin(read, reference, mappedRead)) return mappedRead;
 
   const circle = yield* scaleProgress(
     prepareReference({ sequence: reference.sequence, circular: true }),
     0.9,
     0.9,
   );
-  const wrappedRead = yield* scaleProgress(placeOnTopology(read, circle), 0.9, 1);
-  const requiredScore = (placedRead?.totalScore ?? 0) + SIGNIFICANT_EXTENSION_SCORE;
-  return wrappedRead && wrappedRead.totalScore >= requiredScore ? wrappedRead : placedRead;
+  const wrappedRead = yield* scaleProgress(mapOnTopology(read, circle), 0.9, 1);
+  const requiredScore = (mappedRead?.totalScore ?? 0) + SIGNIFICANT_EXTENSION_SCORE;
+  return wrappedRead && wrappedRead.totalScore >= requiredScore ? wrappedRead : mappedRead;
 }
 
 function mayCrossOrigin(
   { bases }: AlignableRead,
   { sequence }: PreparedReference,
-  linearPlacement: PlacedRead | null,
+  linearMapping: MappedRead | null,
 ): boolean {
-  if (linearPlacement) return overhangsReference(linearPlacement);
+  if (linearMapping) return overhangsReference(linearMapping);
   // Only a very short read can match on both sides of the origin and be significant on neither.
   return bases.length < 2 * computeSignificantScore(bases.length, sequence.length);
 }
 
-function* placeOnTopology(
+function* mapOnTopology(
   read: AlignableRead,
   reference: PreparedReference,
-): Task<PlacedRead | null> {
+): Task<MappedRead | null> {
   const { sequence, circular, wordIndex: index, rotation } = reference;
   const strands = [read.bases, reverseComplement(read.bases)];
   yield 0;
-  // A path with a positive score spans under twice the read, so that much of a second lap suffices.
+  // A path with a positive score spans under twice the read, so that much of a second copy suffices.
   const end = Math.min(index.masks.length, sequence.length + 2 * read.bases.length);
   const target = { mode: 'local', index, range: { start: 0, end } } as const;
   const minimumScore = computeSignificantScore(read.bases.length, sequence.length);

@@ -109,7 +109,7 @@ test('enough single reads and pairs give a confirmed insert', () => {
   );
 });
 
-test('a planted substitution is reported exactly', () => {
+test('an injected substitution is reported exactly', () => {
   const isReported = (clone, index) =>
     isRestored(
       clone,
@@ -118,7 +118,7 @@ test('a planted substitution is reported exactly', () => {
   expect(listMissedFaults(isReported)).toEqual([]);
 });
 
-test('a planted deletion is reported exactly', () => {
+test('an injected deletion is reported exactly', () => {
   const isReported = (clone, index, random) =>
     isRestored(
       clone,
@@ -132,7 +132,7 @@ function checkWithInsertion(clone, index, random) {
   return checkAgainstEditedMap(clone, index, length, '');
 }
 
-test('a planted insertion differs or needs a look, near its position', () => {
+test('an injected insertion differs or needs a look, near its position', () => {
   const isReported = (clone, index, random) => {
     const { verdict, differences } = checkWithInsertion(clone, index, random);
     return (
@@ -145,7 +145,7 @@ test('a planted insertion differs or needs a look, near its position', () => {
   expect(listMissedFaults(isReported)).toEqual([]);
 });
 
-test('at least 99% of planted insertions are reported exactly', () => {
+test('at least 99% of injected insertions are reported exactly', () => {
   const isReported = (clone, index, random) =>
     isRestored(clone, checkWithInsertion(clone, index, random));
   expect(listMissedFaults(isReported).length).toBeLessThanOrEqual(
@@ -153,7 +153,7 @@ test('at least 99% of planted insertions are reported exactly', () => {
   );
 });
 
-test('a planted wrong insert differs or needs a look, and its range is reported', () => {
+test('an injected wrong insert differs or needs a look, and its range is reported', () => {
   const isReported = (clone, index, random) => {
     const expectedInsert = drawSequence(random, drawInteger(random, 200, 800));
     const { verdict, differences, uncoveredRanges } = checkAgainstEditedMap(
@@ -175,7 +175,7 @@ test('a planted wrong insert differs or needs a look, and its range is reported'
   expect(listMissedFaults(isReported)).toEqual([]);
 });
 
-test('a planted inversion of all but the outer bases of the reads is never confirmed', () => {
+test('an injected inversion of all but the outer bases of the reads is never confirmed', () => {
   const isReported = ({ traces, reads, sequence, insert }, _index, random) => {
     const flankLength = drawInteger(random, 20, 39);
     const start = insert.start + flankLength;
@@ -209,17 +209,17 @@ function trimToRanges(trace, alignment, ranges) {
     });
 }
 
-test('a planted coverage hole is reported exactly', () => {
+test('an injected coverage gap is reported exactly', () => {
   const isReported = ({ traces, reads, sequence, insert }, index, random) => {
-    const hole = { start: index, end: index + drawInteger(random, 1, INSERT_MARGIN / 2) };
+    const gap = { start: index, end: index + drawInteger(random, 1, INSERT_MARGIN / 2) };
     const trimmedTraces = traces.flatMap((trace, traceIndex) =>
       trimToRanges(trace, reads[traceIndex].alignment, [
-        { start: 0, end: hole.start },
-        { start: hole.end, end: sequence.length },
+        { start: 0, end: gap.start },
+        { start: gap.end, end: sequence.length },
       ]),
     );
     const { verdict, uncoveredRanges } = checkInsert(trimmedTraces, sequence, insert);
-    return verdict === 'notCovered' && JSON.stringify(uncoveredRanges) === JSON.stringify([hole]);
+    return verdict === 'notCovered' && JSON.stringify(uncoveredRanges) === JSON.stringify([gap]);
   };
   expect(listMissedFaults(isReported)).toEqual([]);
 });

@@ -3,8 +3,8 @@ import type { Orientation } from '../../sequence/read';
 import type { AlignableRead } from '../alignment';
 import type { AlignmentPath } from '../alignmentPath';
 
-/** A read with the local alignments that place it on a reference. */
-export interface PlacedRead {
+/** A read with the local alignments that map it to a reference. */
+export interface MappedRead {
   read: AlignableRead;
   orientation: Orientation;
   /** The read's bases on the reference's strand, which the segments' read indexes refer to. */
@@ -22,14 +22,14 @@ export interface PlacedRead {
 }
 
 /** Converts an index in `strandBases` to one in the read as given. */
-export function toReadIndex({ orientation, strandBases }: PlacedRead, strandIndex: number): number {
+export function toReadIndex({ orientation, strandBases }: MappedRead, strandIndex: number): number {
   return orientation === 'fwd' ? strandIndex : strandBases.length - 1 - strandIndex;
 }
 
 /** Converts a range of `strandBases` to one of the read as given. */
-export function toReadRange(placedRead: PlacedRead, start: number, end: number): IndexRange {
-  const { length } = placedRead.strandBases;
-  return placedRead.orientation === 'fwd'
+export function toReadRange(mappedRead: MappedRead, start: number, end: number): IndexRange {
+  const { length } = mappedRead.strandBases;
+  return mappedRead.orientation === 'fwd'
     ? { start, end }
     : { start: length - end, end: length - start };
 }

@@ -37,7 +37,7 @@ function undoRotation(alignment, originIndex) {
 }
 
 describe('a linear reference', () => {
-  it('gives the score, strand and columns of plain Gotoh to a read that is in one piece', () => {
+  test('gives the score, strand and columns of plain Gotoh to a read that aligns as one segment', () => {
     let comparedCount = 0;
     for (const seed of SEEDS) {
       const { read, reference } = drawAnyCase(createRandom(seed));
@@ -59,7 +59,7 @@ describe('a linear reference', () => {
     expect(comparedCount).toBeGreaterThan(SEEDS.length * 0.6);
   });
 
-  it('joins its ends for a read that carries on for eight bases or more', () => {
+  test('joins its ends for a read that carries on for eight bases or more', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const reference = drawSequence(random, 2000);
@@ -78,12 +78,12 @@ describe('a linear reference', () => {
     }
   });
 
-  it('joins its ends for a read that is significant only as a whole', () => {
+  test('joins its ends for a read that is significant only as a whole', () => {
     const reference = drawSequence(createRandom(0), 2000);
     expect(alignBases(reference.slice(-15) + reference.slice(0, 15), reference).score).toBe(60);
   });
 
-  it('stays linear for a read that runs on into other sequence', () => {
+  test('stays linear for a read that runs on into other sequence', () => {
     for (const seed of SEEDS) {
       const bases = drawSequence(createRandom(seed), 500);
       expect({
@@ -99,7 +99,7 @@ describe('a linear reference', () => {
 });
 
 describe('a circular reference', () => {
-  it('reports a substitution on either side of the origin in its own coordinates', () => {
+  test('reports a substitution on either side of the origin in its own coordinates', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const sequence = drawSequence(random, 1500);
@@ -120,7 +120,7 @@ describe('a circular reference', () => {
     }
   });
 
-  it('changes only coordinates when it is rotated, also with ties and large events', () => {
+  test('changes only coordinates when it is rotated, also with ties and large events', () => {
     for (const seed of SEEDS) {
       const random = createRandom(seed);
       const { read, reference } = drawAnyCase(random);
