@@ -63,3 +63,12 @@ test('a read with a heterozygous deletion is named with both alleles', () => {
   );
   expect(suspectReads).toMatchObject([{ genotype: { split: { shift: -7 } } }]);
 });
+
+test('a read contradicts a missed call 9 bases before its own unaligned end', () => {
+  const traces = ['F', 'R'].map(direction => loadTrace(`staden/000906_11c${direction}.scf`));
+  const check = checkAndJudge(traces, loadReference('staden/HS14680.embl.fasta'));
+  expect(check.differences).toMatchObject([
+    { start: 2765, status: 'disputed' },
+    { start: 2773, status: 'disputed' },
+  ]);
+});

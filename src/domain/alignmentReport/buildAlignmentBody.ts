@@ -1,13 +1,13 @@
 import { alignReadTask } from '../alignment/alignRead';
 import { prepareReference, type PreparedReference } from '../alignment/prepareReference';
-import { annotateVariants } from '../annotation/annotateVariants';
+import { annotateMixedSite } from '../annotation/annotateMixedSite';
 import { buildConsensusTask } from '../consensus/buildConsensus';
 import { ORIENTATION_BY_ROLE, READ_ROLES } from '../consensus/consensus';
 import { listBasePositions } from '../consensus/consensusPositions';
 import { callGenotype } from '../genotype/callGenotype';
-import { findMixedSites, type AlignedTrace, type MixedSite } from '../genotype/mixedSites';
+import { findMixedSites, type AlignedTrace } from '../genotype/mixedSites';
 import type { Reference } from '../reference/reference';
-import type { AlignmentBody, GenotypeFinding, MixedSiteFinding } from '../results/alignmentRecord';
+import type { AlignmentBody, GenotypeFinding } from '../results/alignmentRecord';
 import { getSourcesByRole, type ConsensusRecord } from '../results/consensusRecord';
 import { toResultSource } from '../results/toResultSource';
 import { RELIABLE_QUALITY } from '../sequence/read';
@@ -70,7 +70,7 @@ function* analyzeTrace(
     positions,
     traces: [trace, ...strands.slice(1).map(strand => strand.trace)].map(toResultSource),
     differences: alignment ? listDifferenceFindings(alignment, context.reference, [mapping]) : [],
-    mixedSites: ownSites.map(site => annotateSite(site, context.reference)),
+    mixedSites: ownSites.map(site => annotateMixedSite(site, context.reference)),
     genotypes,
   };
 }
@@ -122,7 +122,7 @@ function* analyzeConsensus(
     positions: null,
     traces: traces.map(toResultSource),
     differences: alignment ? listDifferenceFindings(alignment, context.reference, mappings) : [],
-    mixedSites: findMixedSites(strands).map(site => annotateSite(site, context.reference)),
+    mixedSites: findMixedSites(strands).map(site => annotateMixedSite(site, context.reference)),
     genotypes,
   };
 }
@@ -143,13 +143,4 @@ function* findGenotypes(trace: TraceRecord, context: AlignmentContext): Task<Gen
     listDifferenceFindings(alignment, context.reference, [mapping]),
   );
   return [{ ...genotype, traceId: trace.id, alleleDifferences }];
-}
-
-/** Annotates each base alone, since the phase between sites is unknown. */
-function annotateSite(site: MixedSite, reference: Reference): MixedSiteFinding {
-  const range = { start: site.referenceIndex, end: site.referenceIndex + 1 };
-  const annotation = site.bases
-    .filter(base => base !== site.referenceBase)
-    .flatMap(base => annotateVariants(reference, [{ ...range, bases: base }]).flat());
-  return { ...site, annotation };
 }

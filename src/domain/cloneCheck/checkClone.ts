@@ -1,8 +1,8 @@
 import { alignReadTask } from '../alignment/alignRead';
 import { prepareReference, type PreparedReference } from '../alignment/prepareReference';
-import { annotateVariants } from '../annotation/annotateVariants';
+import { annotateMixedSite } from '../annotation/annotateMixedSite';
 import { callGenotype } from '../genotype/callGenotype';
-import { findMixedSites, type MixedSite } from '../genotype/mixedSites';
+import { findMixedSites } from '../genotype/mixedSites';
 import { findMixedPeaks } from '../mixedPeaks/findMixedPeaks';
 import type { Reference } from '../reference/reference';
 import { containsIndex } from '../sequence/indexRange';
@@ -12,7 +12,7 @@ import { buildTraceRead } from '../trace/traceRead';
 import type { TraceRecord } from '../trace/traceRecord';
 import { assembleSequence } from './assembleSequence';
 import { getCheckedRange } from './checkedRange';
-import type { AnnotatedMixedSite, CheckedRead, CloneCheck } from './cloneCheck';
+import type { CheckedRead, CloneCheck } from './cloneCheck';
 import { findDivergences } from './findDivergences';
 import { findStandingFlags } from './findStandingFlags';
 import { findSuspectRanges } from './findSuspectRanges';
@@ -53,9 +53,7 @@ export function* checkClone(
     ALIGNMENT_PROGRESS_SHARE,
     1,
   );
-  const mixedSites = findMixedSites(alignedReads).map(site =>
-    annotateFirstOtherBase(site, reference),
-  );
+  const mixedSites = findMixedSites(alignedReads).map(site => annotateMixedSite(site, reference));
   yield 1;
   const standingFlagIndexes = findStandingFlags(alignedReads, mixedSites);
   const standingSites = mixedSites.filter(site =>
@@ -102,13 +100,4 @@ function* analyzeRead(
     genotype,
     evidence: alignment && !isMultiMapped ? collectEvidence({ trace, read, alignment }) : null,
   };
-}
-
-function annotateFirstOtherBase(site: MixedSite, reference: Reference): AnnotatedMixedSite {
-  const { referenceIndex, referenceBase, bases } = site;
-  const otherBase = bases[0] === referenceBase ? bases[1] : bases[0];
-  const [annotation] = annotateVariants(reference, [
-    { start: referenceIndex, end: referenceIndex + 1, bases: otherBase },
-  ]);
-  return { ...site, annotation };
 }

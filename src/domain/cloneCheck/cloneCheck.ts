@@ -1,8 +1,8 @@
 import type { Alignment } from '../alignment/alignment';
+import type { AnnotatedMixedSite } from '../annotation/annotateMixedSite';
 import type { Annotation } from '../annotation/annotateVariants';
 import type { Variant } from '../annotation/variant';
 import type { Genotype } from '../genotype/genotype';
-import type { MixedSite } from '../genotype/mixedSites';
 import type { IndexRange } from '../sequence/indexRange';
 
 /** A 384-well plate. */
@@ -51,11 +51,6 @@ export interface MergedDifference extends Variant {
    * 'overruled': supported below Q20 only, and outweighed. 'unresolved': not outweighed.
    */
   status: 'established' | 'disputed' | 'unresolved' | 'overruled';
-  annotation: Annotation;
-}
-
-export interface AnnotatedMixedSite extends MixedSite {
-  /** Of the site's first base that is not the reference's. */
   annotation: Annotation;
 }
 

@@ -1,10 +1,14 @@
 import { countEquivalentShifts, getVariantType, type Variant } from '../annotation/variant';
+import { getRangeLength } from '../sequence/indexRange';
 import { areCodesCompatible, GAP, isBase } from '../sequence/iupac';
+import { CHANCE_MATCH_LENGTH } from './alignedSpan';
 import type { ReadCall } from './cloneCheck';
 import { getObservation, type Observation, type ReadEvidence } from './readEvidence';
 
 /** Lower than any quality. */
 const NO_EVIDENCE = -1;
+/** A gap of k bases is aligned, not clipped, when k plus this many matches follow it. */
+const GAP_OPENING_MATCH_COUNT = 3;
 
 /** Returns a call for each of `otherReads` that shows something else where `variant` lies. */
 export function findContradictions(
@@ -39,14 +43,18 @@ function measureAgainstIndel(
   evidence: ReadEvidence,
   windowLength: number,
 ): number {
+  const indelLength = getRangeLength(variant) + variant.bases.length;
+  // Nearer to an unaligned end, a read that has the indel could match by chance instead.
+  const minimumEndDistance = Math.min(CHANCE_MATCH_LENGTH, indelLength + GAP_OPENING_MATCH_COUNT);
   let bestQuality = NO_EVIDENCE;
   for (let windowStart = variant.start - 1; windowStart < variant.end; windowStart++) {
     let quality = Infinity;
     for (let offset = 0; offset < windowLength && quality > bestQuality; offset++) {
       const observation = getObservation(evidence, windowStart + offset);
-      quality = observation?.mayBeChanceMatch
-        ? NO_EVIDENCE
-        : Math.min(quality, getDefiniteQuality(observation));
+      quality =
+        observation && observation.unalignedEndDistance < minimumEndDistance
+          ? NO_EVIDENCE
+          : Math.min(quality, getDefiniteQuality(observation));
     }
     bestQuality = Math.max(bestQuality, quality);
   }

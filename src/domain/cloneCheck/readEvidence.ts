@@ -1,10 +1,9 @@
 import { listAlignmentColumns } from '../alignment/alignmentColumns';
 import type { AlignedTrace } from '../genotype/mixedSites';
 import { wrapIndex } from '../sequence/circularRanges';
-import { containsIndex } from '../sequence/indexRange';
 import { isBase } from '../sequence/iupac';
 import type { TraceRead } from '../trace/traceRead';
-import { CHANCE_MATCH_LENGTH, listMismatchedEnds } from './alignedSpan';
+import { listMismatchedEnds } from './alignedSpan';
 
 /** What one read shows at one reference base. */
 export interface Observation {
@@ -13,8 +12,8 @@ export interface Observation {
   /** From `effectiveQuals`. A gap has the lower of its two neighbours'. */
   quality: number;
   isFlagged: boolean;
-  /** True beside an unaligned end, within CHANCE_MATCH_LENGTH columns. */
-  mayBeChanceMatch: boolean;
+  /** The number of columns between this one and the nearest unaligned end, or Infinity. */
+  unalignedEndDistance: number;
 }
 
 export interface ReadEvidence extends AlignedTrace {
@@ -29,10 +28,10 @@ export function collectEvidence(aligned: AlignedTrace): ReadEvidence {
   const readStep = alignment.orientation === 'fwd' ? 1 : -1;
   const observations: Observation[] = [];
   const mismatchedSides = listMismatchedEnds(alignment).map(end => end.side);
-  const anchoredColumns = {
-    start: mismatchedSides.includes('left') ? CHANCE_MATCH_LENGTH : 0,
-    end: alignment.readRow.length - (mismatchedSides.includes('right') ? CHANCE_MATCH_LENGTH : 0),
-  };
+  const leftEndColumn = mismatchedSides.includes('left') ? 0 : -Infinity;
+  const rightEndColumn = mismatchedSides.includes('right')
+    ? alignment.readRow.length - 1
+    : Infinity;
   let previousReadIndex = 0;
   listAlignmentColumns(alignment).forEach(({ referenceIndex, readIndex }, column) => {
     previousReadIndex = readIndex ?? previousReadIndex;
@@ -42,7 +41,7 @@ export function collectEvidence(aligned: AlignedTrace): ReadEvidence {
       code: alignment.readRow[column],
       quality: Math.min(read.effectiveQuals[previousReadIndex], read.effectiveQuals[nextReadIndex]),
       isFlagged: readIndex !== null && hasOpenFlag(read, readIndex),
-      mayBeChanceMatch: !containsIndex(anchoredColumns, column),
+      unalignedEndDistance: Math.min(column - leftEndColumn, rightEndColumn - column),
     });
   });
   return {

@@ -1,7 +1,7 @@
 import type { Alignment, SequenceChange } from '../alignment/alignment';
+import type { AnnotatedMixedSite } from '../annotation/annotateMixedSite';
 import type { Annotation } from '../annotation/annotateVariants';
 import type { Genotype } from '../genotype/genotype';
-import type { MixedSite } from '../genotype/mixedSites';
 import type { Orientation } from '../sequence/read';
 import type { ReadPosition } from '../trace/readPosition';
 import type { ResultSource, SavedResult } from './savedResult';
@@ -17,11 +17,6 @@ export interface DifferenceFinding extends SequenceChange {
   annotation: Annotation;
   /** One for a trace, and one for each covering read of a consensus. */
   locations: PeakLocation[];
-}
-
-export interface MixedSiteFinding extends MixedSite {
-  /** Of each of the two bases that is not the reference's. */
-  annotation: Annotation;
 }
 
 export interface GenotypeFinding extends Genotype {
@@ -41,7 +36,7 @@ export interface AlignmentBody {
   traces: ResultSource[];
   differences: DifferenceFinding[];
   mixedPeakShare: number;
-  mixedSites: MixedSiteFinding[];
+  mixedSites: AnnotatedMixedSite[];
   /** One for each aligned read that has a mixed stretch. */
   genotypes: GenotypeFinding[];
 }

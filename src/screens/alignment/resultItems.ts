@@ -4,11 +4,8 @@ import {
   type AlignmentBlock,
 } from '../../domain/alignmentReport/alignmentBlocks';
 import type { AlignmentView } from '../../domain/alignmentReport/alignmentViews';
-import type {
-  AlignmentBody,
-  DifferenceFinding,
-  MixedSiteFinding,
-} from '../../domain/results/alignmentRecord';
+import type { AnnotatedMixedSite } from '../../domain/annotation/annotateMixedSite';
+import type { AlignmentBody, DifferenceFinding } from '../../domain/results/alignmentRecord';
 
 export type ResultTab = 'differences' | 'mixedSites' | 'text';
 
@@ -20,9 +17,9 @@ export type ResultItem = { key: string } & (
       kind: 'difference';
       difference: DifferenceFinding;
       hasQuality: boolean;
-      site?: MixedSiteFinding;
+      site?: AnnotatedMixedSite;
     }
-  | { kind: 'mixedSite'; site: MixedSiteFinding }
+  | { kind: 'mixedSite'; site: AnnotatedMixedSite }
   | { kind: 'block'; block: AlignmentBlock }
 );
 
@@ -60,7 +57,7 @@ export function listResultItems(
 
 function listDifferenceItems(
   { differences, hasQualities, allele }: AlignmentView,
-  sites: readonly MixedSiteFinding[],
+  sites: readonly AnnotatedMixedSite[],
 ): ResultItem[] {
   if (differences.length === 0) return [{ key: 'none', kind: 'noDifferences' }];
   const labels = ['Position', 'Type', 'Ref → read', hasQualities ? 'Q' : ''];
@@ -85,12 +82,12 @@ function listDifferenceItems(
 }
 
 /** Without its mixed site, a heterozygote's taller peak would read as a plain substitution. */
-function findMixedSite({ type, refPos }: DifferenceFinding, sites: readonly MixedSiteFinding[]) {
+function findMixedSite({ type, refPos }: DifferenceFinding, sites: readonly AnnotatedMixedSite[]) {
   if (type !== 'sub' && type !== 'amb') return undefined;
   return sites.find(site => site.referenceIndex === refPos - 1);
 }
 
-function listMixedSiteItems(sites: readonly MixedSiteFinding[]): ResultItem[] {
+function listMixedSiteItems(sites: readonly AnnotatedMixedSite[]): ResultItem[] {
   const labels = ['Position', 'Second peak', 'Ref → read'];
   return [
     { key: 'headings', kind: 'columnHeadings', labels },

@@ -4,11 +4,8 @@ import { CardList } from '../../components/CardList';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import type {
-  AnnotatedMixedSite,
-  CheckedRead,
-  MergedDifference,
-} from '../../domain/cloneCheck/cloneCheck';
+import type { AnnotatedMixedSite } from '../../domain/annotation/annotateMixedSite';
+import type { CheckedRead, MergedDifference } from '../../domain/cloneCheck/cloneCheck';
 import { sortBySeverity } from '../../domain/cloneCheck/findingOrder';
 import type { Judgement } from '../../domain/cloneCheck/judgeClone';
 import type { JudgedCheck } from '../../domain/cloneCheck/judgedCheck';

@@ -2,9 +2,10 @@ import { BaseText } from '../../components/BaseText';
 import { NameText } from '../../components/NameText';
 import { Text } from '../../components/Text';
 import type { Tone } from '../../components/theme/tones';
+import type { AnnotatedMixedSite } from '../../domain/annotation/annotateMixedSite';
 import { describeAnnotation } from '../../domain/annotation/describeAnnotation';
 import { getAnchorIndex, getVariantType } from '../../domain/annotation/variant';
-import type { AnnotatedMixedSite, MergedDifference } from '../../domain/cloneCheck/cloneCheck';
+import type { MergedDifference } from '../../domain/cloneCheck/cloneCheck';
 import { getNamedRead, type JudgedCheck } from '../../domain/cloneCheck/judgedCheck';
 import {
   describeCalls,

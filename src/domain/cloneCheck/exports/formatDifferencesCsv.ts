@@ -1,3 +1,4 @@
+import type { AnnotatedMixedSite } from '../../annotation/annotateMixedSite';
 import type { Annotation } from '../../annotation/annotateVariants';
 import {
   CODING_EFFECT_LABELS,
@@ -10,7 +11,7 @@ import { formatCsv, type CsvCell } from '../../exports/formatCsv';
 import { OTHER_STRAND_LABELS } from '../../genotype/mixedSites';
 import { sliceCircular, wrapIndex } from '../../sequence/circularRanges';
 import { mergeCodes } from '../../sequence/iupac';
-import type { AnnotatedMixedSite, MergedDifference } from '../cloneCheck';
+import type { MergedDifference } from '../cloneCheck';
 import type { JudgedCheck } from '../judgedCheck';
 import {
   describeCalls,
@@ -88,7 +89,10 @@ function listSiteCells(site: AnnotatedMixedSite, { record }: JudgedCheck): CsvCe
 function listAnnotationCells(annotation: Annotation): CsvCell[] {
   const codingEffects = annotation.flatMap(effect => effect.coding ?? []);
   return [
-    annotation.map(formatFeatureExtent),
+    [
+      ...annotation.filter(effect => effect.coding),
+      ...annotation.filter(effect => !effect.coding),
+    ].map(formatFeatureExtent),
     codingEffects.map(effect => CODING_EFFECT_LABELS[effect.kind]),
     codingEffects.map(formatCodonChange),
     codingEffects.map(formatAminoAcidChange),
