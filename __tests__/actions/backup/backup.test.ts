@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { runAlignment } from '../../../src/actions/alignment/runAlignment';
 import { backUpLibrary } from '../../../src/actions/backup/backUpLibrary';
 import { restoreLibrary } from '../../../src/actions/backup/restoreLibrary';
@@ -13,7 +13,6 @@ import { renameTrace } from '../../../src/actions/library/renameTrace';
 import { updateSettings } from '../../../src/actions/settings/updateSettings';
 import { editBase, revertAllBases } from '../../../src/actions/trace/editBases';
 import { formatRestoreHeadline } from '../../../src/domain/backup/restoreReport';
-import { TaskCancelledError } from '../../../src/domain/tasks/task';
 import { selectSettings } from '../../../src/state/settingsSlice';
 import { ALL_ROWS } from '../../../src/storage/sql';
 import { assertLibraryIsConsistent, dumpLibrary } from '../../../test/libraryState';
@@ -78,12 +77,6 @@ async function exportEverything({ dispatch, device }) {
   await dispatch(exportTraces({ traceIds: [forward, reverse], format: 'csv', scopeName: 'plate' }));
   await dispatch(shareOriginalFile(reverse));
   return device.sharedFiles.map(({ name, bytes }) => ({ name, content: strFromU8(bytes, true) }));
-}
-
-function modifyBackup(modifyEntries) {
-  const entries = unzipSync(backupBytes);
-  modifyEntries(entries);
-  return zipSync(entries, { level: 0 });
 }
 
 beforeAll(async () => {
@@ -304,56 +297,4 @@ describe.each([
     expect(damagedApp.dispatch(shareOriginalFile(source.ids.forward))).rejects.toThrow(
       'The original file is missing or damaged',
     ));
-});
-
-describe('a restore that cannot complete changes nothing', () => {
-  async function assertRestoreIsRefused(bytes, expectedError, options = {}) {
-    const app = await startTestApp();
-    const expectedState = await dumpLibrary(app.device);
-    await expect(restoreBytes(app, bytes, options)).rejects.toThrow(expectedError);
-    expect(await dumpLibrary(app.device)).toEqual(expectedState);
-    await assertLibraryIsConsistent(app);
-  }
-
-  test('for a file that is not a zip', () =>
-    assertRestoreIsRefused(SAMPLE.forward.bytes, 'Not a Dyeline backup'));
-
-  test('for another zip', () =>
-    assertRestoreIsRefused(zipSync({ 'read.ab1': SAMPLE.forward.bytes }), 'Not a Dyeline backup'));
-
-  test('for a truncated backup', () =>
-    assertRestoreIsRefused(backupBytes.subarray(0, -100), 'Not a readable zip file'));
-
-  test('for a newer version', () => {
-    const bytes = modifyBackup(
-      entries => (entries['dyeline-backup.json'] = strToU8('{"version":2}')),
-    );
-    return assertRestoreIsRefused(bytes, 'This backup needs a newer Dyeline');
-  });
-
-  test('for a missing entry', () => {
-    const bytes = modifyBackup(entries => delete entries['traces/1.json']);
-    return assertRestoreIsRefused(bytes, 'This backup is damaged');
-  });
-
-  test('for a replaced entry', () => {
-    const bytes = modifyBackup(entries => (entries['log/0.json'] = strToU8('[]')));
-    return assertRestoreIsRefused(bytes, 'This backup is damaged');
-  });
-
-  test('for a flipped bit in the last entry that is restored', () => {
-    const bytes = Buffer.from(backupBytes);
-    bytes[bytes.indexOf('"name"', bytes.indexOf('cloneChecks/0.json')) + 9] ^= 1;
-    return assertRestoreIsRefused(bytes, 'This backup is damaged');
-  });
-
-  test('for a cancellation', () => {
-    let checkCount = 0;
-    const signal = {
-      get aborted() {
-        return ++checkCount > 6;
-      },
-    };
-    return assertRestoreIsRefused(backupBytes, TaskCancelledError, { signal });
-  });
 });

@@ -45,6 +45,16 @@ test('an empty reference is refused on the Align screen', async () => {
   expect(await screen.findByText(/empty/)).toBeOnTheScreen();
 });
 
+test('the only saved reference is chosen from the start', async () => {
+  await renderApp();
+  await generateSampleData();
+  await openTrace('Sample_F');
+  await pressButton('Align');
+  expect(
+    await screen.findByRole('radio', { name: /^Sample reference/, checked: true }),
+  ).toBeOnTheScreen();
+});
+
 test('shows the figures and the difference table', async () => {
   await openAlignment(buildSubstitutionTrace());
   for (const name of [

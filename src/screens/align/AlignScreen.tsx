@@ -5,6 +5,7 @@ import type { SourceKey } from '../../domain/results/savedResult';
 import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { ReferenceChooser } from '../references/ReferenceChooser';
+import { useInitialReference } from '../references/useInitialReference';
 import { useReferenceChooser } from '../references/useReferenceChooser';
 import type { StackScreenProps } from '../routes';
 import { useQuery } from '../shared/useQuery';
@@ -22,7 +23,7 @@ async function loadSourceState(stores: Stores, { kind, id }: SourceKey) {
 
 export function AlignScreen({ navigation, route }: StackScreenProps<'Align'>) {
   const { source } = route.params;
-  const chooser = useReferenceChooser();
+  const chooser = useReferenceChooser(useInitialReference());
   const { data: sourceState } = useQuery(stores => loadSourceState(stores, source), [source]);
 
   return (

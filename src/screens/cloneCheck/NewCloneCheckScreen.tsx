@@ -8,55 +8,24 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useSheet } from '../../components/sheets/useSheet';
 import { useOperation } from '../../components/useOperation';
-import type { ReferenceRecord } from '../../domain/reference/reference';
 import { formatList } from '../../domain/text/formatList';
 import { formatCount } from '../../domain/text/formatNumbers';
 import { useAppDispatch } from '../../state/hooks';
-import type { Stores } from '../../storage/repository';
 import { ALL_ROWS } from '../../storage/sql';
 import { ReferenceChooser } from '../references/ReferenceChooser';
+import { useInitialReference } from '../references/useInitialReference';
 import { useReferenceChooser } from '../references/useReferenceChooser';
-import { useAppNavigation, type StackScreenProps } from '../routes';
-import { QueryStatus } from '../shared/QueryStatus';
+import type { StackScreenProps } from '../routes';
 import { TracePickerSheet } from '../shared/TracePickerSheet';
 import { useQuery } from '../shared/useQuery';
 
-const TITLE = 'Check a clone';
 const LISTED_NAME_COUNT = 4;
 
 export function NewCloneCheckScreen({ navigation, route }: StackScreenProps<'NewCloneCheck'>) {
-  const { traceIds = [], referenceId } = route.params;
-  const query = useQuery(stores => loadInitialReference(stores, referenceId), [referenceId], {
-    isImmutable: true,
-  });
-  if (query.data === undefined) {
-    return (
-      <Screen title={TITLE} onBack={navigation.goBack}>
-        <QueryStatus query={query} />
-      </Screen>
-    );
-  }
-  return <CloneCheckForm initialTraceIds={traceIds} initialReference={query.data} />;
-}
-
-/** Returns the reference of `referenceId`, or else the only saved one. */
-async function loadInitialReference({ references }: Stores, referenceId: string | undefined) {
-  if (referenceId) return references.get(referenceId);
-  const summaries = await references.listSaved();
-  return summaries.length === 1 ? references.get(summaries[0].id) : null;
-}
-
-interface CloneCheckFormProps {
-  initialTraceIds: readonly string[];
-  initialReference: ReferenceRecord | null;
-}
-
-function CloneCheckForm({ initialTraceIds, initialReference }: CloneCheckFormProps) {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const operation = useOperation();
-  const chooser = useReferenceChooser(initialReference);
-  const [traceIds, setTraceIds] = useState(initialTraceIds);
+  const chooser = useReferenceChooser(useInitialReference(route.params.referenceId));
+  const [traceIds, setTraceIds] = useState(route.params.traceIds ?? []);
 
   const runCheck = () =>
     operation.run(async options => {
@@ -72,7 +41,7 @@ function CloneCheckForm({ initialTraceIds, initialReference }: CloneCheckFormPro
     </>
   );
   return (
-    <Screen title={TITLE} onBack={navigation.goBack} footer={footer}>
+    <Screen title="Check a clone" onBack={navigation.goBack} footer={footer}>
       <ReadChooser
         traceIds={traceIds}
         onChange={newIds => {

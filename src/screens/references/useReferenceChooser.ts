@@ -33,18 +33,22 @@ function listRecords(
 /** The state of a ReferenceChooser or ReferenceInput. Its owner calls `submit` from its button. */
 export function useReferenceChooser(initialReference: ReferenceRecord | null = null) {
   const [text, setText] = useState('');
-  const [source, setSource] = useState(getInitialSource(initialReference));
+  const [chosenSource, setChosenSource] = useState<ReferenceSource | null>(null);
   const [recordIndex, setRecordIndex] = useState(-1);
   const [name, setName] = useState('');
   const [shouldSave, setShouldSave] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
+  const source = useMemo(
+    () => chosenSource ?? getInitialSource(initialReference),
+    [chosenSource, initialReference],
+  );
   const { records, textError } = useMemo(() => listRecords(source, text), [source, text]);
   const reference = records.find((_, index) => records.length === 1 || index === recordIndex);
   const hasText = text.trim() !== '';
 
   function changeSource(newSource: ReferenceSource) {
-    setSource(newSource);
+    setChosenSource(newSource);
     setRecordIndex(-1);
     setIsSubmitted(false);
   }
