@@ -25,7 +25,7 @@ const TONE_BY_STATUS: Record<Exclude<SampleStatus, 'merged'>, Tone> = {
 };
 
 function getOutcomeBadge({ status, hasWarning }: SampleOutcome) {
-  if (hasWarning) return { label: 'Check', tone: 'warning' as const };
+  if (hasWarning) return { label: 'Needs a look', tone: 'warning' as const };
   if (status === 'merged') return undefined;
   return { label: SAMPLE_STATUS_LABELS[status], tone: TONE_BY_STATUS[status] };
 }
