@@ -47,6 +47,17 @@ describe.each(STRANDS)('a %s read with 25 vector bases beside the insert', (_str
   });
 });
 
+test.each(STRANDS)(
+  'a %s read that aligns 15 bases past an inverted insert does not confirm it',
+  (_strand, orient) => {
+    const downstream = reverseComplement(UPSTREAM.slice(-15)) + DOWNSTREAM.slice(15);
+    const calls = orient((UPSTREAM + reverseComplement(INSERT) + downstream).slice(175, -175));
+    expect(judgeInsert(UPSTREAM + INSERT + downstream, INSERT, { calls }).verdict).toBe(
+      'needsLook',
+    );
+  },
+);
+
 describe.each(STRANDS)('a %s read that slips in a poly(A) tail', (_strand, orient) => {
   const transcript = `${INSERT}GCTAGCTCGC${'A'.repeat(20)}`;
   const calls = UPSTREAM + transcript + DOWNSTREAM;

@@ -7,7 +7,7 @@ import { getObservation, type ReadEvidence } from './readEvidence';
 
 /** A single miscall near a read's end clips fewer bases than this. */
 const MINIMUM_DIVERGENT_LENGTH = 6;
-/** One of 2,000 random ends of this length shares a word of WORD_LENGTH with a 5 kb strand. */
+/** One of 1,300 random ends of this length shares a word of WORD_LENGTH with a 5 kb strand. */
 const SEARCHED_END_LENGTH = 40;
 const WORD_LENGTH = 14;
 
@@ -23,12 +23,15 @@ export function findDivergences(
 ): Divergence[] {
   const span = getAlignedSpan(alignment);
   return listMismatchedEnds(alignment).flatMap(({ readRange: { start, end }, kind, side }) => {
-    const getNearestBounds = (count: number) =>
-      start === 0 ? [Math.max(0, end - count), end] : [start, start + count];
+    const getNearestBounds = (unalignedCount: number, alignedCount = 0) =>
+      start === 0
+        ? [Math.max(0, end - unalignedCount), end + alignedCount]
+        : [start - alignedCount, start + unalignedCount];
     const [lastIndex, nextIndex] =
       side === 'left' ? [span.start, span.start - 1] : [span.end - 1, span.end];
 
-    const bases = read.bases.slice(...getNearestBounds(SEARCHED_END_LENGTH));
+    // The alignment can pass the junction by chance, so a word needs only one unaligned base.
+    const bases = read.bases.slice(...getNearestBounds(SEARCHED_END_LENGTH, WORD_LENGTH - 1));
     const oppositeBases = alignment.orientation === 'fwd' ? reverseComplement(bases) : bases;
     const isInverted = sharesWord(oppositeBases, sequence);
     const quals = read.effectiveQuals.slice(...getNearestBounds(MINIMUM_DIVERGENT_LENGTH));
