@@ -1,10 +1,7 @@
 import { buf as updateCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import type { Task } from '../tasks/task';
-import { ZipError, type ZipEntry } from './zipFormat';
-
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
+import { DEFLATE_METHOD, STORED_METHOD, ZipError, type ZipEntry } from './zipFormat';
 
 /** Deflate expands at most 1,032-fold, so one step produces at most about 8 MB. */
 const INPUT_CHUNK_LENGTH = 8 * 1024;

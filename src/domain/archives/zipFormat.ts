@@ -49,6 +49,9 @@ export class ZipError extends UserError {
   }
 }
 
+export const STORED_METHOD = 0;
+export const DEFLATE_METHOD = 8;
+
 export const SIGNATURES = {
   localHeader: 0x04034b50,
   directoryHeader: 0x02014b50,

@@ -1,11 +1,10 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 import { formatByteLimit } from '../text/formatByteLimit';
+import { STORED_METHOD } from '../archives/zipFormat';
 import { formatInteger } from '../text/formatNumbers';
 import { UserError } from '../userError';
 import { BACKUP_LIMITS, BACKUP_MANIFEST_NAME, BACKUP_VERSION } from './backupFormat';
-
-const STORED_METHOD = 0;
 
 export interface BackupWriter {
   addBytes(entryName: string, bytes: Uint8Array): Promise<void>;
